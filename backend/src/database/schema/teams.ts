@@ -1,0 +1,48 @@
+import { sql } from 'drizzle-orm';
+import { check, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { moment, primaryId } from '../columns';
+import { users } from './accounts';
+
+export const memberRole = pgEnum('member_role', ['owner', 'manager', 'cleaner']);
+export const memberStatus = pgEnum('member_status', ['invited', 'active', 'removed']);
+
+export const organisations = pgTable('organisations', {
+  id: primaryId(),
+  name: text().notNull(),
+  createdAt: moment().notNull(),
+});
+
+/**
+ * Jobs, history and evidence point at a membership and not at a user. So a number can be given jobs
+ * before it joins, and a deleted account leaves a nameless row that reads as "former member".
+ */
+export const memberships = pgTable(
+  'memberships',
+  {
+    id: primaryId(),
+    organisationId: uuid()
+      .notNull()
+      .references(() => organisations.id, { onDelete: 'cascade' }),
+    /** Null until the person joins, even for a registered number, and again once they delete their account. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    role: memberRole().notNull(),
+    status: memberStatus().notNull(),
+    invitedPhone: text(),
+    invitedName: text(),
+    invitedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index().on(table.organisationId),
+    uniqueIndex('memberships_one_a_user')
+      .on(table.organisationId, table.userId)
+      .where(sql`status = 'active'`),
+    uniqueIndex('memberships_one_invitation_a_phone')
+      .on(table.invitedPhone, table.organisationId)
+      .where(sql`status = 'invited'`),
+    check('memberships_active_has_user', sql`status <> 'active' or user_id is not null`),
+  ],
+);
+export type MembershipRow = typeof memberships.$inferSelect;

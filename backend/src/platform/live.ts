@@ -1,0 +1,55 @@
+import type { Server } from 'socket.io';
+
+import type { Topic } from '@/contract/topics';
+
+import type { Viewer } from './viewer';
+
+/** Whose sockets, on any process. */
+export interface Audience {
+  userIds?: readonly string[];
+  /** The owners and managers of these organisations. Not all of them see every property: send topics only. */
+  organisationIds?: readonly string[];
+  sessionIds?: readonly string[];
+  /** Rooms that a capability has had sockets join. */
+  rooms?: readonly string[];
+}
+
+/** Reaches open apps. Within a transaction, call it from `afterCommit`. */
+export interface Live {
+  emit(audience: Audience, event: string, payload: unknown): void;
+  /** Has apps read these topics again. */
+  refresh(audience: Audience, topics: Topic[]): void;
+  /** Ends sockets. An app that is still signed in connects again with its new rights, and catches up. */
+  disconnect(audience: Audience): void;
+}
+
+function roomsOf({ userIds = [], organisationIds = [], sessionIds = [], rooms = [] }: Audience): string[] {
+  return [
+    ...userIds.map((id) => `user:${id}`),
+    ...organisationIds.map((id) => `organisers:${id}`),
+    ...sessionIds.map((id) => `session:${id}`),
+    ...rooms,
+  ];
+}
+
+export function roomsFor(viewer: Viewer): string[] {
+  const organised = viewer.memberships.filter(({ role }) => role !== 'cleaner');
+  return roomsOf({
+    userIds: [viewer.userId],
+    sessionIds: [viewer.sessionId],
+    organisationIds: organised.map(({ organisationId }) => organisationId),
+  });
+}
+
+export function liveOn(io: Server): Live {
+  function reach(audience: Audience): ReturnType<Server['to']> | undefined {
+    const rooms = roomsOf(audience);
+    // To socket.io, no rooms means everybody.
+    return rooms.length > 0 ? io.to(rooms) : undefined;
+  }
+  return {
+    emit: (audience, event, payload) => reach(audience)?.emit(event, payload),
+    refresh: (audience, topics) => reach(audience)?.emit('changed', { topics }),
+    disconnect: (audience) => reach(audience)?.disconnectSockets(true),
+  };
+}

@@ -1,0 +1,19 @@
+import type { Language } from '@/contract/shapes';
+
+import type { MembershipRow } from '../database/schema/teams';
+
+/** One of the viewer's active memberships. */
+export interface Member extends Pick<MembershipRow, 'id' | 'organisationId' | 'role'> {
+  /** A manager's properties. */
+  propertyIds: string[];
+}
+
+/** Who is calling. It is read afresh for every request, so lost access is lost at once. */
+export interface Viewer {
+  userId: string;
+  sessionId: string;
+  name: string | null;
+  phone: string;
+  language: Language;
+  memberships: Member[];
+}

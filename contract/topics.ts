@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** The kinds of data that the app refreshes together. */
+export const topicShape = z.enum([
+  'account',
+  'organisations',
+  'team',
+  'properties',
+  'checklists',
+  'calendars',
+  'cleanings',
+  'entry-codes',
+  'supplies',
+  'reports',
+  'notices',
+  'recruiting',
+  'chat',
+  'billing',
+]);
+export type Topic = z.infer<typeof topicShape>;
+
+/** The socket event `changed`: these topics should be read again. */
+export const changedEventShape = z.object({ topics: z.array(topicShape) });
