@@ -1,10 +1,8 @@
 import type { Socket } from 'socket.io';
 
-import type { UserRow } from '../database/schema/accounts';
 import type { Context } from './context';
 import type { JobHandler } from './jobs';
 import type { Route } from './route';
-import type { Transaction } from './transaction';
 import type { Viewer } from './viewer';
 
 /** Runs every minute, to act on what the product's own rows say is due. Two processes may run it at once. */
@@ -18,6 +16,3 @@ export interface Capability {
   /** Adds listeners to a signed-in socket. A socket ends when its viewer's memberships change. */
   onSocket?(ctx: Context, socket: Socket, viewer: Viewer): void;
 }
-
-/** Runs in the transaction that creates an account. */
-export type OnFirstSignIn = (tx: Transaction, user: UserRow) => Promise<void>;

@@ -15,6 +15,9 @@ type RouteInput<C extends Call> = CallRequest<C> &
   Exchange &
   (C extends { open: true } ? unknown : { viewer: Viewer });
 
+/** A call whose response is `nothing` is answered by returning nothing. */
+type Answer<C extends Call> = [CallResponse<C>] extends [Record<string, never>] ? void : CallResponse<C>;
+
 export interface Route {
   call: Call;
   answer(exchange: Exchange, viewer: Viewer | null): Promise<unknown>;
@@ -23,14 +26,15 @@ export interface Route {
 /** Answers one call of the contract. A route that streams a file returns `reply.send(stream)`. */
 export function route<C extends Call>(
   call: C,
-  answer: (input: RouteInput<C>) => Promise<CallResponse<C> | FastifyReply>,
+  answer: (input: RouteInput<C>) => Promise<Answer<C> | FastifyReply>,
 ): Route {
   return {
     call,
-    answer(exchange, viewer) {
+    async answer(exchange, viewer) {
       // Fastify has parsed these three with the call's own shapes.
       const { params, query, body } = exchange.request;
-      return answer({ ...exchange, params, query, body, viewer } as RouteInput<C>);
+      const answered = await answer({ ...exchange, params, query, body, viewer } as RouteInput<C>);
+      return answered === undefined && !exchange.reply.sent ? {} : answered;
     },
   };
 }

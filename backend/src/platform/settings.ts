@@ -76,3 +76,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
   });
   throw new SetupError(problems.join('\n'));
 }
+
+export function exitOnSetupError(error: unknown): never {
+  if (!(error instanceof SetupError)) throw error;
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
+}

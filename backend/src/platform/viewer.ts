@@ -17,3 +17,5 @@ export interface Viewer {
   language: Language;
   memberships: Member[];
 }
+
+export type FindViewer = (token: string) => Promise<Viewer | undefined>;

@@ -1,0 +1,22 @@
+import { setTimeout } from 'node:timers';
+
+import { buildBackend } from './backend';
+import { exitOnSetupError, readSettings } from './platform/settings';
+import { productionServices } from './services/production';
+
+const SHUTDOWN_GRACE_MS = 25_000;
+
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const backend = await buildBackend(settings, await productionServices(settings));
+  const port = await backend.listen();
+  await backend.work();
+  backend.ctx.log.info({ port }, 'Stayswept is running');
+
+  const signal = await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  backend.ctx.log.info({ signal }, 'shutting down');
+  setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS).unref();
+  await backend.close();
+}
+
+await serve().catch(exitOnSetupError);

@@ -1,0 +1,82 @@
+import { clearTimeout, setTimeout } from 'node:timers';
+
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+
+import { openPool } from '../database/connection';
+import type { Capability } from './capability';
+import type { Context } from './context';
+import { roomsFor } from './live';
+import type { FindViewer } from './viewer';
+
+// The adapter takes up to three seconds to listen again after the database returns.
+const RELISTEN_MS = 4000;
+
+export interface SocketServer {
+  io: Server;
+  close(): Promise<void>;
+}
+
+/** The adapter never hands back a listening client that has died, which would use up the pool. */
+function releaseDeadClients(pool: pg.Pool): void {
+  const inUse = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => inUse.add(client));
+  pool.on('release', (_, client) => inUse.delete(client));
+  pool.on('connect', (client) => client.once('end', () => inUse.has(client) && client.release(true)));
+}
+
+/** A socket.io server whose events reach the sockets of every process. */
+export function openSocketServer(databaseUrl: string, log: Logger): SocketServer {
+  const io = new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: 64 * 1024 });
+  let catchUp: NodeJS.Timeout | undefined;
+
+  /** Events from other processes are lost while the database is away. Apps catch up when they reconnect. */
+  function catchUpAfterGap(): void {
+    if (pool.ending) return;
+    const wait = (next: () => void): void => {
+      clearTimeout(catchUp);
+      catchUp = setTimeout(next, RELISTEN_MS).unref();
+    };
+    wait(() =>
+      pool.query('select 1').then(() => wait(() => io.local.disconnectSockets(true)), catchUpAfterGap),
+    );
+  }
+
+  // One connection listens and one publishes, which keeps a process's events in order.
+  const pool = openPool(databaseUrl, 2, catchUpAfterGap);
+  releaseDeadClients(pool);
+  io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'socket relay failed') }));
+
+  return {
+    io,
+    async close() {
+      clearTimeout(catchUp);
+      await io.close();
+      await pool.end();
+    },
+  };
+}
+
+export function admitSockets(
+  io: Server,
+  ctx: Context,
+  capabilities: Capability[],
+  findViewer: FindViewer,
+): void {
+  io.use((socket, next) => {
+    const token: unknown = socket.handshake.auth.token;
+    findViewer(typeof token === 'string' ? token : '').then(
+      (viewer) => {
+        socket.data = viewer;
+        next(viewer ? undefined : new Error('server.signedOut'));
+      },
+      () => next(new Error('server.failed')),
+    );
+  });
+  io.on('connection', (socket) => {
+    void socket.join(roomsFor(socket.data));
+    for (const capability of capabilities) capability.onSocket?.(ctx, socket, socket.data);
+  });
+}

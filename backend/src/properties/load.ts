@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm';
+
+import { requireOrganiserOf, requireOwner } from '../access/rights';
+import { properties, type PropertyRow } from '../database/schema/properties';
+import type { Context } from '../platform/context';
+import { found } from '../platform/refusal';
+import type { Viewer } from '../platform/viewer';
+
+export async function loadProperty(ctx: Context, propertyId: string): Promise<PropertyRow> {
+  const [property] = await ctx.db.select().from(properties).where(eq(properties.id, propertyId));
+  return found(property);
+}
+
+/** The property, for its owners and managers. */
+export async function organisedProperty(
+  ctx: Context,
+  viewer: Viewer,
+  propertyId: string,
+): Promise<PropertyRow> {
+  const property = await loadProperty(ctx, propertyId);
+  requireOrganiserOf(viewer, { organisationId: property.organisationId, propertyId });
+  return property;
+}
+
+/** The property, for its owners only. */
+export async function ownedProperty(ctx: Context, viewer: Viewer, propertyId: string): Promise<PropertyRow> {
+  const property = await loadProperty(ctx, propertyId);
+  requireOwner(viewer, property.organisationId);
+  return property;
+}

@@ -1,0 +1,29 @@
+import { rateCounters } from '@/backend/src/database/schema/platform';
+import type { Profile } from '@/dev/api-client';
+import { type ScratchOptions, startScratchBackend } from '@/dev/scratch-backend';
+
+/** Monday morning in Europe, outside quiet hours. */
+export const START = '2027-03-01T09:00:00.000Z';
+
+let numbersGiven = 0;
+
+/** A number that no other person in this test file has. */
+export const newPhone = () => `+35191${String(2_000_000 + ++numbersGiven)}`;
+
+export async function startBackend(options: ScratchOptions = {}) {
+  const backend = await startScratchBackend({ now: START, ...options });
+  return {
+    ...backend,
+    /** Signs in, by default as a new organiser. Pass `name: undefined` for somebody who has not given one yet. */
+    async signIn(profile: Partial<Profile> = {}) {
+      // Everybody in a test signs in from one address, more often than its hourly limit allows.
+      await backend.ctx.db.delete(rateCounters);
+      return backend.signIn({ phone: newPhone(), name: 'Olivia Hart', role: 'organiser', ...profile });
+    },
+    /** The texts sent to a number, sign-in codes aside. */
+    textsTo: (phone: string) =>
+      backend.sms.filter(({ to, text }) => to === phone && !/^\d{6} /.test(text)).map(({ text }) => text),
+  };
+}
+
+export type TestBackend = Awaited<ReturnType<typeof startBackend>>;
