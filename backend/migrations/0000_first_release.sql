@@ -28,6 +28,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "billed_months" (
+	"month" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"organisation_id" uuid,
+	"organisation_name" text NOT NULL,
+	"month" date NOT NULL,
+	"properties" integer NOT NULL,
+	"amount" numeric NOT NULL,
+	"currency" text NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "invoices_organisationId_month_unique" UNIQUE("organisation_id","month")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -112,6 +128,7 @@ CREATE TABLE "organisations" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "backup_cleaners" ADD CONSTRAINT "backup_cleaners_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "backup_cleaners" ADD CONSTRAINT "backup_cleaners_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "manager_scopes" ADD CONSTRAINT "manager_scopes_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
