@@ -7,7 +7,7 @@ import en from './en';
 import es from './es';
 import fr from './fr';
 import it from './it';
-import { translationOptions } from './options';
+import { translationOptions, withManyForms } from './options';
 import pt from './pt';
 
 export const translations = { en, fr, es, de, it, pt };
@@ -15,7 +15,10 @@ export const translations = { en, fr, es, de, it, pt };
 const i18n = createInstance({
   ...translationOptions,
   resources: Object.fromEntries(
-    Object.entries(translations).map(([language, translation]) => [language, { translation }]),
+    Object.entries(translations).map(([language, translation]) => [
+      language,
+      { translation: withManyForms(translation) },
+    ]),
   ),
 });
 void i18n.init();

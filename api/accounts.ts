@@ -1,0 +1,8 @@
+import * as calls from '@/contract/calls';
+
+import { readHook, writeHook } from './query';
+
+export const useRequestCode = writeHook(calls.requestCode, { inline: true });
+export const useVerifyCode = writeHook(calls.verifyCode, { inline: true });
+export const useAccount = readHook(calls.getAccount);
+export const useUpdateAccount = writeHook(calls.updateAccount);

@@ -1,0 +1,116 @@
+import { useEffect, useEffectEvent } from 'react';
+import { io, type Socket } from 'socket.io-client';
+import type { z } from 'zod';
+
+import { changedEventShape, type Topic, topicShape } from '@/contract/topics';
+
+import { refreshTopics } from './cache';
+import { connection } from './client';
+import { ApiError, UNREACHABLE } from './errors';
+
+type Listener = (payload: unknown) => void;
+
+/** Events to and from the backend. */
+export interface LiveChannel {
+  /** Returns the way to stop listening. The event `connect` comes with every new connection. */
+  on(event: string, listener: Listener): () => void;
+  /** Sends an event and resolves with the backend's acknowledgement. It fails at once while disconnected. */
+  request(event: string, payload: unknown): Promise<unknown>;
+}
+
+const ACKNOWLEDGE_WITHIN = 10_000;
+const LONGEST_BACKOFF = 15_000;
+const PAUSE_AFTER_REFUSAL = 3_000;
+/** Changes that arrive this close together cause one refresh. */
+const BURST = 100;
+
+const listeners = new Set<{ event: string; listener: Listener }>();
+const changedTopics = new Set<Topic>();
+let socket: Socket | undefined;
+
+/** The signed-in user's socket. Listeners stay through reconnections. */
+export const live: LiveChannel = {
+  on(event, listener) {
+    const entry = { event, listener };
+    listeners.add(entry);
+    return () => void listeners.delete(entry);
+  },
+  async request(event, payload) {
+    if (!socket?.connected) throw new ApiError(UNREACHABLE);
+    return socket
+      .timeout(ACKNOWLEDGE_WITHIN)
+      .emitWithAck(event, payload)
+      .catch(() => Promise.reject(new ApiError(UNREACHABLE)));
+  },
+};
+
+function announce(event: string, payload?: unknown): void {
+  for (const entry of [...listeners]) if (entry.event === event) entry.listener(payload);
+}
+
+function refreshSoon(topics: readonly Topic[]): void {
+  if (changedTopics.size === 0) {
+    setTimeout(() => {
+      void refreshTopics([...changedTopics]);
+      changedTopics.clear();
+    }, BURST);
+  }
+  for (const topic of topics) changedTopics.add(topic);
+}
+
+/** Connects as the token's user, and stays connected until the returned function is called. */
+export function openSocket(token: string): () => void {
+  const backend = connection();
+  const opened = io(backend.address, {
+    transports: ['websocket'],
+    auth: { token },
+    forceNew: true,
+    reconnectionDelayMax: LONGEST_BACKOFF,
+  });
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  opened.onAny(announce);
+  opened.on('changed', (payload) => {
+    // A newer backend may name a topic that this app does not know.
+    refreshSoon(changedEventShape.safeParse(payload).data?.topics ?? topicShape.options);
+  });
+  opened.on('connect', () => {
+    backend.onContact(true);
+    refreshSoon(topicShape.options);
+    announce('connect');
+  });
+  // socket.io retries by itself, except where the backend ended or refused the connection.
+  opened.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') opened.connect();
+    else if (opened.active) backend.onContact(false);
+  });
+  opened.on('connect_error', ({ message }) => {
+    if (message === 'server.signedOut') backend.onSignedOut();
+    else if (!opened.active) retry = setTimeout(() => opened.connect(), PAUSE_AFTER_REFUSAL);
+  });
+
+  socket = opened;
+  return () => {
+    clearTimeout(retry);
+    opened.disconnect();
+    socket = undefined;
+  };
+}
+
+/** Cuts the backoff short, for when the signal is known to be back. */
+export function reconnectNow(): void {
+  if (socket?.disconnected) socket.disconnect().connect();
+}
+
+/** Calls `handler` with each such event that fits `shape`, while the component is mounted. */
+export function useLiveEvent<Shape extends z.ZodType>(
+  event: string,
+  shape: Shape,
+  handler: (payload: z.output<Shape>) => void,
+): void {
+  const onEvent = useEffectEvent((payload: unknown) => {
+    const parsed = shape.safeParse(payload);
+    if (parsed.success) handler(parsed.data);
+  });
+  useEffect(() => live.on(event, (payload) => onEvent(payload)), [event]);
+}
