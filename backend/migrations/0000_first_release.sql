@@ -1,3 +1,4 @@
+CREATE TYPE "public"."cleaning_status" AS ENUM('pending', 'accepted', 'proposed', 'in_progress', 'done', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."property_kind" AS ENUM('rental', 'home', 'office');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'manager', 'cleaner');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
@@ -42,6 +43,82 @@ CREATE TABLE "invoices" (
 	"currency" text NOT NULL,
 	"paid_at" timestamp (3) with time zone,
 	CONSTRAINT "invoices_organisationId_month_unique" UNIQUE("organisation_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "cleaning_history" (
+	"cleaning_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cleaning_history_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"cleaner_id" uuid,
+	"details" jsonb,
+	CONSTRAINT "cleaning_history_cleaning_id_sequence_pk" PRIMARY KEY("cleaning_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "cleanings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"organisation_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"origin" text NOT NULL,
+	"status" "cleaning_status" NOT NULL,
+	"version" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"scheduled_start" timestamp (3) with time zone NOT NULL,
+	"day" date NOT NULL,
+	"duration_min" integer NOT NULL,
+	"moved_from" timestamp (3) with time zone,
+	"checkout_day" date,
+	"checkout_at" timestamp (3) with time zone,
+	"window_end" timestamp (3) with time zone NOT NULL,
+	"next_arrival" timestamp (3) with time zone,
+	"next_guests" integer,
+	"stay_start_day" date,
+	"reservation_code" text,
+	"series_id" uuid,
+	"series_day" date,
+	"series_offer" boolean NOT NULL,
+	"guests" integer NOT NULL,
+	"guests_estimated" boolean NOT NULL,
+	"pet" boolean NOT NULL,
+	"baby" boolean NOT NULL,
+	"note" text NOT NULL,
+	"extra_tasks" jsonb NOT NULL,
+	"set_by_hand" text[] NOT NULL,
+	"cleaner_id" uuid,
+	"self_assigned" boolean NOT NULL,
+	"declined_by" uuid[] NOT NULL,
+	"seen_at" timestamp (3) with time zone,
+	"remind_at" timestamp (3) with time zone,
+	"answer_by" timestamp (3) with time zone,
+	"proposed_start" timestamp (3) with time zone,
+	"proposal_note" text NOT NULL,
+	"proposed_at" timestamp (3) with time zone,
+	"proposed_from" text,
+	"alarms_rung" text[] NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"check_in_at" timestamp (3) with time zone,
+	"check_in_lat" double precision,
+	"check_in_lng" double precision,
+	"check_in_distance_m" double precision,
+	"check_in_place" text,
+	"check_in_received_at" timestamp (3) with time zone,
+	"finished_at" timestamp (3) with time zone,
+	"finish_received_at" timestamp (3) with time zone,
+	"condition_score" integer,
+	"incomplete" boolean NOT NULL,
+	CONSTRAINT "cleanings_proposed_has_start" CHECK ((status = 'proposed') = (proposed_start is not null)),
+	CONSTRAINT "cleanings_started_has_check_in" CHECK ((status in ('in_progress', 'done')) = (check_in_at is not null)),
+	CONSTRAINT "cleanings_done_has_finish" CHECK ((status = 'done') = (finished_at is not null)),
+	CONSTRAINT "cleanings_cancelled_has_reason" CHECK ((status = 'cancelled') = (cancel_reason is not null)),
+	CONSTRAINT "cleanings_score_of_five" CHECK (condition_score between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "days_off" (
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	CONSTRAINT "days_off_user_id_day_pk" PRIMARY KEY("user_id","day")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_counters" (
@@ -124,11 +201,18 @@ CREATE TABLE "memberships" (
 CREATE TABLE "organisations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"founder_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "organisations_one_a_founder" UNIQUE("founder_id")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cleaning_history" ADD CONSTRAINT "cleaning_history_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_cleaner_id_memberships_id_fk" FOREIGN KEY ("cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "days_off" ADD CONSTRAINT "days_off_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "backup_cleaners" ADD CONSTRAINT "backup_cleaners_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "backup_cleaners" ADD CONSTRAINT "backup_cleaners_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "manager_scopes" ADD CONSTRAINT "manager_scopes_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -140,13 +224,24 @@ ALTER TABLE "series" ADD CONSTRAINT "series_cleaner_id_memberships_id_fk" FOREIG
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "organisations" ADD CONSTRAINT "organisations_founder_id_users_id_fk" FOREIGN KEY ("founder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "cleanings_organisation_id_day_scheduled_start_id_index" ON "cleanings" USING btree ("organisation_id","day","scheduled_start","id");--> statement-breakpoint
+CREATE INDEX "cleanings_property_id_scheduled_start_index" ON "cleanings" USING btree ("property_id","scheduled_start");--> statement-breakpoint
+CREATE INDEX "cleanings_cleaner_id_day_index" ON "cleanings" USING btree ("cleaner_id","day") WHERE cleaner_id is not null;--> statement-breakpoint
+CREATE INDEX "cleanings_due_at_index" ON "cleanings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "cleanings_one_a_checkout_day" ON "cleanings" USING btree ("property_id","checkout_day") WHERE status <> 'cancelled' and checkout_day is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "cleanings_one_a_series_day" ON "cleanings" USING btree ("series_id","series_day") WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX "backup_cleaners_membership_id_index" ON "backup_cleaners" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "manager_scopes_property_id_index" ON "manager_scopes" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "properties_organisation_id_name_index" ON "properties" USING btree ("organisation_id","name");--> statement-breakpoint
+CREATE INDEX "properties_default_cleaner_id_index" ON "properties" USING btree ("default_cleaner_id");--> statement-breakpoint
 CREATE INDEX "series_property_id_index" ON "series" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "series_planned_through_index" ON "series" USING btree ("planned_through");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_organisation_id_index" ON "memberships" USING btree ("organisation_id");--> statement-breakpoint
+CREATE INDEX "memberships_invited_by_index" ON "memberships" USING btree ("invited_by");--> statement-breakpoint
+CREATE INDEX "memberships_invited_phone_index" ON "memberships" USING btree ("invited_phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_a_user" ON "memberships" USING btree ("organisation_id","user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_invitation_a_phone" ON "memberships" USING btree ("invited_phone","organisation_id") WHERE status = 'invited';
