@@ -1,1 +1,1 @@
-export default {};
+export default { refusals: { badTimeZone: 'Choose a time zone from the list.' } };

@@ -1,3 +1,19 @@
-import type { Capability } from '../platform/capability';
+import * as calls from '@/contract/calls';
 
-export const propertiesCapability: Capability = {};
+import { requireOrganiser } from '../access/rights';
+import type { Capability } from '../platform/capability';
+import { route } from '../platform/route';
+import { describeProperty } from './describe';
+import { listPropertyNames } from './list';
+import { loadProperty } from './load';
+
+export const propertiesCapability: Capability = {
+  routes: [
+    route(calls.getProperty, async ({ ctx, viewer, params }) =>
+      describeProperty(ctx, viewer, await loadProperty(ctx, params.propertyId)),
+    ),
+    route(calls.listPropertyNames, ({ ctx, viewer, params }) =>
+      listPropertyNames(ctx, requireOrganiser(viewer, params.organisationId)),
+    ),
+  ],
+};

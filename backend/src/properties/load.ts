@@ -4,10 +4,21 @@ import { requireOrganiserOf, requireOwner } from '../access/rights';
 import { properties, type PropertyRow } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
+import type { Transaction } from '../platform/transaction';
 import type { Viewer } from '../platform/viewer';
 
 export async function loadProperty(ctx: Context, propertyId: string): Promise<PropertyRow> {
   const [property] = await ctx.db.select().from(properties).where(eq(properties.id, propertyId));
+  return found(property);
+}
+
+/** The property, which nobody else can change until the transaction ends. */
+export async function lockProperty(tx: Transaction, propertyId: string): Promise<PropertyRow> {
+  const [property] = await tx.db
+    .select()
+    .from(properties)
+    .where(eq(properties.id, propertyId))
+    .for('no key update');
   return found(property);
 }
 

@@ -44,7 +44,7 @@ export const properties = pgTable(
     archivedAt: moment(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.organisationId, table.name)],
+  (table) => [index().on(table.organisationId, table.name), index().on(table.defaultCleanerId)],
 );
 export type PropertyRow = typeof properties.$inferSelect;
 
@@ -68,5 +68,8 @@ export const managerScopes = pgTable(
 export const backupCleaners = pgTable(
   'backup_cleaners',
   { propertyId: propertyReference(), membershipId: membershipReference(), rank: integer().notNull() },
-  (table) => [primaryKey({ columns: [table.propertyId, table.membershipId] })],
+  (table) => [
+    primaryKey({ columns: [table.propertyId, table.membershipId] }),
+    index().on(table.membershipId),
+  ],
 );

@@ -10,6 +10,10 @@ export const memberStatus = pgEnum('member_status', ['invited', 'active', 'remov
 export const organisations = pgTable('organisations', {
   id: primaryId(),
   name: text().notNull(),
+  /** Whose own organisation this is, for as long as they belong to it. A person has one at most. */
+  founderId: uuid()
+    .unique('organisations_one_a_founder')
+    .references(() => users.id, { onDelete: 'set null' }),
   createdAt: moment().notNull(),
 });
 
@@ -36,6 +40,8 @@ export const memberships = pgTable(
   (table) => [
     index().on(table.userId),
     index().on(table.organisationId),
+    index().on(table.invitedBy),
+    index().on(table.invitedPhone),
     uniqueIndex('memberships_one_a_user')
       .on(table.organisationId, table.userId)
       .where(sql`status = 'active'`),

@@ -1,0 +1,26 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import type { Colleague } from '@/contract/teams/shapes';
+
+const NAME = sql`coalesce(colleague_user.name, colleague.invited_name, colleague.invited_phone, colleague_user.phone)`;
+
+function aboutMember<Value>(value: SQL, membershipId: SQLWrapper): SQL<Value> {
+  // Nested, so that Drizzle keeps the column's table name even in a select from one table.
+  return sql<Value>`(
+    select ${value} from memberships colleague
+    left join users colleague_user on colleague_user.id = colleague.user_id
+    where colleague.id = ${sql`${membershipId}`})`;
+}
+
+/** What the others call the member in that column. Null for nobody, and for a deleted account. */
+export function colleagueName(membershipId: SQLWrapper): SQL<string | null> {
+  return aboutMember(NAME, membershipId);
+}
+
+/** The member in that column as the others see them. Null where the column is. */
+export function colleague(membershipId: SQLWrapper): SQL<Colleague | null> {
+  return aboutMember(
+    sql`json_build_object('id', colleague.id, 'name', ${NAME}, 'status', colleague.status)`,
+    membershipId,
+  );
+}

@@ -1,0 +1,81 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import type { Invitation, InvitationInput, Organisation } from '@/contract/teams/shapes';
+import { DAY } from '@/contract/time';
+
+import { users } from '../database/schema/accounts';
+import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
+import type { Context } from '../platform/context';
+import { enforceRate, type Rate } from '../platform/rate-limit';
+import { found, Refusal } from '../platform/refusal';
+import type { Transaction } from '../platform/transaction';
+import type { Member, Viewer } from '../platform/viewer';
+import { announceRights, listMembers } from './members';
+import { listOrganisations } from './organisations';
+import { storeScope } from './scopes';
+
+const INVITATIONS: Rate = { name: 'invitations', limit: 50, period: DAY };
+
+export function waitingFor(phone: string): SQL | undefined {
+  return and(eq(memberships.invitedPhone, phone), eq(memberships.status, 'invited'));
+}
+
+export function listInvitations(ctx: Context, phone: string): Promise<Invitation[]> {
+  return ctx.db
+    .select({
+      membershipId: memberships.id,
+      organisationName: organisations.name,
+      inviterName: users.name,
+      role: memberships.role,
+    })
+    .from(memberships)
+    .innerJoin(organisations, eq(organisations.id, memberships.organisationId))
+    .leftJoin(users, eq(users.id, memberships.invitedBy))
+    .where(waitingFor(phone))
+    .orderBy(memberships.createdAt);
+}
+
+export async function invite(
+  tx: Transaction,
+  viewer: Viewer,
+  inviter: Member,
+  { phone, name, role, propertyIds }: InvitationInput,
+): Promise<MembershipRow> {
+  const [joined] = await listMembers(tx, inviter, eq(users.phone, phone));
+  if (joined) throw new Refusal(409, 'teams.alreadyMember', { name: joined.name });
+  await enforceRate(tx, INVITATIONS, viewer.userId, 'teams.tooManyInvitations');
+
+  const [invited] = await tx.db
+    .insert(memberships)
+    .values({
+      organisationId: inviter.organisationId,
+      role,
+      status: 'invited',
+      invitedPhone: phone,
+      invitedName: name || null,
+      invitedBy: viewer.userId,
+      createdAt: tx.now,
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (!invited) throw new Refusal(409, 'teams.alreadyInvited');
+  if (role === 'manager') await storeScope(tx, invited.id, propertyIds);
+  announceRights(tx, invited);
+  return invited;
+}
+
+export async function acceptInvitation(
+  tx: Transaction,
+  viewer: Viewer,
+  membershipId: string,
+): Promise<Organisation> {
+  const thisOne = eq(memberships.id, membershipId);
+  const [joined] = await tx.db
+    .update(memberships)
+    .set({ userId: viewer.userId, status: 'active' })
+    .where(and(thisOne, waitingFor(viewer.phone)))
+    .returning();
+  if (joined) announceRights(tx, joined);
+  const [organisation] = await listOrganisations(tx, viewer.userId, thisOne);
+  return found(organisation);
+}

@@ -1,0 +1,73 @@
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+
+import type { TeamMember } from '@/contract/teams/shapes';
+
+import { users } from '../database/schema/accounts';
+import { managerScopes } from '../database/schema/properties';
+import { type MembershipRow, memberships } from '../database/schema/teams';
+import type { Context } from '../platform/context';
+import { found, Refusal } from '../platform/refusal';
+import type { Transaction } from '../platform/transaction';
+import type { Member } from '../platform/viewer';
+import { colleagueName } from './colleagues';
+
+/** Joined or invited: either can be given jobs. */
+export const inTeam = ne(memberships.status, 'removed');
+
+export async function listMembers(ctx: Context, reader: Member, only?: SQL): Promise<TeamMember[]> {
+  const members = await ctx.db
+    .select({
+      id: memberships.id,
+      name: sql<string>`${colleagueName(memberships.id)}`,
+      phone: sql<string>`coalesce(${users.phone}, ${memberships.invitedPhone})`,
+      role: memberships.role,
+      status: memberships.status,
+      completedCount: sql<number>`coalesce(${users.completedCount}, 0)`,
+      propertyIds: sql<string[]>`array(
+        select ${managerScopes.propertyId} from ${managerScopes} where ${and(
+          eq(managerScopes.membershipId, memberships.id),
+          reader.role === 'owner' ? undefined : inArray(managerScopes.propertyId, reader.propertyIds),
+        )})`,
+    })
+    .from(memberships)
+    .leftJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.organisationId, reader.organisationId), inTeam, only));
+  return members.sort((a, b) => a.name.localeCompare(b.name));
+}
+
+export async function describeMember(
+  ctx: Context,
+  reader: Member,
+  membershipId: string,
+): Promise<TeamMember> {
+  const [member] = await listMembers(ctx, reader, eq(memberships.id, membershipId));
+  return found(member);
+}
+
+/** Refuses unless all of them are in the team, and keeps them there until the transaction ends. */
+export async function holdTeamMembers(
+  tx: Transaction,
+  organisationId: string,
+  membershipIds: string[],
+): Promise<MembershipRow[]> {
+  const members = await tx.db
+    .select()
+    .from(memberships)
+    .where(
+      and(inArray(memberships.id, membershipIds), eq(memberships.organisationId, organisationId), inTeam),
+    )
+    .for('share');
+  if (members.length < new Set(membershipIds).size) throw new Refusal(409, 'teams.notInTeam');
+  return members;
+}
+
+/** Shows the organisers the change, and has the member's own apps connect again with their new rights. */
+export function announceRights(
+  tx: Transaction,
+  { organisationId, userId }: Pick<MembershipRow, 'organisationId' | 'userId'>,
+): void {
+  tx.afterCommit(() => {
+    tx.live.refresh({ organisationIds: [organisationId] }, ['team', 'properties', 'cleanings']);
+    if (userId) tx.live.disconnect({ userIds: [userId] });
+  });
+}

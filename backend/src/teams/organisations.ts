@@ -1,0 +1,57 @@
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+
+import type { Organisation } from '@/contract/teams/shapes';
+
+import { managerScopes, properties } from '../database/schema/properties';
+import { memberships, organisations } from '../database/schema/teams';
+import type { Context } from '../platform/context';
+import { found } from '../platform/refusal';
+import type { Transaction } from '../platform/transaction';
+import type { Viewer } from '../platform/viewer';
+import { announceRights } from './members';
+
+export function listOrganisations(ctx: Context, userId: string, only?: SQL): Promise<Organisation[]> {
+  return ctx.db
+    .select({
+      id: organisations.id,
+      name: organisations.name,
+      role: memberships.role,
+      membershipId: memberships.id,
+      own: sql<boolean>`${organisations.founderId} is not distinct from ${memberships.userId}`,
+      propertyCount: sql<number>`(
+        select count(*)::int from ${properties}
+        where ${memberships.role} <> 'cleaner'
+          and ${eq(properties.organisationId, organisations.id)} and ${isNull(properties.archivedAt)}
+          and (${memberships.role} = 'owner' or ${properties.id} in (
+            select ${managerScopes.propertyId} from ${managerScopes}
+            where ${eq(managerScopes.membershipId, memberships.id)})))`,
+    })
+    .from(memberships)
+    .innerJoin(organisations, eq(organisations.id, memberships.organisationId))
+    .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active'), only))
+    .orderBy(memberships.createdAt, organisations.name);
+}
+
+/** The viewer's own organisation, which is made the first time that they need it. */
+export async function ownOrganisation(tx: Transaction, viewer: Viewer, name?: string): Promise<Organisation> {
+  const { userId } = viewer;
+  const [created] = await tx.db
+    .insert(organisations)
+    .values({ name: name ?? viewer.name ?? viewer.phone, founderId: userId, createdAt: tx.now })
+    .onConflictDoNothing()
+    .returning();
+  if (created) {
+    const founder = { organisationId: created.id, userId };
+    await tx.db
+      .insert(memberships)
+      .values({ ...founder, role: 'owner', status: 'active', createdAt: tx.now });
+    announceRights(tx, founder);
+  }
+  const [own] = await listOrganisations(tx, userId, eq(organisations.founderId, userId));
+  return found(own);
+}
+
+export async function renameOrganisation(ctx: Context, organisationId: string, name: string): Promise<void> {
+  await ctx.db.update(organisations).set({ name }).where(eq(organisations.id, organisationId));
+  ctx.live.refresh({ organisationIds: [organisationId] }, ['organisations']);
+}
