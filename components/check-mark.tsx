@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { radius, type Tone, useTheme } from './theme';
+
+/** The ring that fills with a tick. Its row or card carries the role. */
+export function CheckMark({ checked, tone = 'primary' }: { checked: boolean; tone?: Tone }): ReactElement {
+  const { color, tones } = useTheme();
+  return (
+    <View
+      style={[
+        styles.mark,
+        checked ? { backgroundColor: tones[tone].solid } : { borderWidth: 1.5, borderColor: color.muted },
+      ]}
+    >
+      {checked && <Icon name="checkmark-sharp" size={16} tone="onSolid" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { width: 22, height: 22, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+});

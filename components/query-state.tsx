@@ -1,0 +1,80 @@
+import type { FetchStatus } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError, errorSentence } from '@/api/errors';
+
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { Spinner } from './spinner';
+import { Text } from './text';
+
+const SLOW_AFTER_MS = 10_000;
+
+interface QueryStateProps<Data> {
+  query: { data: Data | undefined; error: unknown; fetchStatus: FetchStatus; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, even if old, and otherwise why there is none and what to do. */
+export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const { data, error } = query;
+  // The one error that outranks a saved copy: the server says that it is no longer theirs to see.
+  if (error instanceof ApiError && (error.status === 403 || error.status === 404)) {
+    return (
+      <EmptyState
+        picture="key"
+        title={t('common.unavailable.title')}
+        message={t('common.unavailable.message')}
+      />
+    );
+  }
+  if (data !== undefined) return children(data);
+
+  const retry = { label: t('common.retry'), onPress: () => query.refetch() };
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState picture="offline" title={t('common.offline.title')} message={t('common.offline.message')} />
+    );
+  }
+  if (error && query.fetchStatus === 'idle') {
+    const unreachable = error instanceof ApiError && error.status === undefined;
+    return (
+      <EmptyState
+        picture={unreachable ? 'offline' : 'error'}
+        title={t('common.loadFailed')}
+        message={errorSentence(t, error)}
+        action={retry}
+      />
+    );
+  }
+  return <Waiting onRetry={retry.onPress} />;
+}
+
+function Waiting({ onRetry }: { onRetry: () => unknown }): ReactElement {
+  const { t } = useTranslation();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    if (slow) return;
+    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [slow]);
+
+  const retry = (): void => {
+    setSlow(false);
+    onRetry();
+  };
+  return (
+    <Spinner>
+      {slow && (
+        <>
+          <Text tone="muted" center>
+            {t('common.slow')}
+          </Text>
+          <Button compact variant="outline" icon="refresh" label={t('common.retry')} onPress={retry} />
+        </>
+      )}
+    </Spinner>
+  );
+}

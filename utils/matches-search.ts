@@ -1,0 +1,16 @@
+function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replaceAll('’', "'")
+    .replaceAll('ß', 'ss');
+}
+
+/** Whether every word of a search is somewhere in the texts, whatever the case and the accents. */
+export function matchesSearch(search: string, ...texts: (string | null | undefined)[]): boolean {
+  const searched = fold(texts.join(' '));
+  return fold(search)
+    .split(/\s+/)
+    .every((word) => searched.includes(word));
+}
