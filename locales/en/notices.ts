@@ -1,1 +1,5 @@
-export default {};
+export default {
+  refusals: {
+    smsLimit: 'This organisation has reached its limit of {{limit}} SMS a day. Try again tomorrow.',
+  },
+};

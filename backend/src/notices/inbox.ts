@@ -1,0 +1,71 @@
+import { and, desc, eq, lt, lte, not } from 'drizzle-orm';
+
+import type { CallRequest, CallResponse } from '@/contract/call';
+import type * as calls from '@/contract/calls';
+
+import { notices } from '../database/schema/notices';
+import type { Context } from '../platform/context';
+import { after, DAY } from '@/contract/time';
+import { presentNotices } from './present';
+
+const PAGE_SIZE = 30;
+const MOST_COUNTED = 100;
+const KEPT_FOR = 90 * DAY;
+
+export async function listNotices(
+  ctx: Context,
+  userId: string,
+  before: number | undefined,
+): Promise<CallResponse<typeof calls.listNotices>> {
+  const rows = await ctx.db
+    .select()
+    .from(notices)
+    .where(and(eq(notices.userId, userId), before ? lt(notices.serial, before) : undefined))
+    .orderBy(desc(notices.serial))
+    .limit(PAGE_SIZE + 1);
+  const page = rows.slice(0, PAGE_SIZE);
+  const last = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
+  return { notices: await presentNotices(ctx, page), nextBefore: last?.serial ?? null };
+}
+
+export async function findUnread(
+  ctx: Context,
+  userId: string,
+): Promise<CallResponse<typeof calls.getUnreadNotices>> {
+  const unread = and(eq(notices.userId, userId), not(notices.read));
+  const counted = ctx.db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(unread)
+    .limit(MOST_COUNTED)
+    .as('counted');
+  const rows = await ctx.db
+    .select({ notice: notices, count: ctx.db.$count(counted) })
+    .from(notices)
+    .where(unread)
+    .orderBy(desc(notices.serial))
+    .limit(1);
+  const [newest = null] = await presentNotices(
+    ctx,
+    rows.map(({ notice }) => notice),
+  );
+  return { count: rows[0]?.count ?? 0, newest };
+}
+
+export async function markRead(
+  ctx: Context,
+  userId: string,
+  { noticeId, andEarlier }: CallRequest<typeof calls.markNoticesRead>['body'],
+): Promise<void> {
+  const named = eq(notices.id, noticeId);
+  const upToIt = lte(notices.serial, ctx.db.select({ serial: notices.serial }).from(notices).where(named));
+  await ctx.db
+    .update(notices)
+    .set({ read: true })
+    .where(and(eq(notices.userId, userId), not(notices.read), andEarlier ? upToIt : named));
+  ctx.live.refresh({ userIds: [userId] }, ['notices']);
+}
+
+export async function forgetOldNotices(ctx: Context): Promise<void> {
+  await ctx.db.delete(notices).where(lt(notices.createdAt, after(ctx.clock.now(), -KEPT_FOR)));
+}

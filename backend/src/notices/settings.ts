@@ -1,0 +1,52 @@
+import { eq, sql } from 'drizzle-orm';
+
+import {
+  channelsFor,
+  type ChosenChannels,
+  noticeGroup,
+  type NoticeSettings,
+} from '@/contract/notices/settings';
+
+import { users } from '../database/schema/accounts';
+import { noticeSettings } from '../database/schema/notices';
+import type { Context } from '../platform/context';
+import { found } from '../platform/refusal';
+
+/** Each person's settings, with the defaults filled in. */
+export async function findSettings(ctx: Context, userIds: string[]): Promise<Map<string, NoticeSettings>> {
+  const rows = await ctx.db
+    .select({ id: users.id, email: users.email, chosen: noticeSettings })
+    .from(users)
+    .leftJoin(noticeSettings, eq(noticeSettings.userId, users.id))
+    .where(sql`${users.id} = any(${sql.param(userIds)})`);
+  return new Map(
+    rows.map(({ id, email, chosen }) => {
+      const channels = Object.fromEntries(
+        noticeGroup.options.map((group) => [
+          group,
+          channelsFor(group, chosen?.channels ?? {}, email !== null),
+        ]),
+      ) as NoticeSettings['channels'];
+      return [id, { channels, quietForAll: chosen?.quietForAll ?? false }];
+    }),
+  );
+}
+
+export async function loadSettings(ctx: Context, userId: string): Promise<NoticeSettings> {
+  return found((await findSettings(ctx, [userId])).get(userId));
+}
+
+export async function changeSettings(
+  ctx: Context,
+  userId: string,
+  { channels = {}, quietForAll }: { channels?: ChosenChannels; quietForAll?: boolean },
+): Promise<NoticeSettings> {
+  await ctx.db
+    .insert(noticeSettings)
+    .values({ userId, channels, quietForAll })
+    .onConflictDoUpdate({
+      target: noticeSettings.userId,
+      set: { channels: sql`${noticeSettings.channels} || excluded.channels`, quietForAll },
+    });
+  return loadSettings(ctx, userId);
+}

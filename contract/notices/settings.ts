@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+/** The ways to reach somebody whose app is closed. */
+export const channelShape = z.enum(['sms', 'email']);
+export type Channel = z.infer<typeof channelShape>;
+
+export const noticeGroup = z.enum([
+  'offers',
+  'changes',
+  'proposals',
+  'reminders',
+  'alerts',
+  'calendars',
+  'details',
+  'progress',
+  'supplies',
+  'team',
+  'recruiting',
+  'chat',
+]);
+export type NoticeGroup = z.infer<typeof noticeGroup>;
+
+/** Where not hearing could cost a cleaning. The rest stay in the app until their reader asks for more. */
+const SENT_BY_DEFAULT: NoticeGroup[] = ['offers', 'changes', 'proposals', 'reminders', 'alerts', 'calendars'];
+
+const channels = z.array(channelShape).max(channelShape.options.length);
+
+/** Only the groups that a person has changed. */
+export const chosenChannelsShape = z.partialRecord(noticeGroup, channels);
+export type ChosenChannels = z.infer<typeof chosenChannelsShape>;
+
+export const noticeSettingsShape = z.object({
+  channels: z.record(noticeGroup, channels),
+  /** Every message waits out quiet hours, and not only reminders. */
+  quietForAll: z.boolean(),
+});
+export type NoticeSettings = z.infer<typeof noticeSettingsShape>;
+
+export function channelsFor(group: NoticeGroup, chosen: ChosenChannels, hasEmail: boolean): Channel[] {
+  const wanted = chosen[group] ?? (SENT_BY_DEFAULT.includes(group) ? ['email'] : []);
+  // Without an address, what would go by e-mail goes by SMS, so that removing one silences nothing.
+  return [...new Set(wanted.map((channel) => (hasEmail ? channel : 'sms')))];
+}
