@@ -121,6 +121,64 @@ CREATE TABLE "days_off" (
 	CONSTRAINT "days_off_user_id_day_pk" PRIMARY KEY("user_id","day")
 );
 --> statement-breakpoint
+CREATE TABLE "issues" (
+	"cleaning_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"organisation_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"cleaner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"note" text NOT NULL,
+	"media_id" uuid,
+	"late" boolean NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "issues_cleaning_id_id_pk" PRIMARY KEY("cleaning_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_actions" (
+	"cleaning_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "job_actions_cleaning_id_id_pk" PRIMARY KEY("cleaning_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"cleaning_id" uuid PRIMARY KEY NOT NULL,
+	"rooms" jsonb NOT NULL,
+	"done_task_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"score" integer,
+	"awaited_media_ids" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "job_runs_score_of_five" CHECK (score between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "late_work" (
+	"cleaning_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "late_work_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"cleaner_id" uuid NOT NULL,
+	"work" jsonb NOT NULL,
+	"done_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "late_work_cleaning_id_sequence_pk" PRIMARY KEY("cleaning_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"cleaning_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"cleaner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"step" text NOT NULL,
+	"task_id" uuid,
+	"late" boolean NOT NULL,
+	"server_timestamp" timestamp (3) with time zone NOT NULL,
+	"folder" text NOT NULL,
+	"content_type" text NOT NULL,
+	"bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"thumbnail_bytes" integer,
+	CONSTRAINT "media_cleaning_id_id_pk" PRIMARY KEY("cleaning_id","id"),
+	CONSTRAINT "media_of_a_task_names_it" CHECK ((step = 'task') = (task_id is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "notice_settings" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"channels" jsonb NOT NULL,
@@ -247,6 +305,12 @@ ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_property_id_properties_id_fk" 
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_cleaner_id_memberships_id_fk" FOREIGN KEY ("cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "days_off" ADD CONSTRAINT "days_off_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_actions" ADD CONSTRAINT "job_actions_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_runs" ADD CONSTRAINT "job_runs_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_work" ADD CONSTRAINT "late_work_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_settings" ADD CONSTRAINT "notice_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -272,6 +336,8 @@ CREATE INDEX "cleanings_cleaner_id_day_index" ON "cleanings" USING btree ("clean
 CREATE INDEX "cleanings_due_at_index" ON "cleanings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_checkout_day" ON "cleanings" USING btree ("property_id","checkout_day") WHERE status <> 'cancelled' and checkout_day is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_series_day" ON "cleanings" USING btree ("series_id","series_day") WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX "issues_property_id_index" ON "issues" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "issues_organisation_id_reported_at_index" ON "issues" USING btree ("organisation_id","reported_at") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "notices_user_id_serial_index" ON "notices" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","serial") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notices_due" ON "notices" USING btree ("user_id","due_at") WHERE due_at is not null;--> statement-breakpoint
