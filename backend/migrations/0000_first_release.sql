@@ -45,6 +45,74 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_organisationId_month_unique" UNIQUE("organisation_id","month")
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"source_id" uuid NOT NULL,
+	"external_uid" text NOT NULL,
+	"kind" text NOT NULL,
+	"range" boolean NOT NULL,
+	"state" text NOT NULL,
+	"check_in" date NOT NULL,
+	"listed_from" date NOT NULL,
+	"check_out" date NOT NULL,
+	"check_in_time" text,
+	"check_out_time" text,
+	"guests" integer,
+	"pet" boolean NOT NULL,
+	"baby" boolean NOT NULL,
+	"reservation_code" text,
+	"guests_by_hand" integer,
+	"pet_by_hand" boolean,
+	"baby_by_hand" boolean,
+	"cleaning_by_hand" boolean,
+	"echo" boolean NOT NULL,
+	"uncovered_at" timestamp (3) with time zone,
+	"turnovers" jsonb NOT NULL,
+	"cut_short_on" date,
+	"cleaning_id" uuid,
+	CONSTRAINT "bookings_end_after_start" CHECK (check_out >= check_in)
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"organisation_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"booking_id" uuid,
+	"kind" text NOT NULL,
+	"day" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_sources" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"organisation_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"link" text,
+	"host" text,
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"poll_minute" integer NOT NULL,
+	"next_poll_at" timestamp (3) with time zone NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"last_fetch_at" timestamp (3) with time zone,
+	"last_sync_at" timestamp (3) with time zone,
+	"digest" text,
+	"unreadable" integer DEFAULT 0 NOT NULL,
+	"last_error" text,
+	"failing_since" timestamp (3) with time zone,
+	"failure_told" boolean DEFAULT false NOT NULL,
+	"emptiness" text,
+	CONSTRAINT "calendar_sources_propertyId_fingerprint_unique" UNIQUE("property_id","fingerprint"),
+	CONSTRAINT "calendar_sources_feed_has_link" CHECK ((kind = 'ical') = (link is not null and host is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "host_leases" (
+	"host" text PRIMARY KEY NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cleaning_history" (
 	"cleaning_id" uuid NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cleaning_history_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -300,6 +368,12 @@ CREATE TABLE "organisations" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_source_id_calendar_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."calendar_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_source_id_calendar_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."calendar_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_sources" ADD CONSTRAINT "calendar_sources_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleaning_history" ADD CONSTRAINT "cleaning_history_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -330,6 +404,15 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_users_id_fk" FO
 ALTER TABLE "organisations" ADD CONSTRAINT "organisations_founder_id_users_id_fk" FOREIGN KEY ("founder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "bookings_source_id_check_out_index" ON "bookings" USING btree ("source_id","check_out");--> statement-breakpoint
+CREATE INDEX "bookings_cleaning_id_index" ON "bookings" USING btree ("cleaning_id");--> statement-breakpoint
+CREATE INDEX "calendar_questions_organisation_id_day_index" ON "calendar_questions" USING btree ("organisation_id","day");--> statement-breakpoint
+CREATE INDEX "calendar_questions_property_id_index" ON "calendar_questions" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "calendar_questions_source_id_index" ON "calendar_questions" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "calendar_questions_booking_id_index" ON "calendar_questions" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "calendar_sources_organisation_id_index" ON "calendar_sources" USING btree ("organisation_id");--> statement-breakpoint
+CREATE INDEX "calendar_sources_next_poll_at_index" ON "calendar_sources" USING btree ("next_poll_at");--> statement-breakpoint
+CREATE INDEX "calendar_sources_failing" ON "calendar_sources" USING btree ("organisation_id","failing_since") WHERE failing_since is not null;--> statement-breakpoint
 CREATE INDEX "cleanings_organisation_id_day_scheduled_start_id_index" ON "cleanings" USING btree ("organisation_id","day","scheduled_start","id");--> statement-breakpoint
 CREATE INDEX "cleanings_property_id_scheduled_start_index" ON "cleanings" USING btree ("property_id","scheduled_start");--> statement-breakpoint
 CREATE INDEX "cleanings_cleaner_id_day_index" ON "cleanings" USING btree ("cleaner_id","day") WHERE cleaner_id is not null;--> statement-breakpoint
