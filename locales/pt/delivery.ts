@@ -1,1 +1,32 @@
-export default {};
+export default {
+  invitation:
+    '{{person}} enviou-lhe um convite para {{organisation}} no Stayswept. Entre com este número: {{link}}',
+  invitationToTeam:
+    '{{organisation}} enviou-lhe um convite para a equipa no Stayswept. Entre com este número: {{link}}',
+  sms: { answer: 'Responder: {{link}}' },
+  moreNotices_one: 'Há mais {{count}} aviso na aplicação.',
+  moreNotices_other: 'Há mais {{count}} avisos na aplicação.',
+  mail: {
+    subjectWithMore: '{{title}} (+{{more}})',
+    answer: 'Ver e responder',
+    open: 'Abrir no Stayswept',
+    localTimes: 'As horas são as da propriedade.',
+    settings: 'Escolher o que lhe é enviado',
+  },
+  link: {
+    title_one: 'Oferta de serviço',
+    title_other: '{{count}} ofertas de serviço',
+    acceptAll: 'Aceitar as {{total}}',
+    answeredTitle: 'Obrigado, está tudo respondido',
+    answeredMessage:
+      'O organizador já tem a sua resposta. A agenda, as listas de tarefas e os códigos de acesso estão na aplicação.',
+    endedTitle: 'Já não há nada para responder aqui',
+    endedMessage:
+      'As ofertas desta ligação foram respondidas, alteradas ou retiradas. Procure uma mensagem mais recente ou veja os seus serviços na aplicação.',
+    openApp: 'Abrir o Stayswept',
+  },
+  refusals: {
+    linkEnded:
+      'Esta ligação já não permite responder a essa oferta. Procure uma mensagem mais recente ou abra a aplicação.',
+  },
+};

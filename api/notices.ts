@@ -1,0 +1,19 @@
+import * as calls from '@/contract/calls';
+
+import { queryClient } from './cache';
+import { keyOf, pagedHook, readHook, writeHook } from './query';
+
+export const useNotices = pagedHook(calls.listNotices, {
+  items: (page) => page.notices,
+  next: ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
+  offline: true,
+});
+export const useUnreadNotices = readHook(calls.getUnreadNotices);
+export const useMarkNoticesRead = writeHook(calls.markNoticesRead);
+export const useNoticeSettings = readHook(calls.getNoticeSettings);
+export const useUpdateNoticeSettings = writeHook(calls.updateNoticeSettings, {
+  onSuccess: (settings) => queryClient.setQueryData(keyOf(calls.getNoticeSettings), settings),
+});
+export const useRequestEmailCode = writeHook(calls.requestEmailCode, { inline: true });
+export const useVerifyEmail = writeHook(calls.verifyEmail, { inline: true });
+export const useRemoveEmail = writeHook(calls.removeEmail);
