@@ -90,7 +90,7 @@ export async function request<C extends Call>(
     if (error instanceof ApiError) {
       backend.onContact(error.status !== UNREACHABLE);
       // A late reply to an earlier session must not end the present one.
-      if (error.status === 401 && !call.open && token === backend.token()) backend.onSignedOut();
+      if (error.status === 401 && !call.open && token && token === backend.token()) backend.onSignedOut();
     }
     throw error;
   }

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { initReactI18next } from 'react-i18next';
 
 import { type Language, language as languageShape } from '@/contract/shapes';
+import { declareLanguage } from '@/device/host';
 import en from '@/locales/en';
 import { translationOptions, withManyForms } from '@/locales/options';
 
@@ -25,6 +26,7 @@ export const i18n = createInstance({
   resources: { en: { translation: en } },
 });
 void i18n.use(initReactI18next).init();
+i18n.on('languageChanged', declareLanguage);
 
 /** Shows the app in that language, now and on the sign-in screen of later launches. */
 export async function showLanguage(language: Language): Promise<void> {
@@ -42,8 +44,4 @@ export async function deviceLanguage(): Promise<Language> {
     ...getLocales().map(({ languageCode }) => languageCode),
   ];
   return candidates.map((code) => languageShape.safeParse(code).data).find(Boolean) ?? 'en';
-}
-
-export function useLanguage(): Language {
-  return languageShape.parse(useTranslation().i18n.language);
 }

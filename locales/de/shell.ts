@@ -56,6 +56,11 @@ export default {
     phone: 'Handynummer',
     phoneHint: 'Wir senden Ihnen einen Code per SMS. Neu hier? So entsteht Ihr Konto.',
     sendCode: 'Code senden',
+    steps: {
+      checkout: 'Gäste reisen ab',
+      accepted: 'Reinigungskraft sagt zu',
+      ready: 'Fertig, mit Fotos',
+    },
   },
   code: {
     title: 'Code eingeben',
@@ -73,7 +78,6 @@ export default {
   },
   welcome: {
     title: 'Willkommen bei Stayswept',
-    question: 'Was haben Sie vor? Sie können jederzeit wechseln.',
     organiser: {
       title: 'Ich organisiere Reinigungen',
       body: 'Für Gastgeber, Verwaltungen und Reinigungsfirmen',
@@ -87,5 +91,8 @@ export default {
     nameHint: 'Ihn sehen die Personen, mit denen Sie arbeiten.',
     submit: 'Loslegen',
     otherNumber: 'Andere Nummer verwenden',
+    question: 'Was haben Sie vor?',
+    canSwitch: 'Sie können jederzeit wechseln.',
   },
+  offline: 'Keine Verbindung · neuer Versuch läuft',
 };

@@ -56,6 +56,11 @@ export default {
     phone: 'Mobile number',
     phoneHint: 'We’ll text you a code. New here? This creates your account.',
     sendCode: 'Send me a code',
+    steps: {
+      checkout: 'Guests check out',
+      accepted: 'A cleaner accepts',
+      ready: 'Ready, with photos',
+    },
   },
   code: {
     title: 'Enter your code',
@@ -72,7 +77,6 @@ export default {
   },
   welcome: {
     title: 'Welcome to Stayswept',
-    question: 'What brings you here? You can switch at any time.',
     organiser: {
       title: 'I organise cleanings',
       body: 'For hosts, managers and cleaning firms',
@@ -86,5 +90,8 @@ export default {
     nameHint: 'The people you work with will see it.',
     submit: 'Get started',
     otherNumber: 'Use another number',
+    question: 'What brings you here?',
+    canSwitch: 'You can switch at any time.',
   },
+  offline: 'No connection · trying again',
 };

@@ -56,6 +56,11 @@ export default {
     phone: 'Número de móvil',
     phoneHint: 'Te enviaremos un código por SMS. ¿Es tu primera vez? Así se crea tu cuenta.',
     sendCode: 'Enviarme un código',
+    steps: {
+      checkout: 'Los huéspedes se van',
+      accepted: 'Un profesional acepta',
+      ready: 'Listo, con fotos',
+    },
   },
   code: {
     title: 'Introduce tu código',
@@ -72,7 +77,6 @@ export default {
   },
   welcome: {
     title: 'Te damos la bienvenida',
-    question: '¿Qué te trae por aquí? Puedes cambiarlo cuando quieras.',
     organiser: {
       title: 'Organizo limpiezas',
       body: 'Para anfitriones, gestores y empresas de limpieza',
@@ -86,5 +90,8 @@ export default {
     nameHint: 'Lo verán las personas con las que trabajes.',
     submit: 'Empezar',
     otherNumber: 'Usar otro número',
+    question: '¿Qué te trae por aquí?',
+    canSwitch: 'Puedes cambiarlo cuando quieras.',
   },
+  offline: 'Sin conexión · reintentando',
 };

@@ -56,6 +56,11 @@ export default {
     phone: 'Numéro de mobile',
     phoneHint: 'Nous vous envoyons un code par SMS. Première visite ? Votre compte sera créé.',
     sendCode: 'Recevoir un code',
+    steps: {
+      checkout: 'Les voyageurs partent',
+      accepted: 'Un agent accepte',
+      ready: 'Prêt, photos à l’appui',
+    },
   },
   code: {
     title: 'Saisissez votre code',
@@ -72,7 +77,6 @@ export default {
   },
   welcome: {
     title: 'Bienvenue sur Stayswept',
-    question: 'Qu’est-ce qui vous amène ? Vous pourrez changer à tout moment.',
     organiser: {
       title: 'J’organise des ménages',
       body: 'Pour les hôtes, conciergeries et sociétés de ménage',
@@ -86,5 +90,8 @@ export default {
     nameHint: 'Les personnes avec qui vous travaillez le verront.',
     submit: 'Commencer',
     otherNumber: 'Utiliser un autre numéro',
+    question: 'Qu’est-ce qui vous amène ?',
+    canSwitch: 'Vous pourrez changer à tout moment.',
   },
+  offline: 'Pas de connexion · nouvel essai en cours',
 };

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  subtitle: {
+    organiser: 'Stai organizzando',
+    cleaner: 'Stai facendo pulizie',
+  },
+  changeName: 'Cambia il tuo nome',
+  language: 'Lingua',
+  notificationsHint: 'SMS, e-mail e ore di silenzio',
+  profileHint: 'Cosa vedono gli organizzatori in zona',
+  organisation: 'Organizzazione',
+  account: 'Account',
+  switchTo: {
+    organiser: {
+      title: 'Passa a organizzare',
+      hint: 'Gestisci immobili e un team',
+    },
+    cleaner: {
+      title: 'Passa alle pulizie',
+      hint: 'Vedi e svolgi i tuoi lavori',
+    },
+  },
+  signOut: {
+    action: 'Esci',
+    question: 'Vuoi uscire?',
+    consequence: 'Ti servirà un nuovo codice per accedere di nuovo.',
+  },
+  version: 'Stayswept {{version}}',
+  credits: 'Nomi dei luoghi da GeoNames, con licenza CC BY 4.0',
+};

@@ -56,6 +56,11 @@ export default {
     phone: 'Numero di cellulare',
     phoneHint: 'Ti invieremo un codice via SMS. È la prima volta? Così crei il tuo account.',
     sendCode: 'Inviami un codice',
+    steps: {
+      checkout: 'Gli ospiti partono',
+      accepted: 'Un addetto accetta',
+      ready: 'Pronto, con le foto',
+    },
   },
   code: {
     title: 'Inserisci il codice',
@@ -72,7 +77,6 @@ export default {
   },
   welcome: {
     title: 'Ti diamo il benvenuto',
-    question: 'Cosa ti porta qui? Puoi cambiare quando vuoi.',
     organiser: {
       title: 'Organizzo pulizie',
       body: 'Per host, gestori e imprese di pulizie',
@@ -86,5 +90,8 @@ export default {
     nameHint: 'Lo vedranno le persone con cui lavori.',
     submit: 'Inizia',
     otherNumber: 'Usa un altro numero',
+    question: 'Cosa ti porta qui?',
+    canSwitch: 'Puoi cambiare quando vuoi.',
   },
+  offline: 'Nessuna connessione · nuovo tentativo',
 };

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  subtitle: {
+    organiser: 'Está a organizar',
+    cleaner: 'Está a fazer limpezas',
+  },
+  changeName: 'Alterar o seu nome',
+  language: 'Idioma',
+  notificationsHint: 'SMS, e-mail e horas de silêncio',
+  profileHint: 'O que veem os organizadores por perto',
+  organisation: 'Organização',
+  account: 'Conta',
+  switchTo: {
+    organiser: {
+      title: 'Passar a organizar',
+      hint: 'Faça a gestão de propriedades e de uma equipa',
+    },
+    cleaner: {
+      title: 'Passar a fazer limpezas',
+      hint: 'Veja e faça os seus próprios serviços',
+    },
+  },
+  signOut: {
+    action: 'Terminar sessão',
+    question: 'Terminar sessão?',
+    consequence: 'Vai precisar de um novo código para voltar a entrar.',
+  },
+  version: 'Stayswept {{version}}',
+  credits: 'Nomes de locais do GeoNames, sob licença CC BY 4.0',
+};

@@ -56,6 +56,11 @@ export default {
     phone: 'Número de telemóvel',
     phoneHint: 'Enviamos-lhe um código por SMS. É a primeira vez? Assim cria a sua conta.',
     sendCode: 'Receber um código',
+    steps: {
+      checkout: 'Os hóspedes saem',
+      accepted: 'Um profissional aceita',
+      ready: 'Pronto, com fotografias',
+    },
   },
   code: {
     title: 'Introduza o código',
@@ -72,7 +77,6 @@ export default {
   },
   welcome: {
     title: 'Boas-vindas ao Stayswept',
-    question: 'O que pretende fazer? Pode mudar a qualquer momento.',
     organiser: {
       title: 'Organizo limpezas',
       body: 'Para anfitriões, gestores e empresas de limpeza',
@@ -86,5 +90,8 @@ export default {
     nameHint: 'As pessoas com quem trabalha vão vê-lo.',
     submit: 'Começar',
     otherNumber: 'Usar outro número',
+    question: 'O que pretende fazer?',
+    canSwitch: 'Pode mudar a qualquer momento.',
   },
+  offline: 'Sem ligação · a tentar de novo',
 };

@@ -1,0 +1,28 @@
+import { type Area, lazyScreen } from '../area';
+
+export type ReportsParams = {
+  Report: { cleaningId: string };
+  Billing: undefined;
+  DeleteAccount: undefined;
+};
+
+export const reports: Area<ReportsParams> = {
+  tabs: {},
+  screens: {
+    Report: {
+      path: 'reports/:cleaningId',
+      title: 'shell.titles.report',
+      component: lazyScreen(async () => (await import('../../organiser/report')).ReportScreen),
+    },
+    Billing: {
+      path: 'settings/billing',
+      title: 'shell.titles.billing',
+      component: lazyScreen(async () => (await import('../../organiser/billing')).BillingScreen),
+    },
+    DeleteAccount: {
+      path: 'settings/delete-account',
+      title: 'shell.titles.deleteAccount',
+      component: lazyScreen(async () => (await import('../../account/delete-account')).DeleteAccountScreen),
+    },
+  },
+};

@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Starts the Chromium named in `CHROMIUM_PATH`, or else the one on the PATH. */
+export function launchOptions() {
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-background-networking'] };
+}
