@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineCall } from '../call';
 import { id, nothing } from '../shapes';
-import { chosenChannelsShape, noticeSettingsShape } from './settings';
+import { noticeSettingsShape, settingsChangeShape } from './settings';
 import { noticeShape } from './shapes';
 
 export const listNotices = defineCall({
@@ -43,7 +43,7 @@ export const updateNoticeSettings = defineCall({
   method: 'PATCH',
   path: '/account/notifications',
   summary: 'Change the channels of some groups of notices, or what waits in quiet hours',
-  body: z.object({ channels: chosenChannelsShape, quietForAll: z.boolean() }).partial(),
+  body: settingsChangeShape,
   response: noticeSettingsShape,
   topics: ['account'],
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The ways to reach somebody whose app is closed. */
-export const channelShape = z.enum(['sms', 'email']);
+const channelShape = z.enum(['sms', 'email']);
 export type Channel = z.infer<typeof channelShape>;
 
 export const noticeGroup = z.enum([
@@ -26,7 +26,7 @@ const SENT_BY_DEFAULT: NoticeGroup[] = ['offers', 'changes', 'proposals', 'remin
 const channels = z.array(channelShape).max(channelShape.options.length);
 
 /** Only the groups that a person has changed. */
-export const chosenChannelsShape = z.partialRecord(noticeGroup, channels);
+const chosenChannelsShape = z.partialRecord(noticeGroup, channels);
 export type ChosenChannels = z.infer<typeof chosenChannelsShape>;
 
 export const noticeSettingsShape = z.object({
@@ -36,8 +36,27 @@ export const noticeSettingsShape = z.object({
 });
 export type NoticeSettings = z.infer<typeof noticeSettingsShape>;
 
+export const settingsChangeShape = noticeSettingsShape.extend({ channels: chosenChannelsShape }).partial();
+export type SettingsChange = z.infer<typeof settingsChangeShape>;
+
 export function channelsFor(group: NoticeGroup, chosen: ChosenChannels, hasEmail: boolean): Channel[] {
   const wanted = chosen[group] ?? (SENT_BY_DEFAULT.includes(group) ? ['email'] : []);
   // Without an address, what would go by e-mail goes by SMS, so that removing one silences nothing.
   return [...new Set(wanted.map((channel) => (hasEmail ? channel : 'sms')))];
+}
+
+const ONLY_FOR: Partial<Record<NoticeGroup, 'cleans' | 'organises'>> = {
+  offers: 'cleans',
+  changes: 'cleans',
+  details: 'cleans',
+  alerts: 'organises',
+  calendars: 'organises',
+  progress: 'organises',
+  supplies: 'organises',
+  team: 'organises',
+};
+
+/** The groups that can reach somebody, and so are worth a row in their settings. */
+export function groupsFor(person: { cleans: boolean; organises: boolean }): NoticeGroup[] {
+  return noticeGroup.options.filter((group) => !ONLY_FOR[group] || person[ONLY_FOR[group]]);
 }

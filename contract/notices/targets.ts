@@ -2,25 +2,25 @@ import type { UserRole } from '../accounts/shapes';
 
 interface Destination {
   /** The screen's address, with `:name` for a fact of the notice. */
-  path: string;
+  screen?: string;
   /** Where a notice leads whose subjects are on different screens. */
-  list?: string;
-  /** The home screen that it belongs to. */
+  tab: string;
+  /** Whose tab that is. */
   role?: UserRole;
 }
 
 const destinations = {
-  home: { path: '/' },
-  thread: { path: '/chat/:threadId', list: '/chat' },
-  offer: { path: '/offers/:cleaningId', list: '/today', role: 'cleaner' },
-  mySchedule: { path: '/my-schedule', role: 'cleaner' },
-  findJobs: { path: '/find-jobs', role: 'cleaner' },
-  cleaning: { path: '/cleanings/:cleaningId', list: '/schedule', role: 'organiser' },
-  report: { path: '/reports/:cleaningId', list: '/schedule', role: 'organiser' },
-  supplies: { path: '/properties/:propertyId/supplies', list: '/schedule', role: 'organiser' },
-  calendars: { path: '/properties/:propertyId/calendars', list: '/schedule', role: 'organiser' },
-  access: { path: '/properties/:propertyId/access', list: '/properties', role: 'organiser' },
-  team: { path: '/team', role: 'organiser' },
+  home: { tab: '/' },
+  thread: { screen: '/chat/:threadId', tab: '/chat' },
+  offer: { screen: '/offers/:cleaningId', tab: '/today', role: 'cleaner' },
+  mySchedule: { tab: '/my-schedule', role: 'cleaner' },
+  findJobs: { tab: '/find-jobs', role: 'cleaner' },
+  cleaning: { screen: '/cleanings/:cleaningId', tab: '/schedule', role: 'organiser' },
+  report: { screen: '/reports/:cleaningId', tab: '/schedule', role: 'organiser' },
+  supplies: { screen: '/properties/:propertyId/supplies', tab: '/schedule', role: 'organiser' },
+  calendars: { screen: '/properties/:propertyId/calendars', tab: '/schedule', role: 'organiser' },
+  access: { screen: '/properties/:propertyId/access', tab: '/properties', role: 'organiser' },
+  team: { tab: '/team', role: 'organiser' },
 } satisfies Record<string, Destination>;
 
 export type Target = keyof typeof destinations;
@@ -28,9 +28,10 @@ export type Target = keyof typeof destinations;
 type Ids = Partial<Record<'cleaningId' | 'propertyId' | 'threadId', string>>;
 
 /** The screen that a notice opens, in the app and from a link in a message. */
-export function destinationOf(target: Target, subjects: Ids[]): Omit<Destination, 'list'> {
-  const { path, list = path, role }: Destination = destinations[target];
-  const name = /:(\w+)/.exec(path)?.[1] as keyof Ids | undefined;
+export function destinationOf(target: Target, subjects: Ids[]): Destination & { path: string } {
+  const destination: Destination = destinations[target];
+  const { screen = '', tab } = destination;
+  const name = /:(\w+)/.exec(screen)?.[1] as keyof Ids | undefined;
   const [only, ...others] = new Set(subjects.map((subject) => name && subject[name]));
-  return { path: only && others.length === 0 ? path.replace(`:${name}`, only) : list, role };
+  return { ...destination, path: only && others.length === 0 ? screen.replace(`:${name}`, only) : tab };
 }

@@ -79,7 +79,7 @@ export default {
     markAllRead: 'Alle als gelesen markieren',
     emptyTitle: 'Nichts Neues',
     emptyMessage: 'Hier erscheinen Angebote, Antworten, Änderungen und Erinnerungen.',
-    emptyAction: 'Mitteilungen einstellen',
+    settings: 'Mitteilungen einstellen',
   },
   groups: {
     offers: { title: 'Neue Aufträge', hint: 'Mit Link zum Antworten' },

@@ -79,7 +79,7 @@ export default {
     markAllRead: 'Mark all as read',
     emptyTitle: 'Nothing new',
     emptyMessage: 'Offers, answers, changes and reminders will appear here.',
-    emptyAction: 'Choose how to be told',
+    settings: 'Choose how to be told',
   },
   groups: {
     offers: { title: 'New jobs', hint: 'With a link to answer' },

@@ -79,7 +79,7 @@ export default {
     markAllRead: 'Marcar todo como leído',
     emptyTitle: 'Nada nuevo',
     emptyMessage: 'Aquí aparecerán las ofertas, respuestas, cambios y recordatorios.',
-    emptyAction: 'Elegir cómo recibir avisos',
+    settings: 'Elegir cómo recibir avisos',
   },
   groups: {
     offers: { title: 'Trabajos nuevos', hint: 'Con un enlace para responder' },

@@ -79,7 +79,7 @@ export default {
     markAllRead: 'Tout marquer comme lu',
     emptyTitle: 'Rien de nouveau',
     emptyMessage: 'Les offres, réponses, changements et rappels apparaîtront ici.',
-    emptyAction: 'Régler les notifications',
+    settings: 'Régler les notifications',
   },
   groups: {
     offers: { title: 'Nouvelles missions', hint: 'Avec un lien pour répondre' },

@@ -79,7 +79,7 @@ export default {
     markAllRead: 'Segna tutto come letto',
     emptyTitle: 'Niente di nuovo',
     emptyMessage: 'Qui compariranno offerte, risposte, modifiche e promemoria.',
-    emptyAction: 'Scegli come ricevere gli avvisi',
+    settings: 'Scegli come ricevere gli avvisi',
   },
   groups: {
     offers: { title: 'Nuovi lavori', hint: 'Con un link per rispondere' },

@@ -79,7 +79,7 @@ export default {
     markAllRead: 'Marcar tudo como lido',
     emptyTitle: 'Nada de novo',
     emptyMessage: 'As ofertas, respostas, alterações e lembretes vão aparecer aqui.',
-    emptyAction: 'Escolher como receber avisos',
+    settings: 'Escolher como receber avisos',
   },
   groups: {
     offers: { title: 'Novos serviços', hint: 'Com ligação para responder' },

@@ -1,3 +1,5 @@
+import { NoticeBanner } from '@/components/notices/notice-banner';
+
 import { type Area, lazyScreen } from '../area';
 
 export type NoticesParams = {
@@ -8,6 +10,7 @@ export type NoticesParams = {
 
 export const notices: Area<NoticesParams> = {
   tabs: {},
+  WhileSignedIn: NoticeBanner,
   screens: {
     Inbox: {
       path: 'inbox',

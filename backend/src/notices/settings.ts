@@ -2,9 +2,9 @@ import { eq, sql } from 'drizzle-orm';
 
 import {
   channelsFor,
-  type ChosenChannels,
   noticeGroup,
   type NoticeSettings,
+  type SettingsChange,
 } from '@/contract/notices/settings';
 
 import { users } from '../database/schema/accounts';
@@ -39,7 +39,7 @@ export async function loadSettings(ctx: Context, userId: string): Promise<Notice
 export async function changeSettings(
   ctx: Context,
   userId: string,
-  { channels = {}, quietForAll }: { channels?: ChosenChannels; quietForAll?: boolean },
+  { channels = {}, quietForAll }: SettingsChange,
 ): Promise<NoticeSettings> {
   await ctx.db
     .insert(noticeSettings)
