@@ -1,3 +1,4 @@
+CREATE TYPE "public"."task_frequency" AS ENUM('every', 'weekly', 'monthly', 'pet', 'baby');--> statement-breakpoint
 CREATE TYPE "public"."cleaning_status" AS ENUM('pending', 'accepted', 'proposed', 'in_progress', 'done', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."property_kind" AS ENUM('rental', 'home', 'office');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'manager', 'cleaner');--> statement-breakpoint
@@ -113,6 +114,34 @@ CREATE TABLE "host_leases" (
 	"until" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"kind" text,
+	"number" integer,
+	"name" text,
+	"position" integer NOT NULL,
+	CONSTRAINT "checklist_rooms_named" CHECK (kind is not null or name is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "checklist_tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"library_key" text,
+	"title" text,
+	"frequency" "task_frequency" NOT NULL,
+	"photo_required" boolean NOT NULL,
+	"last_done_at" timestamp (3) with time zone,
+	"position" integer NOT NULL,
+	CONSTRAINT "checklist_tasks_titled" CHECK (library_key is not null or title is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "skipped_library_tasks" (
+	"property_id" uuid NOT NULL,
+	"library_key" text NOT NULL,
+	CONSTRAINT "skipped_library_tasks_property_id_library_key_pk" PRIMARY KEY("property_id","library_key")
+);
+--> statement-breakpoint
 CREATE TABLE "cleaning_history" (
 	"cleaning_id" uuid NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cleaning_history_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -187,6 +216,23 @@ CREATE TABLE "days_off" (
 	"user_id" uuid NOT NULL,
 	"day" date NOT NULL,
 	CONSTRAINT "days_off_user_id_day_pk" PRIMARY KEY("user_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "code_log" (
+	"property_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "code_log_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"fingerprint" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "code_log_property_id_sequence_pk" PRIMARY KEY("property_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "entry_codes" (
+	"property_id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_code" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"set_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "issues" (
@@ -280,6 +326,25 @@ CREATE TABLE "outbox" (
 	CONSTRAINT "outbox_one_addressee" CHECK (num_nonnulls(user_id, invitation_id) = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "street_addresses" (
+	"cell" integer NOT NULL,
+	"street_key" text NOT NULL,
+	"number_key" text NOT NULL,
+	"town" text NOT NULL,
+	"postcode" text NOT NULL,
+	"street" text NOT NULL,
+	"number" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "street_addresses_once" PRIMARY KEY("cell","street_key","number_key","town","postcode")
+);
+--> statement-breakpoint
+CREATE TABLE "street_phrases" (
+	"cell" integer NOT NULL,
+	"phrase" text NOT NULL,
+	"street_key" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -345,6 +410,34 @@ CREATE TABLE "series" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "restocks" (
+	"cleaning_id" uuid NOT NULL,
+	"supply_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"usual" text,
+	"name" text DEFAULT '' NOT NULL,
+	"unit" text DEFAULT '' NOT NULL,
+	"quantity" numeric NOT NULL,
+	"deducted" numeric NOT NULL,
+	CONSTRAINT "restocks_cleaning_id_supply_id_pk" PRIMARY KEY("cleaning_id","supply_id")
+);
+--> statement-breakpoint
+CREATE TABLE "supplies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"organisation_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "supplies_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"usual" text,
+	"name" text DEFAULT '' NOT NULL,
+	"unit" text DEFAULT '' NOT NULL,
+	"stock" numeric,
+	"per_guest" numeric NOT NULL,
+	"alert_threshold" numeric NOT NULL,
+	"alerted_at" timestamp (3) with time zone,
+	"runs_out_in" integer,
+	CONSTRAINT "supplies_stock_not_negative" CHECK (stock >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"organisation_id" uuid NOT NULL,
@@ -374,11 +467,16 @@ ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_property_id_
 ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_source_id_calendar_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."calendar_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_sources" ADD CONSTRAINT "calendar_sources_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_rooms" ADD CONSTRAINT "checklist_rooms_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_tasks" ADD CONSTRAINT "checklist_tasks_room_id_checklist_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."checklist_rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "skipped_library_tasks" ADD CONSTRAINT "skipped_library_tasks_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleaning_history" ADD CONSTRAINT "cleaning_history_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_cleaner_id_memberships_id_fk" FOREIGN KEY ("cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "days_off" ADD CONSTRAINT "days_off_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "code_log" ADD CONSTRAINT "code_log_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_codes" ADD CONSTRAINT "entry_codes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_actions" ADD CONSTRAINT "job_actions_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -398,6 +496,8 @@ ALTER TABLE "properties" ADD CONSTRAINT "properties_organisation_id_organisation
 ALTER TABLE "properties" ADD CONSTRAINT "properties_default_cleaner_id_memberships_id_fk" FOREIGN KEY ("default_cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_cleaner_id_memberships_id_fk" FOREIGN KEY ("cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "restocks" ADD CONSTRAINT "restocks_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplies" ADD CONSTRAINT "supplies_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -413,12 +513,15 @@ CREATE INDEX "calendar_questions_booking_id_index" ON "calendar_questions" USING
 CREATE INDEX "calendar_sources_organisation_id_index" ON "calendar_sources" USING btree ("organisation_id");--> statement-breakpoint
 CREATE INDEX "calendar_sources_next_poll_at_index" ON "calendar_sources" USING btree ("next_poll_at");--> statement-breakpoint
 CREATE INDEX "calendar_sources_failing" ON "calendar_sources" USING btree ("organisation_id","failing_since") WHERE failing_since is not null;--> statement-breakpoint
+CREATE INDEX "checklist_rooms_property_id_index" ON "checklist_rooms" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "checklist_tasks_room_id_index" ON "checklist_tasks" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "cleanings_organisation_id_day_scheduled_start_id_index" ON "cleanings" USING btree ("organisation_id","day","scheduled_start","id");--> statement-breakpoint
 CREATE INDEX "cleanings_property_id_scheduled_start_index" ON "cleanings" USING btree ("property_id","scheduled_start");--> statement-breakpoint
 CREATE INDEX "cleanings_cleaner_id_day_index" ON "cleanings" USING btree ("cleaner_id","day") WHERE cleaner_id is not null;--> statement-breakpoint
 CREATE INDEX "cleanings_due_at_index" ON "cleanings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_checkout_day" ON "cleanings" USING btree ("property_id","checkout_day") WHERE status <> 'cancelled' and checkout_day is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_series_day" ON "cleanings" USING btree ("series_id","series_day") WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX "code_log_membership_id_index" ON "code_log" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "issues_property_id_index" ON "issues" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "issues_organisation_id_reported_at_index" ON "issues" USING btree ("organisation_id","reported_at") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "notices_user_id_serial_index" ON "notices" USING btree ("user_id","serial");--> statement-breakpoint
@@ -427,12 +530,15 @@ CREATE INDEX "notices_due" ON "notices" USING btree ("user_id","due_at") WHERE d
 CREATE INDEX "notices_organisation_id_index" ON "notices" USING btree ("organisation_id");--> statement-breakpoint
 CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "street_phrases_once" ON "street_phrases" USING btree ("cell","phrase" text_pattern_ops,"street_key");--> statement-breakpoint
 CREATE INDEX "backup_cleaners_membership_id_index" ON "backup_cleaners" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "manager_scopes_property_id_index" ON "manager_scopes" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "properties_organisation_id_name_index" ON "properties" USING btree ("organisation_id","name");--> statement-breakpoint
 CREATE INDEX "properties_default_cleaner_id_index" ON "properties" USING btree ("default_cleaner_id");--> statement-breakpoint
 CREATE INDEX "series_property_id_index" ON "series" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "series_planned_through_index" ON "series" USING btree ("planned_through");--> statement-breakpoint
+CREATE INDEX "supplies_property_id_index" ON "supplies" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "supplies_organisation_id_index" ON "supplies" USING btree ("organisation_id") WHERE alerted_at is not null;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_organisation_id_index" ON "memberships" USING btree ("organisation_id");--> statement-breakpoint
 CREATE INDEX "memberships_invited_by_index" ON "memberships" USING btree ("invited_by");--> statement-breakpoint
