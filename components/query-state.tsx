@@ -2,7 +2,7 @@ import type { FetchStatus } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, errorSentence } from '@/api/errors';
+import { errorSentence, hasStatus, isUnreachable } from '@/api/errors';
 
 import { Button } from './button';
 import { EmptyState } from './empty-state';
@@ -20,8 +20,8 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
   const { data, error } = query;
-  // The one error that outranks a saved copy: the server says that it is no longer theirs to see.
-  if (error instanceof ApiError && (error.status === 403 || error.status === 404)) {
+  if (data !== undefined) return children(data);
+  if (hasStatus(error, 403, 404)) {
     return (
       <EmptyState
         picture="key"
@@ -30,26 +30,24 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
       />
     );
   }
-  if (data !== undefined) return children(data);
 
   const retry = { label: t('common.retry'), onPress: () => query.refetch() };
-  if (query.fetchStatus === 'paused') {
-    return (
-      <EmptyState picture="offline" title={t('common.offline.title')} message={t('common.offline.message')} />
-    );
-  }
-  if (error && query.fetchStatus === 'idle') {
-    const unreachable = error instanceof ApiError && error.status === undefined;
-    return (
-      <EmptyState
-        picture={unreachable ? 'offline' : 'error'}
-        title={t('common.loadFailed')}
-        message={errorSentence(t, error)}
-        action={retry}
-      />
-    );
-  }
-  return <Waiting onRetry={retry.onPress} />;
+  if (!error || query.fetchStatus === 'fetching') return <Waiting onRetry={retry.onPress} />;
+  return isUnreachable(error) ? (
+    <EmptyState
+      picture="offline"
+      title={t('common.offline.title')}
+      message={t('common.offline.message')}
+      action={retry}
+    />
+  ) : (
+    <EmptyState
+      picture="error"
+      title={t('common.loadFailed')}
+      message={errorSentence(t, error)}
+      action={retry}
+    />
+  );
 }
 
 function Waiting({ onRetry }: { onRetry: () => unknown }): ReactElement {

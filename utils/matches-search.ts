@@ -1,11 +1,4 @@
-function fold(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .replaceAll('’', "'")
-    .replaceAll('ß', 'ss');
-}
+import { fold } from '@/contract/fold';
 
 /** Whether every word of a search is somewhere in the texts, whatever the case and the accents. */
 export function matchesSearch(search: string, ...texts: (string | null | undefined)[]): boolean {

@@ -33,8 +33,8 @@ export default {
   slow: 'Das dauert länger als sonst.',
   loadFailed: 'Das Laden hat nicht geklappt',
   offline: {
-    title: 'Sie sind offline',
-    message: 'Sobald Sie wieder Empfang haben, wird es geladen.',
+    title: 'Keine Verbindung',
+    message: 'Stayswept ist nicht erreichbar. Prüfen Sie Empfang oder WLAN und versuchen Sie es erneut.',
   },
   unavailable: {
     title: 'Für Sie nicht verfügbar',

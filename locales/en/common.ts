@@ -33,8 +33,8 @@ export default {
   slow: 'This is taking longer than usual.',
   loadFailed: 'This couldn’t be loaded',
   offline: {
-    title: 'You’re offline',
-    message: 'This will load as soon as you have a signal again.',
+    title: 'No connection',
+    message: 'Stayswept can’t be reached. Check your signal or Wi-Fi, then try again.',
   },
   unavailable: {
     title: 'This isn’t available to you',

@@ -33,8 +33,8 @@ export default {
   slow: 'Está tardando más de lo normal.',
   loadFailed: 'No se ha podido cargar',
   offline: {
-    title: 'Estás sin conexión',
-    message: 'Se cargará en cuanto vuelvas a tener cobertura.',
+    title: 'Sin conexión',
+    message: 'No se puede conectar con Stayswept. Revisa la cobertura o el wifi y reinténtalo.',
   },
   unavailable: {
     title: 'No está disponible para ti',

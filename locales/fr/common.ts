@@ -33,8 +33,8 @@ export default {
   slow: 'Cela prend plus de temps que d’habitude.',
   loadFailed: 'Le chargement a échoué',
   offline: {
-    title: 'Vous êtes hors ligne',
-    message: 'Le chargement reprendra dès le retour du réseau.',
+    title: 'Pas de connexion',
+    message: 'Stayswept est injoignable. Vérifiez votre réseau ou le Wi-Fi, puis réessayez.',
   },
   unavailable: {
     title: 'Vous n’y avez pas accès',

@@ -33,8 +33,8 @@ export default {
   slow: 'Ci vuole più del solito.',
   loadFailed: 'Caricamento non riuscito',
   offline: {
-    title: 'Sei offline',
-    message: 'Si caricherà appena torna il segnale.',
+    title: 'Nessuna connessione',
+    message: 'Stayswept non è raggiungibile. Controlla il segnale o il Wi-Fi e riprova.',
   },
   unavailable: {
     title: 'Non è disponibile per te',

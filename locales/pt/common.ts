@@ -33,8 +33,8 @@ export default {
   slow: 'Está a demorar mais do que o habitual.',
   loadFailed: 'Não foi possível carregar',
   offline: {
-    title: 'Está sem ligação',
-    message: 'Será carregado assim que voltar a ter rede.',
+    title: 'Sem ligação',
+    message: 'Não é possível contactar o Stayswept. Verifique a rede ou o Wi-Fi e tente de novo.',
   },
   unavailable: {
     title: 'Não está disponível para si',
