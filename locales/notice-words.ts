@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Notice, Subject } from '@/contract/notices/shapes';
 
 import type { Formatter } from './format';
+import { supplyName } from './supply-wording';
 
 export interface Wording {
   t: TFunction;
@@ -16,7 +17,7 @@ export interface Wording {
 export interface NoticeWords {
   title: string;
   lines: string[];
-  quote: string | undefined;
+  quote?: string;
 }
 
 function timeOf(
@@ -31,8 +32,13 @@ function timeOf(
   return t('notices.insteadOf', { start: written, before: format.dayTime(before, timeZone) });
 }
 
+function labelOf(t: TFunction, { supply, label = '' }: Subject = {}): string {
+  return supply ? supplyName(t, supply) : label;
+}
+
 function lineOf(subject: Subject, title: string, wording: Wording): string {
-  const { label = '', propertyName, start, timeZone } = subject;
+  const { propertyName, start, timeZone } = subject;
+  const label = labelOf(wording.t, subject);
   const zone = wording.namesZone && start && timeZone && wording.format.foreignZone(timeZone, start);
   return [!title.includes(label) && label, propertyName, timeOf(subject, wording), zone]
     .filter(Boolean)
@@ -47,7 +53,7 @@ export function wordNotice(notice: Notice, wording: Wording): NoticeWords {
     count,
     person: notice.personName ?? t('common.formerMember'),
     organisation: notice.organisationName,
-    label: subjects[0]?.label,
+    label: labelOf(t, subjects[0]),
   });
   const shown = subjects.slice(0, mostLines);
   const lines = shown.map((subject) => lineOf(subject, title, wording)).filter(Boolean);

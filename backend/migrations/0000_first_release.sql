@@ -218,6 +218,13 @@ CREATE TABLE "days_off" (
 	CONSTRAINT "days_off_user_id_day_pk" PRIMARY KEY("user_id","day")
 );
 --> statement-breakpoint
+CREATE TABLE "offer_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"versions" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "code_log" (
 	"property_id" uuid NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "code_log_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -321,6 +328,7 @@ CREATE TABLE "outbox" (
 	"notice_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"invitation_id" uuid,
 	"attempts" integer DEFAULT 0 NOT NULL,
+	"failed" boolean DEFAULT false NOT NULL,
 	"next_attempt_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "outbox_one_addressee" CHECK (num_nonnulls(user_id, invitation_id) = 1)
@@ -392,6 +400,8 @@ CREATE TABLE "properties" (
 	"duration_min" integer NOT NULL,
 	"default_cleaner_id" uuid,
 	"default_self_chosen" boolean DEFAULT false NOT NULL,
+	"search_key" text DEFAULT '' NOT NULL,
+	"sort_key" text DEFAULT '' NOT NULL,
 	"archived_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -475,6 +485,7 @@ ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_property_id_properties_id_fk" 
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cleanings" ADD CONSTRAINT "cleanings_cleaner_id_memberships_id_fk" FOREIGN KEY ("cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "days_off" ADD CONSTRAINT "days_off_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_links" ADD CONSTRAINT "offer_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "code_log" ADD CONSTRAINT "code_log_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_codes" ADD CONSTRAINT "entry_codes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -521,6 +532,8 @@ CREATE INDEX "cleanings_cleaner_id_day_index" ON "cleanings" USING btree ("clean
 CREATE INDEX "cleanings_due_at_index" ON "cleanings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_checkout_day" ON "cleanings" USING btree ("property_id","checkout_day") WHERE status <> 'cancelled' and checkout_day is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_series_day" ON "cleanings" USING btree ("series_id","series_day") WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX "offer_links_user_id_index" ON "offer_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "offer_links_expires_at_index" ON "offer_links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "code_log_membership_id_index" ON "code_log" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "issues_property_id_index" ON "issues" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "issues_organisation_id_reported_at_index" ON "issues" USING btree ("organisation_id","reported_at") WHERE resolved_at is null;--> statement-breakpoint
@@ -533,7 +546,7 @@ CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attem
 CREATE UNIQUE INDEX "street_phrases_once" ON "street_phrases" USING btree ("cell","phrase" text_pattern_ops,"street_key");--> statement-breakpoint
 CREATE INDEX "backup_cleaners_membership_id_index" ON "backup_cleaners" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "manager_scopes_property_id_index" ON "manager_scopes" USING btree ("property_id");--> statement-breakpoint
-CREATE INDEX "properties_organisation_id_name_index" ON "properties" USING btree ("organisation_id","name");--> statement-breakpoint
+CREATE INDEX "properties_organisation_id_sort_key_id_index" ON "properties" USING btree ("organisation_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "properties_default_cleaner_id_index" ON "properties" USING btree ("default_cleaner_id");--> statement-breakpoint
 CREATE INDEX "series_property_id_index" ON "series" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "series_planned_through_index" ON "series" USING btree ("planned_through");--> statement-breakpoint

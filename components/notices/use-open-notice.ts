@@ -2,9 +2,8 @@ import { useLinkTo } from '@react-navigation/native';
 
 import { useUpdateAccount } from '@/api/accounts';
 import { useMarkNoticesRead } from '@/api/notices';
-import { noticeKinds } from '@/contract/notices/kinds';
+import { destinationOf } from '@/contract/notices/destination';
 import type { Notice } from '@/contract/notices/shapes';
-import { destinationOf } from '@/contract/notices/targets';
 import { chooseOrganisation, updateUser, useUser } from '@/store/session';
 
 /** Opens a notice's screen, in its organisation and, where it is a tab, on that role's home screen. */
@@ -14,8 +13,9 @@ export function useOpenNotice(): (notice: Notice) => void {
   const markRead = useMarkNoticesRead({ inline: true });
   const switchRole = useUpdateAccount({ onSuccess: updateUser });
 
-  return ({ id, kind, read, subjects, organisationId }) => {
-    const { path, tab, role } = destinationOf(noticeKinds[kind].opens, subjects);
+  return (notice) => {
+    const { id, read, organisationId } = notice;
+    const { path, tab, role } = destinationOf(notice);
     if (!read) markRead.mutate({ body: { noticeId: id } });
     if (role === 'organiser' && organisationId) chooseOrganisation(organisationId);
     if (path === tab && role && role !== user.role) {

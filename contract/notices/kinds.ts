@@ -1,7 +1,20 @@
 import { z } from 'zod';
 
 import type { NoticeGroup } from './settings';
-import type { Target } from './targets';
+
+export type Target =
+  | 'home'
+  | 'thread'
+  | 'offer'
+  | 'mySchedule'
+  | 'findJobs'
+  | 'cleaning'
+  | 'report'
+  | 'supplies'
+  | 'calendars'
+  | 'access'
+  | 'member'
+  | 'team';
 
 /** What must still be true of a cleaning for a message about it to be worth sending. */
 export type Premise = 'offered' | 'theirs' | 'lost' | 'proposed' | 'unassigned' | 'unaccepted' | 'unstarted';
@@ -56,7 +69,7 @@ const kinds = {
   sameGuests: { group: 'calendars', opens: 'calendars', reminder: true },
   stayCutShort: { group: 'calendars', opens: 'calendars', reminder: true },
   managerTookJob: { group: 'team', opens: 'cleaning' },
-  memberJoined: { group: 'team', opens: 'team' },
+  memberJoined: { group: 'team', opens: 'member' },
   memberLeft: { group: 'team', opens: 'team' },
   codesSeen: { group: 'alerts', opens: 'access' },
   madeOwner: { group: 'team', opens: 'team' },

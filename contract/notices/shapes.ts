@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { id, instant } from '../shapes';
+import { usualSupply } from '../supplies/shapes';
 import { noticeKind } from './kinds';
 
 /** One thing that a notice is about: a job, a supply, a calendar. Facts only; the reader's side words them. */
@@ -14,7 +15,8 @@ const subjectShape = z
     start: instant,
     previousStart: instant,
     proposedStart: instant,
-    /** The name of a supply, a calendar or a town. */
+    supply: z.object({ usual: usualSupply.nullable(), name: z.string() }),
+    /** The name of a calendar or a town. */
     label: z.string(),
     /** Somebody's own words: a reason, a note or a message. */
     note: z.string(),
@@ -31,7 +33,9 @@ export const noticeShape = z.object({
   read: z.boolean(),
   organisationId: id.nullable(),
   organisationName: z.string().nullable(),
-  /** Whom it speaks of. Null once their account is deleted. */
+  /** The membership or user that it speaks of. */
+  personId: id.nullable(),
+  /** Null once their account is deleted. */
   personName: z.string().nullable(),
   /** How many subjects it has. A series counts as one. */
   count: z.number(),

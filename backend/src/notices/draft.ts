@@ -1,4 +1,5 @@
 import type { NoticeKind } from '@/contract/notices/kinds';
+import type { Subject } from '@/contract/notices/shapes';
 import type { Moment } from '@/contract/time';
 
 /** What to tell, and whom. The facts are those of a notice's subject. */
@@ -22,6 +23,7 @@ export interface NoticeDraft {
   start?: Moment;
   previousStart?: Moment | null;
   proposedStart?: Moment | null;
+  supply?: Subject['supply'];
   label?: string | null;
   note?: string | null;
   threadId?: string;

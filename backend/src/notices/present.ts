@@ -20,7 +20,7 @@ function oneForEachSeries(subjects: Subject[]): Subject[] {
 }
 
 export function presentNotice(row: StoredNotice, personName: string | null): Notice {
-  const { id, kind, read, organisationId, organisationName } = row;
+  const { id, kind, read, organisationId, organisationName, personId } = row;
   const subjects = oneForEachSeries(row.subjects);
   return {
     id,
@@ -28,6 +28,7 @@ export function presentNotice(row: StoredNotice, personName: string | null): Not
     read,
     organisationId,
     organisationName,
+    personId,
     personName,
     createdAt: row.createdAt.toISOString(),
     count: subjects.length,

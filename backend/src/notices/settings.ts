@@ -12,8 +12,10 @@ import { noticeSettings } from '../database/schema/notices';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 
+export type Preferences = NoticeSettings & { hasEmail: boolean };
+
 /** Each person's settings, with the defaults filled in. */
-export async function findSettings(ctx: Context, userIds: string[]): Promise<Map<string, NoticeSettings>> {
+export async function findSettings(ctx: Context, userIds: string[]): Promise<Map<string, Preferences>> {
   const rows = await ctx.db
     .select({ id: users.id, email: users.email, chosen: noticeSettings })
     .from(users)
@@ -21,13 +23,11 @@ export async function findSettings(ctx: Context, userIds: string[]): Promise<Map
     .where(sql`${users.id} = any(${sql.param(userIds)})`);
   return new Map(
     rows.map(({ id, email, chosen }) => {
+      const hasEmail = email !== null;
       const channels = Object.fromEntries(
-        noticeGroup.options.map((group) => [
-          group,
-          channelsFor(group, chosen?.channels ?? {}, email !== null),
-        ]),
+        noticeGroup.options.map((group) => [group, channelsFor(group, chosen?.channels ?? {}, hasEmail)]),
       ) as NoticeSettings['channels'];
-      return [id, { channels, quietForAll: chosen?.quietForAll ?? false }];
+      return [id, { channels, hasEmail, quietForAll: chosen?.quietForAll ?? false }];
     }),
   );
 }

@@ -30,6 +30,7 @@ function subjectOf({ draft, origin }: Addressed): Subject {
     start: instantOf(draft.start),
     previousStart: instantOf(draft.previousStart),
     proposedStart: instantOf(draft.proposedStart),
+    supply: draft.supply,
     label: draft.label || undefined,
     note: draft.note || undefined,
     threadId: draft.threadId,

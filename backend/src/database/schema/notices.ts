@@ -64,6 +64,8 @@ export const outbox = pgTable(
     /** An invitation goes to a number, which may have no account. */
     invitationId: uuid().references(() => memberships.id, { onDelete: 'cascade' }),
     attempts: integer().notNull().default(0),
+    /** Whether the history of its cleanings already says that it could not be sent. */
+    failed: boolean().notNull().default(false),
     /** While a process is sending the message, this is the end of its lease. */
     nextAttemptAt: moment().notNull(),
     createdAt: moment().notNull(),

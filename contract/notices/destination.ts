@@ -1,4 +1,6 @@
 import type { UserRole } from '../accounts/shapes';
+import { noticeKinds, type Target } from './kinds';
+import type { Notice } from './shapes';
 
 interface Destination {
   /** The screen's address, with `:name` for a fact of the notice. */
@@ -9,7 +11,7 @@ interface Destination {
   role?: UserRole;
 }
 
-const destinations = {
+const DESTINATIONS: Record<Target, Destination> = {
   home: { tab: '/' },
   thread: { screen: '/chat/:threadId', tab: '/chat' },
   offer: { screen: '/offers/:cleaningId', tab: '/today', role: 'cleaner' },
@@ -20,18 +22,17 @@ const destinations = {
   supplies: { screen: '/properties/:propertyId/supplies', tab: '/schedule', role: 'organiser' },
   calendars: { screen: '/properties/:propertyId/calendars', tab: '/schedule', role: 'organiser' },
   access: { screen: '/properties/:propertyId/access', tab: '/properties', role: 'organiser' },
+  member: { screen: '/team/:personId', tab: '/team', role: 'organiser' },
   team: { tab: '/team', role: 'organiser' },
-} satisfies Record<string, Destination>;
+};
 
-export type Target = keyof typeof destinations;
+type Fact = 'threadId' | 'cleaningId' | 'propertyId' | 'personId';
 
-type Ids = Partial<Record<'cleaningId' | 'propertyId' | 'threadId', string>>;
-
-/** The screen that a notice opens, in the app and from a link in a message. */
-export function destinationOf(target: Target, subjects: Ids[]): Destination & { path: string } {
-  const destination: Destination = destinations[target];
+/** The screen that a notice opens, in the app and from the link in a message. */
+export function destinationOf({ kind, subjects, personId }: Notice): Destination & { path: string } {
+  const destination = DESTINATIONS[noticeKinds[kind].opens];
   const { screen = '', tab } = destination;
-  const name = /:(\w+)/.exec(screen)?.[1] as keyof Ids | undefined;
-  const [only, ...others] = new Set(subjects.map((subject) => name && subject[name]));
-  return { ...destination, path: only && others.length === 0 ? screen.replace(`:${name}`, only) : tab };
+  const fact = /:(\w+)/.exec(screen)?.[1] as Fact | undefined;
+  const [only, ...others] = new Set(subjects.map((subject) => fact && { ...subject, personId }[fact]));
+  return { ...destination, path: only && others.length === 0 ? screen.replace(`:${fact}`, only) : tab };
 }
