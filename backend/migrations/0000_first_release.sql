@@ -40,7 +40,7 @@ CREATE TABLE "invoices" (
 	"organisation_name" text NOT NULL,
 	"month" date NOT NULL,
 	"properties" integer NOT NULL,
-	"amount" numeric NOT NULL,
+	"amount" bigint NOT NULL,
 	"currency" text NOT NULL,
 	"paid_at" timestamp (3) with time zone,
 	CONSTRAINT "invoices_organisationId_month_unique" UNIQUE("organisation_id","month")

@@ -1,1 +1,19 @@
-export default {};
+export default {
+  plan: 'Ihr Tarif',
+  free: 'Kostenlos',
+  monthly: '{{amount}} pro Monat',
+  properties_one: '{{count}} Objekt',
+  properties_other: '{{count}} Objekte',
+  inUse: 'In Verwendung',
+  included: 'Kostenfrei',
+  further: 'Jedes weitere Objekt',
+  rule: 'Zu Monatsbeginn erhalten Sie eine Rechnung über die Objekte, die Sie dann haben. Archivierte zählen nicht.',
+  invoices: 'Rechnungen',
+  invoice: 'Nr. {{number}} · {{amount}}',
+  paid: 'Bezahlt',
+  due: 'Offen',
+  empty: {
+    title: 'Keine Rechnungen',
+    message: 'Es ist nichts zu zahlen. Etwaige Rechnungen erscheinen hier.',
+  },
+};

@@ -1,1 +1,61 @@
-export default {};
+export default {
+  usual: {
+    toiletPaper: 'Toilettenpapier',
+    soap: 'Seife',
+    shampoo: 'Shampoo',
+    coffee: 'Kaffee',
+    binBags: 'Müllbeutel',
+    dishwasherTablets: 'Spülmaschinentabs',
+    kitchenRoll: 'Küchenpapier',
+  },
+  units: {
+    roll_one: 'Rolle',
+    roll_other: 'Rollen',
+    piece_one: 'Stück',
+    piece_other: 'Stück',
+    bottle_one: 'Flasche',
+    bottle_other: 'Flaschen',
+    capsule_one: 'Kapsel',
+    capsule_other: 'Kapseln',
+    bag_one: 'Beutel',
+    bag_other: 'Beutel',
+  },
+  intro:
+    'Tippen Sie auf einen Vorrat und geben Sie den Bestand ein. Reinigungen zählen ihn herunter, und Sie werden rechtzeitig gewarnt.',
+  usage: '{{amount}} pro Gast',
+  untracked: 'Zählen',
+  low: 'Wird knapp',
+  out: 'Aufgebraucht',
+  runsOut_one: 'Leer nach {{count}} Reinigung',
+  runsOut_other: 'Leer nach {{count}} Reinigungen',
+  add: 'Vorrat hinzufügen',
+  edit: '{{name}} bearbeiten',
+  empty: {
+    title: 'Keine Vorräte',
+    message: 'Fügen Sie hinzu, was aufgefüllt wird. Sie werden gewarnt, bevor es ausgeht.',
+  },
+  form: {
+    name: 'Name',
+    unit: 'Einheit',
+    unitExample: 'Rollen, Liter, Beutel',
+    stock: 'Bestand',
+    stockHint: 'Leer lassen, wenn Sie den Bestand nicht verfolgen möchten.',
+    perGuest: 'Menge pro Gast',
+    alertThreshold: 'Warnen unter',
+    alertHint: 'Sie werden gewarnt, wenn nach den nächsten zwei Reinigungen weniger übrig wäre.',
+  },
+  stock: {
+    now: 'Bestand: {{amount}}',
+    purchase: 'Einkauf',
+    recount: 'Zählung',
+    purchaseAmount: 'Wie viel haben Sie gekauft?',
+    recountAmount: 'Wie viel ist jetzt da?',
+  },
+  remove: {
+    title: '{{name}} entfernen?',
+    message: 'Es wird nicht mehr zum Auffüllen angezeigt. Frühere Berichte behalten es.',
+  },
+  refusals: {
+    tooMany: 'Ein Objekt kann bis zu {{limit}} Vorräte haben. Entfernen Sie zuerst einen.',
+  },
+};

@@ -1,1 +1,61 @@
-export default {};
+export default {
+  usual: {
+    toiletPaper: 'Toilet paper',
+    soap: 'Soap',
+    shampoo: 'Shampoo',
+    coffee: 'Coffee',
+    binBags: 'Bin bags',
+    dishwasherTablets: 'Dishwasher tablets',
+    kitchenRoll: 'Kitchen roll',
+  },
+  units: {
+    roll_one: 'roll',
+    roll_other: 'rolls',
+    piece_one: 'piece',
+    piece_other: 'pieces',
+    bottle_one: 'bottle',
+    bottle_other: 'bottles',
+    capsule_one: 'capsule',
+    capsule_other: 'capsules',
+    bag_one: 'bag',
+    bag_other: 'bags',
+  },
+  intro:
+    'Tap a supply and enter its stock. Cleanings then count it down, and you are warned before it runs out.',
+  usage: '{{amount}} a guest',
+  untracked: 'Enter stock',
+  low: 'Running low',
+  out: 'None left',
+  runsOut_one: 'Runs out in {{count}} cleaning',
+  runsOut_other: 'Runs out in {{count}} cleanings',
+  add: 'Add a supply',
+  edit: 'Edit {{name}}',
+  empty: {
+    title: 'No supplies here',
+    message: 'Add what cleaners put out, and you will be warned before it runs out.',
+  },
+  form: {
+    name: 'Name',
+    unit: 'Unit',
+    unitExample: 'rolls, litres, bags',
+    stock: 'In stock',
+    stockHint: 'Leave it empty if you don’t want to track it.',
+    perGuest: 'Amount a guest',
+    alertThreshold: 'Warn below',
+    alertHint: 'You are warned when the next two cleanings would leave less than this.',
+  },
+  stock: {
+    now: 'In stock: {{amount}}',
+    purchase: 'Purchase',
+    recount: 'Recount',
+    purchaseAmount: 'How much did you buy?',
+    recountAmount: 'How much is there now?',
+  },
+  remove: {
+    title: 'Remove {{name}}?',
+    message: 'Cleaners will no longer be asked to restock it. Past reports keep it.',
+  },
+  refusals: {
+    tooMany: 'A property can have up to {{limit}} supplies. Remove one first.',
+  },
+};

@@ -1,1 +1,61 @@
-export default {};
+export default {
+  usual: {
+    toiletPaper: 'Papel higiénico',
+    soap: 'Jabón',
+    shampoo: 'Champú',
+    coffee: 'Café',
+    binBags: 'Bolsas de basura',
+    dishwasherTablets: 'Pastillas de lavavajillas',
+    kitchenRoll: 'Papel de cocina',
+  },
+  units: {
+    roll_one: 'rollo',
+    roll_other: 'rollos',
+    piece_one: 'unidad',
+    piece_other: 'unidades',
+    bottle_one: 'botella',
+    bottle_other: 'botellas',
+    capsule_one: 'cápsula',
+    capsule_other: 'cápsulas',
+    bag_one: 'bolsa',
+    bag_other: 'bolsas',
+  },
+  intro:
+    'Toca un suministro e indica sus existencias. Las limpiezas las irán descontando y te avisaremos antes de que se agoten.',
+  usage: '{{amount}} por huésped',
+  untracked: 'Contar',
+  low: 'Queda poco',
+  out: 'Agotado',
+  runsOut_one: 'Se agota en {{count}} limpieza',
+  runsOut_other: 'Se agota en {{count}} limpiezas',
+  add: 'Añadir un suministro',
+  edit: 'Editar {{name}}',
+  empty: {
+    title: 'No hay suministros',
+    message: 'Añade lo que se repone en cada limpieza y te avisaremos antes de que se agote.',
+  },
+  form: {
+    name: 'Nombre',
+    unit: 'Unidad',
+    unitExample: 'rollos, litros, bolsas',
+    stock: 'Existencias',
+    stockHint: 'Déjalo vacío si no quieres llevar la cuenta.',
+    perGuest: 'Cantidad por huésped',
+    alertThreshold: 'Avisar por debajo de',
+    alertHint: 'Te avisamos si tras las dos próximas limpiezas va a quedar menos.',
+  },
+  stock: {
+    now: 'Existencias: {{amount}}',
+    purchase: 'Compra',
+    recount: 'Recuento',
+    purchaseAmount: '¿Cuánto has comprado?',
+    recountAmount: '¿Cuánto hay ahora?',
+  },
+  remove: {
+    title: '¿Quitar {{name}}?',
+    message: 'Ya no se pedirá reponerlo. Los informes anteriores lo conservan.',
+  },
+  refusals: {
+    tooMany: 'Una propiedad puede tener hasta {{limit}} suministros. Quita uno primero.',
+  },
+};

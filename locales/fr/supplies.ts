@@ -1,1 +1,61 @@
-export default {};
+export default {
+  usual: {
+    toiletPaper: 'Papier toilette',
+    soap: 'Savon',
+    shampoo: 'Shampoing',
+    coffee: 'Café',
+    binBags: 'Sacs-poubelle',
+    dishwasherTablets: 'Pastilles lave-vaisselle',
+    kitchenRoll: 'Essuie-tout',
+  },
+  units: {
+    roll_one: 'rouleau',
+    roll_other: 'rouleaux',
+    piece_one: 'pièce',
+    piece_other: 'pièces',
+    bottle_one: 'flacon',
+    bottle_other: 'flacons',
+    capsule_one: 'capsule',
+    capsule_other: 'capsules',
+    bag_one: 'sac',
+    bag_other: 'sacs',
+  },
+  intro:
+    'Touchez une fourniture et saisissez son stock. Les ménages le décomptent, et vous êtes prévenu avant la rupture.',
+  usage: '{{amount}} par voyageur',
+  untracked: 'Saisir le stock',
+  low: 'Stock bas',
+  out: 'Épuisé',
+  runsOut_one: 'Épuisé dans {{count}} ménage',
+  runsOut_other: 'Épuisé dans {{count}} ménages',
+  add: 'Ajouter une fourniture',
+  edit: 'Modifier {{name}}',
+  empty: {
+    title: 'Aucune fourniture',
+    message: 'Ajoutez ce que les agents mettent à disposition : vous serez prévenu avant la rupture.',
+  },
+  form: {
+    name: 'Nom',
+    unit: 'Unité',
+    unitExample: 'rouleaux, litres, sacs',
+    stock: 'En stock',
+    stockHint: 'Laissez vide pour ne pas suivre ce stock.',
+    perGuest: 'Quantité par voyageur',
+    alertThreshold: 'Alerter sous',
+    alertHint: 'Vous êtes prévenu s’il doit en rester moins après les deux prochains ménages.',
+  },
+  stock: {
+    now: 'En stock : {{amount}}',
+    purchase: 'Achat',
+    recount: 'Inventaire',
+    purchaseAmount: 'Quelle quantité avez-vous achetée ?',
+    recountAmount: 'Combien en reste-t-il ?',
+  },
+  remove: {
+    title: 'Supprimer {{name}} ?',
+    message: 'Les agents n’auront plus à le réapprovisionner. Les rapports passés le conservent.',
+  },
+  refusals: {
+    tooMany: 'Un logement peut avoir jusqu’à {{limit}} fournitures. Supprimez-en une d’abord.',
+  },
+};

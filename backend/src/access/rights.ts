@@ -2,8 +2,6 @@
 
 import { and, type Column, eq, inArray, type SQL } from 'drizzle-orm';
 
-import { localDay } from '@/contract/time';
-
 import { Refusal } from '../platform/refusal';
 import type { Member, Viewer } from '../platform/viewer';
 
@@ -78,11 +76,14 @@ export function withinScope(organiser: Member, columns: Record<keyof AtProperty,
   );
 }
 
-/** Whether a job gives its cleaner the entry code now: on its own day at the property, unless it is cancelled. */
-export function opensDoor(
-  job: { status: string; scheduledStart: Date },
-  timeZone: string,
-  now: Date,
-): boolean {
-  return job.status !== 'cancelled' && localDay(job.scheduledStart, timeZone) === localDay(now, timeZone);
+/** A job gives its cleaner the entry code on its own day at the property, unless it is cancelled. */
+export function requireDoorAccess(
+  viewer: Viewer,
+  job: Assigned & { status: string; day: string },
+  today: string,
+): Member {
+  const cleaner = requireCleanerOf(viewer, job);
+  if (job.status === 'cancelled') throw new Refusal(403, 'entryCodes.cancelled');
+  if (job.day !== today) throw new Refusal(403, 'entryCodes.notToday');
+  return cleaner;
 }

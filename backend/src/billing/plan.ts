@@ -6,22 +6,20 @@ import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Settings } from '../platform/settings';
 
-export function planFor(propertyCount: number, settings: Settings): Plan {
-  const {
-    BILLING_FREE_PROPERTIES: freeProperties,
-    BILLING_PRICE: price = null,
-    BILLING_CURRENCY: currency,
-  } = settings;
-  const decimals = new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
-    .maximumFractionDigits;
-  const amount = Math.max(0, propertyCount - freeProperties) * (price ?? 0);
-  return {
-    properties: propertyCount,
-    freeProperties,
-    price,
+/** 100 for euros, 1 for yen. */
+function smallestUnitsIn(currency: string): number {
+  const { maximumFractionDigits = 2 } = new Intl.NumberFormat('en', {
+    style: 'currency',
     currency,
-    monthlyAmount: Number(amount.toFixed(decimals)),
-  };
+  }).resolvedOptions();
+  return 10 ** maximumFractionDigits;
+}
+
+export function planFor(propertyCount: number, settings: Settings): Plan {
+  const { BILLING_FREE_PROPERTIES: freeProperties, BILLING_PRICE, BILLING_CURRENCY: currency } = settings;
+  const price = BILLING_PRICE ? Math.round(BILLING_PRICE * smallestUnitsIn(currency)) : null;
+  const monthlyAmount = Math.max(0, propertyCount - freeProperties) * (price ?? 0);
+  return { properties: propertyCount, freeProperties, price, currency, monthlyAmount };
 }
 
 export async function currentPlan(ctx: Context, organisationId: string): Promise<Plan> {

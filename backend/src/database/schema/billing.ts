@@ -1,4 +1,4 @@
-import { date, integer, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from '../columns';
 import { organisations } from './teams';
@@ -15,7 +15,8 @@ export const invoices = pgTable(
     organisationName: text().notNull(),
     month: date().notNull(),
     properties: integer().notNull(),
-    amount: numeric({ mode: 'number' }).notNull(),
+    /** In the currency's smallest unit. */
+    amount: bigint({ mode: 'number' }).notNull(),
     currency: text().notNull(),
     paidAt: moment(),
   },

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CodeLogEntry } from '@/contract/entry-codes/shapes';
+import { useFormat } from '@/utils/use-format';
+
+import { Avatar } from '../avatar';
+import { Card } from '../card';
+import { Row, Stack } from '../layout';
+import { Text } from '../text';
+
+export function CodeLogRow({
+  entry,
+  timeZone,
+}: {
+  entry: CodeLogEntry;
+  timeZone: string | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const zone = timeZone && format.foreignZone(timeZone, entry.at);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={entry.person?.name} size={40} />
+        <Stack gap="none" grow>
+          <Text variant="strong">{entry.person?.name ?? t('common.formerMember')}</Text>
+          <Text variant="small" tone="secondary">
+            {t(`entryCodes.log.${entry.kind}`)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {[format.dateTime(entry.at, timeZone), zone].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
