@@ -11,3 +11,10 @@ export function metresBetween(from: Position, to: Position): number {
     Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * Math.sin(radians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+const TOWN_REACH_METRES = 30_000;
+
+/** Whether both could be addresses of one town. */
+export function inSameArea(first: Position, second: Position): boolean {
+  return metresBetween(first, second) <= TOWN_REACH_METRES;
+}

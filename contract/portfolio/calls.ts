@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { defineCall } from '../call';
-import { newProperty, propertyCleaners, propertyShape } from '../properties/shapes';
-import { id } from '../shapes';
+import { newProperty, propertyCleaners, propertyDetails, propertyShape } from '../properties/shapes';
+import { id, nothing } from '../shapes';
 import { invitationInput, teamMemberShape } from '../teams/shapes';
 
 const ofOrganisation = z.object({ organisationId: id });
@@ -16,6 +16,42 @@ export const addProperty = defineCall({
   body: newProperty,
   response: propertyShape,
   topics: ['properties', 'billing'],
+});
+
+export const editProperty = defineCall({
+  method: 'PATCH',
+  path: '/properties/:propertyId',
+  summary: 'Change a property. Its coming cleanings follow. A manager can change the notes and the duration',
+  params: ofProperty,
+  body: propertyDetails.partial(),
+  response: propertyShape,
+  topics: ['properties', 'cleanings', 'calendars', 'reports'],
+});
+
+export const duplicateProperty = defineCall({
+  method: 'POST',
+  path: '/properties/:propertyId/duplicate',
+  summary:
+    'Copy a property’s details, cleaners, checklist and supply list, without its calendars or entry code',
+  params: ofProperty,
+  body: propertyDetails.pick({ name: true }),
+  response: propertyShape,
+  topics: ['properties', 'billing'],
+});
+
+export const archiveProperty = defineCall({
+  method: 'POST',
+  path: '/properties/:propertyId/archive',
+  summary: 'Cancel a property’s coming cleanings and stop reading its calendars. Its reports stay',
+  params: ofProperty,
+  response: nothing,
+  topics: ['properties', 'cleanings', 'calendars', 'supplies', 'billing'],
+});
+
+export const restoreProperty = defineCall({
+  ...archiveProperty,
+  path: '/properties/:propertyId/restore',
+  summary: 'Bring an archived property back, with the cleanings of its calendars and series',
 });
 
 export const setPropertyCleaners = defineCall({

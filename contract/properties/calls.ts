@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { defineCall } from '../call';
-import { id } from '../shapes';
+import { id, text } from '../shapes';
+import { listedPropertyShape } from './listed';
 import { propertyShape } from './shapes';
 
 export const getProperty = defineCall({
@@ -30,4 +31,18 @@ export const listPropertyNames = defineCall({
     ),
   }),
   topics: ['properties'],
+});
+
+export const listProperties = defineCall({
+  method: 'GET',
+  path: '/organisations/:organisationId/properties',
+  summary: 'List the caller’s properties by name, each with its next cleaning, cleaner and calendar health',
+  params: z.object({ organisationId: id }),
+  query: z.object({
+    search: text(200).default(''),
+    shelf: z.enum(['inUse', 'archived']).default('inUse'),
+    cursor: id.optional(),
+  }),
+  response: z.object({ properties: z.array(listedPropertyShape), next: id.nullable() }),
+  topics: ['properties', 'cleanings', 'calendars', 'team'],
 });

@@ -28,7 +28,7 @@ export const propertyDetails = z.object({
   clientName: text(80),
   cleanerNotes: text(2_000),
   street: text(200),
-  town: text(120).min(1),
+  town: text(120).min(1, 'properties.noTown'),
   ...position.shape,
   /** False while the position is only the town's. */
   positionExact: z.boolean(),
@@ -43,6 +43,14 @@ export const propertyDetails = z.object({
   durationMin: z.int().min(DURATION_STEP).max(MAX_DURATION),
 });
 export type PropertyDetails = z.infer<typeof propertyDetails>;
+
+/** What a manager may change too. The rest, the position that check-ins are judged by above all, is for owners. */
+export const managersDetails = propertyDetails.pick({ cleanerNotes: true, durationMin: true });
+
+export const addressShape = propertyDetails
+  .pick({ street: true, town: true, lat: true, lng: true, positionExact: true, timeZone: true })
+  .partial({ timeZone: true });
+export type Address = z.infer<typeof addressShape>;
 
 const { shape } = propertyDetails;
 

@@ -2,7 +2,15 @@ import { z } from 'zod';
 
 import { defineCall } from '../call';
 import { id, nothing } from '../shapes';
-import { invitationShape, organisationName, organisationShape, teamMemberShape } from './shapes';
+import { memberDetailShape } from './member-detail';
+import {
+  invitationShape,
+  managedPropertyIds,
+  memberRole,
+  organisationName,
+  organisationShape,
+  teamMemberShape,
+} from './shapes';
 
 const ofOrganisation = z.object({ organisationId: id });
 const ofMembership = z.object({ membershipId: id });
@@ -40,6 +48,34 @@ export const listMembers = defineCall({
   summary: 'List the team, with those who are invited and have not joined',
   params: ofOrganisation,
   response: z.object({ members: z.array(teamMemberShape) }),
+  topics: ['team'],
+});
+
+export const getMember = defineCall({
+  method: 'GET',
+  path: '/members/:membershipId',
+  summary: 'Read a member with their coming jobs and their work by month, at the caller’s properties',
+  params: ofMembership,
+  response: memberDetailShape,
+  topics: ['team', 'cleanings'],
+});
+
+export const changeMember = defineCall({
+  method: 'PUT',
+  path: '/members/:membershipId/role',
+  summary: 'Make another member an owner, a cleaner, or the manager of the given properties',
+  params: ofMembership,
+  body: z.object({ role: memberRole, propertyIds: managedPropertyIds.default([]) }),
+  response: nothing,
+  topics: ['team', 'organisations'],
+});
+
+export const resendInvitation = defineCall({
+  method: 'POST',
+  path: '/invitations/:membershipId/resend',
+  summary: 'Send an invitation again',
+  params: ofMembership,
+  response: nothing,
   topics: ['team'],
 });
 

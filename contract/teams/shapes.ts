@@ -18,6 +18,9 @@ export const organisationShape = z.object({
   own: z.boolean(),
   /** Those that the member organises, archived ones aside. */
   propertyCount: z.int(),
+  archivedCount: z.int(),
+  /** Nobody else owns it, so this member cannot leave without handing it over or closing it. */
+  lastOwner: z.boolean(),
 });
 export type Organisation = z.infer<typeof organisationShape>;
 

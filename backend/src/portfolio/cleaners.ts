@@ -1,6 +1,7 @@
 import type { PropertyCleaners } from '@/contract/properties/shapes';
 import type { InvitationInput, TeamMember } from '@/contract/teams/shapes';
 
+import { offerUnassigned } from '../cleanings/upkeep';
 import type { PropertyRow } from '../database/schema/properties';
 import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
@@ -29,7 +30,12 @@ export async function setCleaners(
     propertyId,
     backupIds.filter((id) => id !== defaultCleanerId),
   );
-  const property = await updateProperty(tx, propertyId, { defaultCleanerId });
+  const defaultSelfChosen =
+    defaultCleanerId === before.defaultCleanerId
+      ? before.defaultSelfChosen
+      : defaultCleanerId === organiser.id;
+  const property = await updateProperty(tx, before, { defaultCleanerId, defaultSelfChosen });
+  if (given.defaultCleanerId) await offerUnassigned(tx, propertyId, organiser.id);
   return property;
 }
 

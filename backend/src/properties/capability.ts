@@ -4,7 +4,7 @@ import { requireOrganiser } from '../access/rights';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';
 import { describeProperty } from './describe';
-import { listPropertyNames } from './list';
+import { listProperties, listPropertyNames } from './list';
 import { loadProperty } from './load';
 
 export const propertiesCapability: Capability = {
@@ -14,6 +14,9 @@ export const propertiesCapability: Capability = {
     ),
     route(calls.listPropertyNames, ({ ctx, viewer, params }) =>
       listPropertyNames(ctx, requireOrganiser(viewer, params.organisationId)),
+    ),
+    route(calls.listProperties, ({ ctx, viewer, params, query }) =>
+      listProperties(ctx, requireOrganiser(viewer, params.organisationId), query),
     ),
   ],
 };

@@ -3,8 +3,11 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { Invitation, InvitationInput, Organisation } from '@/contract/teams/shapes';
 import { DAY } from '@/contract/time';
 
+import { requireOrganiser, requireOwner } from '../access/rights';
 import { users } from '../database/schema/accounts';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
+import { sendInvitation } from '../notices/invitation';
+import { storeNotices } from '../notices/store';
 import type { Context } from '../platform/context';
 import { enforceRate, type Rate } from '../platform/rate-limit';
 import { found, Refusal } from '../platform/refusal';
@@ -15,6 +18,11 @@ import { listOrganisations } from './organisations';
 import { storeScope } from './scopes';
 
 const INVITATIONS: Rate = { name: 'invitations', limit: 50, period: DAY };
+
+/** Any organiser invites cleaners, and only an owner invites managers. */
+export function requireInviter(viewer: Viewer, organisationId: string, role: MembershipRow['role']): Member {
+  return (role === 'cleaner' ? requireOrganiser : requireOwner)(viewer, organisationId);
+}
 
 export function waitingFor(phone: string): SQL | undefined {
   return and(eq(memberships.invitedPhone, phone), eq(memberships.status, 'invited'));
@@ -35,6 +43,11 @@ export function listInvitations(ctx: Context, phone: string): Promise<Invitation
     .orderBy(memberships.createdAt);
 }
 
+async function deliver(tx: Transaction, sender: Viewer, invited: MembershipRow): Promise<void> {
+  await enforceRate(tx, INVITATIONS, sender.userId, 'teams.tooManyInvitations');
+  await sendInvitation(tx, invited);
+}
+
 export async function invite(
   tx: Transaction,
   viewer: Viewer,
@@ -43,7 +56,6 @@ export async function invite(
 ): Promise<MembershipRow> {
   const [joined] = await listMembers(tx, inviter, eq(users.phone, phone));
   if (joined) throw new Refusal(409, 'teams.alreadyMember', { name: joined.name });
-  await enforceRate(tx, INVITATIONS, viewer.userId, 'teams.tooManyInvitations');
 
   const [invited] = await tx.db
     .insert(memberships)
@@ -60,8 +72,29 @@ export async function invite(
     .returning();
   if (!invited) throw new Refusal(409, 'teams.alreadyInvited');
   if (role === 'manager') await storeScope(tx, invited.id, propertyIds);
+  await deliver(tx, viewer, invited);
   announceRights(tx, invited);
   return invited;
+}
+
+export async function resendInvitation(
+  tx: Transaction,
+  viewer: Viewer,
+  invited: MembershipRow,
+): Promise<void> {
+  if (invited.status !== 'invited') throw new Refusal(409, 'teams.alreadyJoined');
+  await deliver(tx, viewer, invited);
+}
+
+/** Tells the inviter who joined, in case the number was wrong. If the inviter has left, the owners are told. */
+export async function announceJoining(tx: Transaction, joined: MembershipRow): Promise<void> {
+  const { id, organisationId, invitedBy } = joined;
+  const [inviter] = invitedBy
+    ? await listOrganisations(tx, invitedBy, eq(organisations.id, organisationId))
+    : [];
+  const to = inviter && inviter.role !== 'cleaner' ? { membershipId: inviter.membershipId } : 'owners';
+  await storeNotices(tx, [{ kind: 'memberJoined', to, organisationId, actorId: id }]);
+  announceRights(tx, joined);
 }
 
 export async function acceptInvitation(
@@ -75,7 +108,7 @@ export async function acceptInvitation(
     .set({ userId: viewer.userId, status: 'active' })
     .where(and(thisOne, waitingFor(viewer.phone)))
     .returning();
-  if (joined) announceRights(tx, joined);
+  if (joined) await announceJoining(tx, joined);
   const [organisation] = await listOrganisations(tx, viewer.userId, thisOne);
   return found(organisation);
 }

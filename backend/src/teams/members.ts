@@ -1,14 +1,14 @@
-import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
 
 import type { TeamMember } from '@/contract/teams/shapes';
 
 import { users } from '../database/schema/accounts';
 import { managerScopes } from '../database/schema/properties';
-import { type MembershipRow, memberships } from '../database/schema/teams';
+import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import type { Member } from '../platform/viewer';
+import type { Member, Viewer } from '../platform/viewer';
 import { colleagueName } from './colleagues';
 
 /** Joined or invited: either can be given jobs. */
@@ -44,6 +44,25 @@ export async function describeMember(
   return found(member);
 }
 
+export async function loadMember(ctx: Context, membershipId: string): Promise<MembershipRow> {
+  const [member] = await ctx.db
+    .select()
+    .from(memberships)
+    .where(and(eq(memberships.id, membershipId), inTeam));
+  return found(member);
+}
+
+/** Changes to a team take turns, and the actor's role is read again. So two owners cannot remove each other. */
+export async function lockTeam(tx: Transaction, actor: Member): Promise<void> {
+  await tx.db
+    .select()
+    .from(organisations)
+    .where(eq(organisations.id, actor.organisationId))
+    .for('no key update');
+  const { role } = await loadMember(tx, actor.id);
+  if (role !== actor.role) throw new Refusal(403, 'server.forbidden');
+}
+
 /** Refuses unless all of them are in the team, and keeps them there until the transaction ends. */
 export async function holdTeamMembers(
   tx: Transaction,
@@ -59,6 +78,14 @@ export async function holdTeamMembers(
     .for('share');
   if (members.length < new Set(membershipIds).size) throw new Refusal(409, 'teams.notInTeam');
   return members;
+}
+
+/** Wipes the name and number from a person's former memberships, which then read as "former member". */
+export async function forgetPerson(tx: Transaction, { userId, phone }: Viewer): Promise<void> {
+  await tx.db
+    .update(memberships)
+    .set({ userId: null, invitedName: null, invitedPhone: null })
+    .where(and(not(inTeam), or(eq(memberships.userId, userId), eq(memberships.invitedPhone, phone))));
 }
 
 /** Shows the organisers the change, and has the member's own apps connect again with their new rights. */

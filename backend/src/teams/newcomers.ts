@@ -1,19 +1,20 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { NewcomerSteps } from '../accounts/newcomers';
 import { memberships } from '../database/schema/teams';
+import { announceJoining, waitingFor } from './invitations';
+import { inTeam } from './members';
 
 export const joinInvitingTeams: NewcomerSteps = {
   async onFirstSignIn(tx, user) {
-    await tx.db
-      .update(memberships)
-      .set({ userId: user.id, status: 'active' })
-      .where(and(eq(memberships.invitedPhone, user.phone), eq(memberships.status, 'invited')));
+    await tx.db.update(memberships).set({ userId: user.id, status: 'active' }).where(waitingFor(user.phone));
   },
+  // The inviters are told only now, since it is the name that shows whether the right person joined.
   async onNamed(tx, user) {
-    const joined = await tx.db.select().from(memberships).where(eq(memberships.userId, user.id));
-    tx.afterCommit(() =>
-      tx.live.refresh({ organisationIds: joined.map(({ organisationId }) => organisationId) }, ['team']),
-    );
+    const joined = await tx.db
+      .select()
+      .from(memberships)
+      .where(and(eq(memberships.userId, user.id), isNotNull(memberships.invitedPhone), inTeam));
+    for (const membership of joined) await announceJoining(tx, membership);
   },
 };

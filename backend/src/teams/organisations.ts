@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Organisation } from '@/contract/teams/shapes';
 
@@ -10,6 +10,15 @@ import type { Transaction } from '../platform/transaction';
 import type { Viewer } from '../platform/viewer';
 import { announceRights } from './members';
 
+function countOrganised(which: SQL): SQL<number> {
+  return sql`(
+    select count(*)::int from ${properties}
+    where ${memberships.role} <> 'cleaner' and ${eq(properties.organisationId, organisations.id)} and ${which}
+      and (${memberships.role} = 'owner' or ${properties.id} in (
+        select ${managerScopes.propertyId} from ${managerScopes}
+        where ${eq(managerScopes.membershipId, memberships.id)})))`;
+}
+
 export function listOrganisations(ctx: Context, userId: string, only?: SQL): Promise<Organisation[]> {
   return ctx.db
     .select({
@@ -18,13 +27,12 @@ export function listOrganisations(ctx: Context, userId: string, only?: SQL): Pro
       role: memberships.role,
       membershipId: memberships.id,
       own: sql<boolean>`${organisations.founderId} is not distinct from ${memberships.userId}`,
-      propertyCount: sql<number>`(
-        select count(*)::int from ${properties}
-        where ${memberships.role} <> 'cleaner'
-          and ${eq(properties.organisationId, organisations.id)} and ${isNull(properties.archivedAt)}
-          and (${memberships.role} = 'owner' or ${properties.id} in (
-            select ${managerScopes.propertyId} from ${managerScopes}
-            where ${eq(managerScopes.membershipId, memberships.id)})))`,
+      propertyCount: countOrganised(isNull(properties.archivedAt)),
+      archivedCount: countOrganised(isNotNull(properties.archivedAt)),
+      lastOwner: sql<boolean>`${memberships.role} = 'owner' and not exists (
+        select from memberships other
+        where other.organisation_id = ${organisations.id} and other.id <> ${memberships.id}
+          and other.role = 'owner' and other.status = 'active')`,
     })
     .from(memberships)
     .innerJoin(organisations, eq(organisations.id, memberships.organisationId))
@@ -54,4 +62,10 @@ export async function ownOrganisation(tx: Transaction, viewer: Viewer, name?: st
 export async function renameOrganisation(ctx: Context, organisationId: string, name: string): Promise<void> {
   await ctx.db.update(organisations).set({ name }).where(eq(organisations.id, organisationId));
   ctx.live.refresh({ organisationIds: [organisationId] }, ['organisations']);
+}
+
+/** Its properties, cleanings and all that hangs on them go with it. */
+export async function deleteOrganisation(tx: Transaction, organisationId: string): Promise<{ name: string }> {
+  const [deleted] = await tx.db.delete(organisations).where(eq(organisations.id, organisationId)).returning();
+  return found(deleted);
 }

@@ -41,10 +41,15 @@ export const properties = pgTable(
     checkInTime: text().notNull(),
     durationMin: integer().notNull(),
     defaultCleanerId: uuid().references(() => memberships.id, { onDelete: 'set null' }),
+    /** The default cleaner chose themselves, so their new cleanings need no answer. */
+    defaultSelfChosen: boolean().notNull().default(false),
+    /** Its words without case or accents, and its name in a form that puts Flat 2 before Flat 10. */
+    searchKey: text().notNull().default(''),
+    sortKey: text().notNull().default(''),
     archivedAt: moment(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.organisationId, table.name), index().on(table.defaultCleanerId)],
+  (table) => [index().on(table.organisationId, table.sortKey, table.id), index().on(table.defaultCleanerId)],
 );
 export type PropertyRow = typeof properties.$inferSelect;
 

@@ -1,0 +1,70 @@
+import { metresBetween } from '@/contract/places/distance';
+import { MIN_SEARCH_LENGTH, type Town } from '@/contract/places/shapes';
+import type { Language } from '@/contract/shapes';
+
+import { countryName } from './countries';
+import { keyOf } from './keys';
+import { textAt } from './packed-texts';
+import { type TownIndex, townIndex } from './town-index';
+import { labelOf, type Match, positionOf, rankTowns, type Reading, type Whereabouts } from './town-ranking';
+
+const CITY_POPULATION = 50_000;
+const WORD_WITH_DIGIT = /[^\s,]*\d[^\s,]*/g;
+
+/** Likeliest first: all of it is the town; one part between commas is; its first words are. Postcodes are left out. */
+function readingsOf(typed: string): Reading[] {
+  const parts = typed
+    .replace(WORD_WITH_DIGIT, '')
+    .split(/[,(\n]/)
+    .map(keyOf)
+    .filter(Boolean);
+  const words = parts.join(' ').split(' ');
+  return [
+    { name: keyOf(typed), rest: '' },
+    ...parts.map((name, at) => ({ name, rest: parts.slice(at + 1).join(' ') })),
+    ...words
+      .map((_, at) => ({ name: words.slice(0, at).join(' '), rest: words.slice(at).join(' ') }))
+      .reverse(),
+  ].filter(({ name }) => name.length >= MIN_SEARCH_LENGTH);
+}
+
+function nearestCity(index: TownIndex, town: number): string | null {
+  const { population, country } = index.towns;
+  const here = positionOf(index, town);
+  let nearest = { city: town, metres: Infinity };
+  for (let city = 0; (population[city] ?? 0) >= CITY_POPULATION; city += 1) {
+    const metres = country[city] === country[town] ? metresBetween(here, positionOf(index, city)) : Infinity;
+    if (metres < nearest.metres) nearest = { city, metres };
+  }
+  return nearest.city === town ? null : labelOf(index, nearest.city).name;
+}
+
+function describe(index: TownIndex, match: Match, language: Language): Town {
+  const { name: ownName, region, country, timeZone } = labelOf(index, match.town);
+  const { lat, lng } = positionOf(index, match.town);
+  // Somebody who types all of "Lisboa" wants to read Lisboa, and not Lisbon.
+  const name = match.whole ? textAt(index.names.spellings, match.name) : ownName;
+  return {
+    name,
+    alsoCalled: name === ownName ? null : ownName,
+    region: region || null,
+    near: nearestCity(index, match.town),
+    country: countryName(country, language),
+    lat: Number(lat.toFixed(4)),
+    lng: Number(lng.toFixed(4)),
+    timeZone,
+  };
+}
+
+export async function suggestTowns(
+  typed: string,
+  language: Language,
+  whereabouts: Whereabouts,
+): Promise<Town[]> {
+  const index = await townIndex();
+  for (const reading of readingsOf(typed)) {
+    const matches = rankTowns(index, reading, whereabouts);
+    if (matches.length > 0) return matches.map((match) => describe(index, match, language));
+  }
+  return [];
+}

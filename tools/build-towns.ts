@@ -1,0 +1,3 @@
+import { prepareTownIndex } from '@/backend/src/places/town-index';
+
+await prepareTownIndex();
