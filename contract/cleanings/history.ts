@@ -7,6 +7,7 @@ export const historyKind = z.enum([
   'created',
   'offered',
   'taken',
+  'joined_series',
   'unassigned',
   'sent',
   'not_sent',

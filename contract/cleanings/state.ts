@@ -25,6 +25,8 @@ export type CancelReason = z.infer<typeof cancelReason>;
 export const checkInPlace = z.enum(['on_site', 'off_site', 'no_location', 'unconfirmed']);
 export type CheckInPlace = z.infer<typeof checkInPlace>;
 
+export const MAX_EXTRA_TASKS = 30;
+
 export const extraTaskShape = z.object({ id, title: text(120).min(1), photoRequired: z.boolean() });
 export type ExtraTask = z.infer<typeof extraTaskShape>;
 

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  refusals: {
+    alreadyAccepted: 'This job has been accepted in the meantime.',
+    alreadyDecided: 'This proposal has already been answered or withdrawn.',
+    archived: 'This property is archived. Restore it first.',
+    badYear: 'Check the year of that date.',
+    beforeCheckout: 'The guests won’t have left by then. It needs a later time.',
+    cancelled: 'This cleaning has been cancelled.',
+    changed: 'This cleaning has just changed. Look at it again, then try once more.',
+    dayPassed: 'The day of this cleaning has passed. It needs a new date.',
+    dayTaken: 'That checkout already has another cleaning.',
+    finished: 'This cleaning is finished and can no longer be changed.',
+    inPast: 'That time has already passed.',
+    moved: 'This cleaning has just been moved. Check its new time.',
+    movedTo: 'This job has moved. It was {{from}} and is now {{to}}. Please answer again.',
+    notAccepted: 'Accept this job before you check in.',
+    notRestorable: 'Only a cleaning that an organiser cancelled can be restored. Add a new one instead.',
+    notStarted: 'This cleaning hasn’t started.',
+    notToday: 'You can check in only on the day of the job.',
+    notYours: 'This job is no longer with you.',
+    proposalChanged: 'The proposal has just changed. Look at the new one first.',
+    proposalWaiting: 'Another date has been proposed for this job, and is waiting for an answer.',
+    sameTime: 'That is the time the job already has. Choose another.',
+    started: 'This cleaning has already started, so it can’t be changed.',
+    tooFar: 'That is more than a year after the job. Check the date.',
+    tooManyTasks:
+      'A cleaning can have up to {{limit}} one-off tasks. Put the rest in the property’s checklist.',
+  },
+};

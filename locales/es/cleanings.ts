@@ -1,1 +1,29 @@
-export default {};
+export default {
+  refusals: {
+    alreadyAccepted: 'Este trabajo se ha aceptado mientras tanto.',
+    alreadyDecided: 'Esta propuesta ya se ha respondido o retirado.',
+    archived: 'Esta propiedad está archivada. Restáurala primero.',
+    badYear: 'Revisa el año de esa fecha.',
+    beforeCheckout: 'Los huéspedes aún no se habrán ido. Hace falta una hora posterior.',
+    cancelled: 'Esta limpieza se ha cancelado.',
+    changed: 'Esta limpieza acaba de cambiar. Revísala y vuelve a intentarlo.',
+    dayPassed: 'El día de esta limpieza ya ha pasado. Hace falta otra fecha.',
+    dayTaken: 'Esa salida ya tiene otra limpieza.',
+    finished: 'Esta limpieza ha terminado y ya no se puede cambiar.',
+    inPast: 'Esa hora ya ha pasado.',
+    moved: 'Esta limpieza se acaba de mover. Revisa la nueva hora.',
+    movedTo: 'Este trabajo se ha movido. Antes: {{from}}. Ahora: {{to}}. Vuelve a responder.',
+    notAccepted: 'Acepta este trabajo antes de registrar tu llegada.',
+    notRestorable: 'Solo se puede restaurar una limpieza cancelada por un organizador. Añade una nueva.',
+    notStarted: 'Esta limpieza no ha empezado.',
+    notToday: 'Solo puedes registrar tu llegada el día del trabajo.',
+    notYours: 'Este trabajo ya no es tuyo.',
+    proposalChanged: 'La propuesta acaba de cambiar. Mira primero la nueva.',
+    proposalWaiting: 'Se ha propuesto otra fecha para este trabajo y espera respuesta.',
+    sameTime: 'Esa ya es la hora del trabajo. Elige otra.',
+    started: 'Esta limpieza ya ha empezado y no se puede cambiar.',
+    tooFar: 'Es más de un año después del trabajo. Revisa la fecha.',
+    tooManyTasks:
+      'Una limpieza admite hasta {{limit}} tareas puntuales. Añade el resto a la lista de tareas de la propiedad.',
+  },
+};

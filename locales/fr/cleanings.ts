@@ -1,1 +1,30 @@
-export default {};
+export default {
+  refusals: {
+    alreadyAccepted: 'Cette mission a été acceptée entre-temps.',
+    alreadyDecided: 'Cette proposition a déjà reçu une réponse ou a été retirée.',
+    archived: 'Ce logement est archivé. Restaurez-le d’abord.',
+    badYear: 'Vérifiez l’année de cette date.',
+    beforeCheckout: 'Les voyageurs ne seront pas encore partis. Il faut un horaire plus tardif.',
+    cancelled: 'Ce ménage a été annulé.',
+    changed: 'Ce ménage vient de changer. Consultez-le, puis réessayez.',
+    dayPassed: 'Le jour de ce ménage est passé. Il faut une nouvelle date.',
+    dayTaken: 'Ce départ a déjà un autre ménage.',
+    finished: 'Ce ménage est terminé et ne peut plus être modifié.',
+    inPast: 'Cet horaire est déjà passé.',
+    moved: 'Ce ménage vient d’être déplacé. Vérifiez son nouvel horaire.',
+    movedTo:
+      'Cette mission a été déplacée. Avant : {{from}}. Maintenant : {{to}}. Merci de répondre à nouveau.',
+    notAccepted: 'Acceptez cette mission avant de pointer votre arrivée.',
+    notRestorable: 'Seul un ménage annulé par un organisateur peut être rétabli. Ajoutez-en un nouveau.',
+    notStarted: 'Ce ménage n’a pas commencé.',
+    notToday: 'Vous ne pouvez pointer que le jour de la mission.',
+    notYours: 'Cette mission ne vous est plus attribuée.',
+    proposalChanged: 'La proposition vient de changer. Consultez d’abord la nouvelle.',
+    proposalWaiting: 'Une autre date a été proposée pour cette mission et attend une réponse.',
+    sameTime: 'C’est déjà l’horaire de la mission. Choisissez-en un autre.',
+    started: 'Ce ménage a déjà commencé et ne peut plus être modifié.',
+    tooFar: 'C’est plus d’un an après la mission. Vérifiez la date.',
+    tooManyTasks:
+      'Un ménage peut avoir jusqu’à {{limit}} tâches ponctuelles. Ajoutez les autres à la check-list du logement.',
+  },
+};

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  refusals: {
+    alreadyAccepted: 'Nel frattempo questo lavoro è stato accettato.',
+    alreadyDecided: 'Questa proposta ha già avuto risposta o è stata ritirata.',
+    archived: 'Questo immobile è archiviato. Prima ripristinalo.',
+    badYear: 'Controlla l’anno di questa data.',
+    beforeCheckout: 'Gli ospiti non saranno ancora partiti. Serve un orario successivo.',
+    cancelled: 'Questa pulizia è stata annullata.',
+    changed: 'Questa pulizia è appena cambiata. Ricontrollala e riprova.',
+    dayPassed: 'Il giorno di questa pulizia è passato. Serve una nuova data.',
+    dayTaken: 'Questo check-out ha già un’altra pulizia.',
+    finished: 'Questa pulizia è finita e non si può più modificare.',
+    inPast: 'Questo orario è già passato.',
+    moved: 'Questa pulizia è appena stata spostata. Controlla il nuovo orario.',
+    movedTo: 'Questo lavoro è stato spostato. Prima: {{from}}. Ora: {{to}}. Rispondi di nuovo.',
+    notAccepted: 'Accetta questo lavoro prima di registrare l’arrivo.',
+    notRestorable:
+      'Si può ripristinare solo una pulizia annullata da un organizzatore. Aggiungine una nuova.',
+    notStarted: 'Questa pulizia non è iniziata.',
+    notToday: 'Puoi registrare l’arrivo solo il giorno del lavoro.',
+    notYours: 'Questo lavoro non è più assegnato a te.',
+    proposalChanged: 'La proposta è appena cambiata. Guarda prima quella nuova.',
+    proposalWaiting: 'Per questo lavoro è stata proposta un’altra data, in attesa di risposta.',
+    sameTime: 'È già l’orario del lavoro. Scegline un altro.',
+    started: 'Questa pulizia è già iniziata e non si può modificare.',
+    tooFar: 'È più di un anno dopo il lavoro. Controlla la data.',
+    tooManyTasks:
+      'Una pulizia può avere fino a {{limit}} attività extra. Aggiungi le altre alla checklist dell’immobile.',
+  },
+};

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  refusals: {
+    alreadyAccepted: 'Entretanto, este serviço foi aceite.',
+    alreadyDecided: 'Esta proposta já foi respondida ou retirada.',
+    archived: 'Esta propriedade está arquivada. Reponha-a primeiro.',
+    badYear: 'Verifique o ano dessa data.',
+    beforeCheckout: 'Os hóspedes ainda não terão saído. É preciso uma hora mais tarde.',
+    cancelled: 'Esta limpeza foi cancelada.',
+    changed: 'Esta limpeza acabou de mudar. Veja-a de novo e volte a tentar.',
+    dayPassed: 'O dia desta limpeza já passou. É preciso uma nova data.',
+    dayTaken: 'Essa saída já tem outra limpeza.',
+    finished: 'Esta limpeza está concluída e já não pode ser alterada.',
+    inPast: 'Essa hora já passou.',
+    moved: 'Esta limpeza acabou de ser remarcada. Veja a nova hora.',
+    movedTo: 'Este serviço foi remarcado. Antes: {{from}}. Agora: {{to}}. Responda de novo.',
+    notAccepted: 'Aceite este serviço antes de registar a chegada.',
+    notRestorable: 'Só se pode repor uma limpeza cancelada por um organizador. Adicione uma nova.',
+    notStarted: 'Esta limpeza ainda não começou.',
+    notToday: 'Só pode registar a chegada no dia do serviço.',
+    notYours: 'Este serviço já não está consigo.',
+    proposalChanged: 'A proposta acabou de mudar. Veja primeiro a nova.',
+    proposalWaiting: 'Foi proposta outra data para este serviço, que aguarda resposta.',
+    sameTime: 'Essa já é a hora do serviço. Escolha outra.',
+    started: 'Esta limpeza já começou e não pode ser alterada.',
+    tooFar: 'É mais de um ano depois do serviço. Verifique a data.',
+    tooManyTasks:
+      'Uma limpeza pode ter até {{limit}} tarefas pontuais. Ponha as restantes na lista de tarefas da propriedade.',
+  },
+};

@@ -79,7 +79,7 @@ export const cleanings = pgTable(
     baby: boolean().notNull(),
     note: text().notNull(),
     extraTasks: jsonb().$type<ExtraTask[]>().notNull(),
-    setByHand: text().$type<HandSet>().array().notNull(),
+    setByHand: text().array().$type<HandSet[]>().notNull(),
 
     cleanerId: uuid().references(() => memberships.id, { onDelete: 'set null' }),
     selfAssigned: boolean().notNull(),
@@ -93,7 +93,7 @@ export const cleanings = pgTable(
     proposedAt: moment(),
     proposedFrom: text().$type<'pending' | 'accepted'>(),
 
-    alarmsRung: text().$type<Alarm>().array().notNull(),
+    alarmsRung: text().array().$type<Alarm[]>().notNull(),
     dueAt: moment(),
     cancelReason: text().$type<CancelReason>(),
 

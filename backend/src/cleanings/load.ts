@@ -1,0 +1,69 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+
+import { type Cleaning, OPEN_STATUSES } from '@/contract/cleanings/state';
+
+import { cleanerOf, requireCleanerOf, requireOrganiserOf } from '../access/rights';
+import { prepared } from '../database/prepared';
+import { cleaningHistory, cleanings } from '../database/schema/cleanings';
+import type { Context } from '../platform/context';
+import { found, Refusal } from '../platform/refusal';
+import type { Member, Viewer } from '../platform/viewer';
+
+/** The rows of `cleanings` that are still to be started. */
+export const notStarted = inArray(cleanings.status, OPEN_STATUSES);
+
+const byIds = prepared((db) =>
+  db
+    .select()
+    .from(cleanings)
+    .where(sql`${cleanings.id} = any(${sql.placeholder('ids')})`)
+    .prepare('cleanings_by_id'),
+);
+
+export async function findCleanings(ctx: Context, ids: string[]): Promise<Cleaning[]> {
+  return ids.length > 0 ? byIds(ctx.db).execute({ ids }) : [];
+}
+
+export async function loadCleaning(ctx: Context, cleaningId: string): Promise<Cleaning> {
+  const [cleaning] = await findCleanings(ctx, [cleaningId]);
+  return found(cleaning);
+}
+
+/** Whether the job is, or once was, with one of these memberships. */
+export async function everHadJob(
+  ctx: Context,
+  cleaningId: string,
+  membershipIds: string[],
+): Promise<boolean> {
+  const theirs = and(
+    eq(cleaningHistory.cleaningId, cleaningId),
+    inArray(cleaningHistory.cleanerId, membershipIds),
+  );
+  return (await ctx.db.$count(cleaningHistory, theirs)) > 0;
+}
+
+/** Cleanings of one organisation, for somebody who organises them all. */
+export async function organisedCleanings(
+  ctx: Context,
+  viewer: Viewer,
+  ids: string[],
+): Promise<{ organised: Cleaning[]; organiser: Member }> {
+  const organised = await findCleanings(ctx, ids);
+  const [organiser, ...others] = new Set(organised.map((cleaning) => requireOrganiserOf(viewer, cleaning)));
+  if (others.length > 0) throw new Refusal(400, 'server.invalid');
+  return { organised, organiser: found(organised.length === new Set(ids).size ? organiser : undefined) };
+}
+
+/** The job, for its cleaner. Somebody who has lost it is told so, and learns nothing more. */
+export async function ownJob(
+  ctx: Context,
+  viewer: Viewer,
+  cleaningId: string,
+): Promise<{ job: Cleaning; cleaner: Member }> {
+  const job = await loadCleaning(ctx, cleaningId);
+  const membershipIds = viewer.memberships.map(({ id }) => id);
+  if (!cleanerOf(viewer, job) && (await everHadJob(ctx, cleaningId, membershipIds))) {
+    throw new Refusal(403, 'cleanings.notYours');
+  }
+  return { job, cleaner: requireCleanerOf(viewer, job) };
+}

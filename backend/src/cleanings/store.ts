@@ -1,0 +1,61 @@
+// Each statement takes all its rows as one JSON parameter, so that it is prepared once for any number of them.
+
+import { getTableColumns, sql } from 'drizzle-orm';
+
+import type { Cleaning } from '@/contract/cleanings/state';
+
+import { prepared } from '../database/prepared';
+import { cleanings } from '../database/schema/cleanings';
+import type { Transaction } from '../platform/transaction';
+
+const columns = Object.entries(getTableColumns(cleanings));
+
+const given = sql`json_to_recordset(${sql.placeholder('rows')}::json) as given(${sql.raw(
+  columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`).join(),
+)})`;
+
+const insertRows = prepared((db) =>
+  db
+    .insert(cleanings)
+    .select(sql`select * from ${given}`)
+    .prepare('insert_cleanings'),
+);
+
+const updateRows = prepared((db) =>
+  db
+    .update(cleanings)
+    .set(Object.fromEntries(columns.map(([field]) => [field, sql.raw(`given."${field}"`)])))
+    .from(given)
+    .where(sql`${cleanings.id} = given.id and ${cleanings.id} = any(${sql.placeholder('ids')})`)
+    .prepare('update_cleanings'),
+);
+
+const vacateDays = prepared((db) =>
+  db
+    .update(cleanings)
+    .set({ checkoutDay: null })
+    .where(sql`${cleanings.id} = any(${sql.placeholder('ids')})`)
+    .prepare('vacate_checkout_days'),
+);
+
+function heldDay(cleaning: Cleaning | undefined): string | null {
+  return cleaning && cleaning.status !== 'cancelled' ? cleaning.checkoutDay : null;
+}
+
+/** Writes cleanings over their `stored` rows, or as new ones. */
+export async function storeCleanings(
+  tx: Transaction,
+  changed: Cleaning[],
+  stored: Map<string, Cleaning>,
+): Promise<void> {
+  const updated = changed.filter(({ id }) => stored.has(id));
+  const created = changed.filter(({ id }) => !stored.has(id));
+  const ids = updated.map(({ id }) => id);
+  const takesDay = (cleaning: Cleaning): boolean =>
+    heldDay(cleaning) !== null && heldDay(cleaning) !== heldDay(stored.get(cleaning.id));
+
+  // A unique index is checked row by row, so cleanings that swap days must first let go of them.
+  if (updated.length > 1 && updated.some(takesDay)) await vacateDays(tx.db).execute({ ids });
+  if (updated.length > 0) await updateRows(tx.db).execute({ ids, rows: JSON.stringify(updated) });
+  if (created.length > 0) await insertRows(tx.db).execute({ rows: JSON.stringify(created) });
+}

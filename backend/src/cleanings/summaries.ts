@@ -1,0 +1,84 @@
+import { eq, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import type { CleaningSummary } from '@/contract/cleanings/shapes';
+import { localDay } from '@/contract/time';
+
+import { cleanings } from '../database/schema/cleanings';
+import { properties } from '../database/schema/properties';
+import type { Context } from '../platform/context';
+import { found } from '../platform/refusal';
+import { colleague } from '../teams/colleagues';
+
+interface SummaryQuery {
+  /** Over `cleanings` and `properties`. */
+  where: SQL | undefined;
+  /** Earliest first, unless given. */
+  orderBy?: (SQL | PgColumn)[];
+  limit: number;
+}
+
+const iso = (column: string): string =>
+  `to_char(cleanings.${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+// PostgreSQL builds each card whole: a page of them costs the process one JSON.parse a row.
+const FIELDS: Record<Exclude<keyof CleaningSummary, 'cleaner' | 'sameDay'>, string> = {
+  id: 'cleanings.id',
+  version: 'cleanings.version',
+  status: 'cleanings.status',
+  origin: 'cleanings.origin',
+  organisation: `(select json_build_object('id', id, 'name', name) from organisations where id = cleanings.organisation_id)`,
+  property: `json_build_object('id', properties.id, 'kind', properties.kind, 'name', properties.name,
+    'clientName', properties.client_name, 'town', properties.town, 'timeZone', properties.time_zone)`,
+  day: 'cleanings.day',
+  scheduledStart: iso('scheduled_start'),
+  durationMin: 'cleanings.duration_min',
+  movedFrom: iso('moved_from'),
+  checkoutAt: iso('checkout_at'),
+  windowEnd: iso('window_end'),
+  nextArrival: iso('next_arrival'),
+  guests: 'cleanings.guests',
+  guestsEstimated: 'cleanings.guests_estimated',
+  pet: 'cleanings.pet',
+  baby: 'cleanings.baby',
+  ownClient: `exists(
+    select from organisations join memberships on memberships.user_id = organisations.founder_id
+    where organisations.id = cleanings.organisation_id and memberships.id = cleanings.cleaner_id)`,
+  answerBy: `case when cleanings.status = 'pending' then ${iso('answer_by')} end`,
+  proposedStart: iso('proposed_start'),
+  proposalNote: 'cleanings.proposal_note',
+  seriesId: 'cleanings.series_id',
+  seriesDay: 'cleanings.series_day',
+  seriesOffer: 'cleanings.series_offer',
+  recurrence: '(select recurrence from series where id = cleanings.series_id)',
+  checkInAt: iso('check_in_at'),
+  finishedAt: iso('finished_at'),
+  incomplete: 'cleanings.incomplete',
+};
+
+const pairs = Object.entries(FIELDS).map(([field, value]) => `'${field}', ${value}`);
+
+const card = sql<Omit<CleaningSummary, 'sameDay'>>`
+  json_build_object(${sql.raw(pairs.join())}, 'cleaner', ${colleague(cleanings.cleanerId)})`;
+
+export async function findSummaries(
+  ctx: Context,
+  { where, orderBy = [cleanings.scheduledStart, cleanings.id], limit }: SummaryQuery,
+): Promise<CleaningSummary[]> {
+  const rows = await ctx.db
+    .select({ card })
+    .from(cleanings)
+    .innerJoin(properties, eq(properties.id, cleanings.propertyId))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  return rows.map((row) => {
+    const { nextArrival, day, property } = row.card;
+    return { ...row.card, sameDay: nextArrival !== null && localDay(nextArrival, property.timeZone) === day };
+  });
+}
+
+export async function loadSummary(ctx: Context, cleaningId: string): Promise<CleaningSummary> {
+  const [summary] = await findSummaries(ctx, { where: eq(cleanings.id, cleaningId), limit: 1 });
+  return found(summary);
+}
