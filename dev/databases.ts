@@ -37,12 +37,12 @@ async function administer(statement: string): Promise<void> {
   await runOn(siblingUrl('postgres'), statement).catch(explainFailure);
 }
 
-export async function ensureDevDatabase(): Promise<void> {
-  const name = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
+/** Creates the development database if it is missing, or anew if `reset` is set. */
+export async function prepareDevDatabase(reset: boolean): Promise<void> {
+  const name = pg.escapeIdentifier(decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1)));
+  if (reset) await administer(`drop database if exists ${name} with (force)`);
   await runOn(DEV_DATABASE_URL, 'select 1').catch((error: NodeJS.ErrnoException) =>
-    error.code === NO_SUCH_DATABASE
-      ? administer(`create database ${pg.escapeIdentifier(name)}`)
-      : explainFailure(error),
+    error.code === NO_SUCH_DATABASE ? administer(`create database ${name}`) : explainFailure(error),
   );
 }
 

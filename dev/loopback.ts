@@ -25,8 +25,10 @@ export async function serveLocally(listener: RequestListener, wantedPort = 0): P
   };
 }
 
-export async function freePort(): Promise<number> {
-  const probe = await serveLocally(() => undefined);
+/** The preferred port if it is free, or else any free one. */
+export async function freePort(preferred = 0): Promise<number> {
+  const idle = (): void => undefined;
+  const probe = await serveLocally(idle, preferred).catch(() => serveLocally(idle));
   await probe.close();
   return probe.port;
 }

@@ -2,88 +2,19 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { Logger, runOnce } from 'graphile-worker';
-
-import { type Backend, buildBackend } from '@/backend/src/backend';
-import { capabilities } from '@/backend/src/capabilities';
-import type { Mail, Services, Sms } from '@/backend/src/platform/services';
-import { readSettings } from '@/backend/src/platform/settings';
-import { runSweeps, tasksOf } from '@/backend/src/platform/workers';
-import { mediaFolder } from '@/backend/src/services/media-folder';
-import { publicOnlyClient } from '@/backend/src/services/outbound';
-
-import { type Caller, callerAt, type Person, type Profile, signInAt } from './api-client';
 import { createScratchDatabase } from './databases';
-import { localEnvironment } from './environment';
-import { freePort, LOOPBACK } from './loopback';
-import { type SetClock, setClock } from './set-clock';
+import { type StagedBackend, type StageOptions, startStagedBackend } from './staged-backend';
 
-export interface ScratchOptions {
-  /** Where the clock stands until it is moved. */
-  now?: string;
-  settings?: Record<string, string | undefined>;
-  services?: Partial<Services>;
-}
+export type ScratchOptions = StageOptions;
+export type ScratchBackend = StagedBackend;
 
-/** The real backend on a database and a media folder of its own, with a clock that its user sets. */
-export interface ScratchBackend extends Omit<Backend, 'listen'> {
-  url: string;
-  clock: SetClock;
-  /** All that it has sent, oldest first. */
-  sms: Sms[];
-  mail: Mail[];
-  /** Calls without a session. */
-  call: Caller;
-  signIn(profile: Profile): Promise<Person>;
-  /** Runs the queued jobs that are due, and those that they queue. Not needed after `work()`. */
-  runJobs(): Promise<void>;
-  /** What happens every minute: the sweeps, then their jobs. */
-  sweep(): Promise<void>;
-}
-
-export async function startScratchBackend(options: ScratchOptions = {}): Promise<ScratchBackend> {
+/** A staged backend on a database and a media folder of its own, which go when it is closed. */
+export async function startScratchBackend(options?: StageOptions): Promise<StagedBackend> {
   const database = await createScratchDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'stayswept-media-'));
-  const settings = readSettings({
-    ...localEnvironment({ databaseUrl: database.url, mediaDir, port: await freePort() }),
-    ...options.settings,
-  });
-  const clock = setClock(options.now ?? new Date());
-  const sms: Sms[] = [];
-  const mail: Mail[] = [];
-  const backend = await buildBackend(settings, {
-    clock,
-    sms: { send: async (message) => void sms.push(message) },
-    mail: { send: async (message) => void mail.push(message) },
-    outbound: publicOnlyClient([LOOPBACK]),
-    mediaStore: mediaFolder(settings.MEDIA_DIR),
-    ...options.services,
-  });
-  const { ctx } = backend;
-  const url = `http://${LOOPBACK}:${await backend.listen()}`;
-
-  const taskList = { ...tasksOf(ctx, capabilities, 'prompt'), ...tasksOf(ctx, capabilities, 'polling') };
-  const queue = {
-    pgPool: ctx.pool,
-    taskList,
-    noHandleSignals: true,
-    logger: new Logger(() => () => undefined),
-  };
-
+  const backend = await startStagedBackend({ databaseUrl: database.url, mediaDir }, options);
   return {
-    ctx,
-    url,
-    clock,
-    sms,
-    mail,
-    work: backend.work,
-    call: callerAt(url),
-    signIn: (profile) => signInAt(url, profile, (phone) => sms.findLast(({ to }) => to === phone)?.text),
-    runJobs: () => runOnce(queue),
-    async sweep() {
-      await runSweeps(ctx, capabilities);
-      await runOnce(queue);
-    },
+    ...backend,
     async close() {
       await backend.close();
       await Promise.all([database.drop(), rm(mediaDir, { recursive: true, force: true })]);
