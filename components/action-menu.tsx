@@ -6,6 +6,7 @@ import { IconButton } from './icon-button';
 import { Stack } from './layout';
 import { ListRow } from './list-row';
 import { Sheet } from './sheet';
+import type { Ink } from './theme';
 
 export interface MenuAction {
   label: string;
@@ -15,11 +16,13 @@ export interface MenuAction {
   danger?: boolean;
 }
 
+/** Falsy entries are left out, so `allowed && { ... }` works. */
+export type MenuActions = readonly (MenuAction | false | null | undefined)[];
+
 interface MenuProps {
   /** What the actions apply to. */
   title: string;
-  /** Falsy entries are left out, so `allowed && { ... }` works. */
-  actions: readonly (MenuAction | false | null | undefined)[];
+  actions: MenuActions;
 }
 
 /** A sheet of actions, for a menu that something other than "…" opens. */
@@ -57,7 +60,11 @@ export function ActionSheet({
 }
 
 /** The "…" button and its menu. Nothing shows when no action applies. */
-export function ActionMenu({ label, ...menu }: MenuProps & { label?: string }): ReactElement | null {
+export function ActionMenu({
+  label,
+  tone,
+  ...menu
+}: MenuProps & { label?: string; tone?: Ink }): ReactElement | null {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   if (!menu.actions.some(Boolean)) return null;
@@ -65,6 +72,7 @@ export function ActionMenu({ label, ...menu }: MenuProps & { label?: string }): 
     <>
       <IconButton
         icon="ellipsis-horizontal"
+        tone={tone}
         label={label ?? t('common.moreActions')}
         onPress={() => setOpen(true)}
       />
