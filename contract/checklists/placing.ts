@@ -6,16 +6,13 @@ export interface TaskPlace {
   position: number;
 }
 
-export function insertAt<Item>(items: readonly Item[], position: number, item: Item): Item[] {
-  return [...items.slice(0, position), item, ...items.slice(position)];
-}
-
 export function withTaskMoved(rooms: Room[], taskId: string, { roomId, position }: TaskPlace): Room[] {
   const task = rooms.flatMap((room) => room.tasks).find(({ id }) => id === taskId);
   if (!task) return rooms;
   return rooms.map((room) => {
-    const others = room.tasks.filter(({ id }) => id !== taskId);
-    return { ...room, tasks: room.id === roomId ? insertAt(others, position, task) : others };
+    const tasks = room.tasks.filter(({ id }) => id !== taskId);
+    if (room.id === roomId) tasks.splice(position, 0, task);
+    return { ...room, tasks };
   });
 }
 

@@ -2,6 +2,7 @@ import { type Area, lazyScreen } from '../area';
 
 export type ChecklistsParams = {
   TaskLibrary: { propertyId: string };
+  LibraryTheme: { propertyId: string; theme: string };
 };
 
 export const checklists: Area<ChecklistsParams> = {
@@ -11,6 +12,11 @@ export const checklists: Area<ChecklistsParams> = {
       path: 'properties/:propertyId/library',
       title: 'shell.titles.taskLibrary',
       component: lazyScreen(async () => (await import('../../organiser/task-library')).TaskLibraryScreen),
+    },
+    LibraryTheme: {
+      path: 'properties/:propertyId/library/:theme',
+      title: 'shell.titles.taskLibrary',
+      component: lazyScreen(async () => (await import('../../organiser/library-theme')).LibraryThemeScreen),
     },
   },
 };

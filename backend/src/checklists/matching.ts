@@ -20,7 +20,7 @@ function keysByWords<Key>(keys: readonly Key[], write: (t: TFunction, key: Key) 
 const LIBRARY_KEYS = keysByWords(libraryKey.options, (t, key) => taskTitle(t, { key }));
 const ROOM_KINDS = keysByWords(roomKind.options, (t, key) => roomName(t, { key, number: null }));
 
-/** Equal for titles that read the same: case, accents, punctuation and a library task's language aside. */
+/** Equal for titles that read the same: case, accents and a library task's language aside. */
 export function titleIdentity(title: TaskTitle): string {
   if (typeof title !== 'string') return `library:${title.key}`;
   const key = LIBRARY_KEYS.get(fold(title));
