@@ -1,0 +1,8 @@
+import * as calls from '@/contract/calls';
+
+import { readHook, writeHook } from './query';
+
+export const useOfferLink = readHook(calls.getOfferLink);
+export const useLinkedOffer = readHook(calls.getLinkedOffer);
+export const useAnswerLinkedOffer = writeHook(calls.answerLinkedOffer);
+export const useAcceptLinkedOffers = writeHook(calls.acceptLinkedOffers);

@@ -1,0 +1,45 @@
+import type { Notice } from '@/contract/notices/shapes';
+import type { Language } from '@/contract/shapes';
+import { formatterFor } from '@/locales/format';
+import { type NoticeWords, wordNotice } from '@/locales/notice-words';
+import { translatorFor } from '@/locales/translator';
+
+import type { NoticeRow } from '../database/schema/notices';
+import { presentNotices } from '../notices/present';
+import type { Context } from '../platform/context';
+
+/** What one message says, whichever channel carries it. */
+export interface Letter {
+  language: Language;
+  notices: Notice[];
+  link: string;
+  /** Whether the link answers offers, or only opens the app. */
+  answers: boolean;
+}
+
+/** Notices of one kind from several transactions read as one: "12 new jobs". */
+export function summarise(ctx: Context, rows: NoticeRow[]): Promise<Notice[]> {
+  const merged = new Map<string, NoticeRow>();
+  for (const row of rows) {
+    const key = [row.kind, row.organisationId, row.personId].join();
+    const notice = merged.get(key) ?? { ...row, subjects: [] };
+    for (const subject of row.subjects) notice.subjects.push(subject);
+    merged.set(key, notice);
+  }
+  for (const { subjects } of merged.values()) {
+    subjects.sort(({ start: one = '' }, { start: other = '' }) => one.localeCompare(other));
+  }
+  return presentNotices(ctx, [...merged.values()]);
+}
+
+/** The first notices in words, and a last entry that counts the rest. */
+export function wordLetter(
+  { language, notices }: Letter,
+  most: { notices: number; lines: number },
+): NoticeWords[] {
+  const t = translatorFor(language);
+  const wording = { t, format: formatterFor(language), mostLines: most.lines };
+  const worded = notices.slice(0, most.notices).map((notice) => wordNotice(notice, wording));
+  const count = notices.length - worded.length;
+  return count > 0 ? [...worded, { title: t('delivery.moreNotices', { count }), lines: [] }] : worded;
+}
