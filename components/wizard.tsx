@@ -1,13 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { Stack } from './layout';
 import { Page } from './page';
 import { ProgressBar } from './progress-bar';
 import { Screen } from './screen';
 import { Text } from './text';
+import { useHardwareBack } from './use-hardware-back';
 
 interface WizardProps {
   title: string;
@@ -36,17 +35,8 @@ export function Wizard({
 }: WizardProps): ReactElement {
   const { t } = useTranslation();
   const progress = t('common.stepOf', { step: step + 1, total: stepCount });
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || step === 0) return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onStepChange(step - 1);
-        return true;
-      });
-      return () => listener.remove();
-    }, [step, onStepChange]),
-  );
+  const stepBack = step > 0 ? () => onStepChange(step - 1) : undefined;
+  useHardwareBack(stepBack);
 
   return (
     <Screen
@@ -54,7 +44,7 @@ export function Wizard({
       title={title}
       subtitle={progress}
       action={action}
-      onBack={step > 0 ? () => onStepChange(step - 1) : undefined}
+      onBack={stepBack}
       header={<ProgressBar value={step + 1} max={stepCount} label={progress} />}
     >
       <Page key={step} layout="form" footer={footer}>
