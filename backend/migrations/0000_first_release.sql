@@ -105,7 +105,7 @@ CREATE TABLE "calendar_sources" (
 	"failing_since" timestamp (3) with time zone,
 	"failure_told" boolean DEFAULT false NOT NULL,
 	"emptiness" text,
-	CONSTRAINT "calendar_sources_propertyId_fingerprint_unique" UNIQUE("property_id","fingerprint"),
+	CONSTRAINT "calendar_sources_each_once" UNIQUE("organisation_id","fingerprint"),
 	CONSTRAINT "calendar_sources_feed_has_link" CHECK ((kind = 'ical') = (link is not null and host is not null))
 );
 --> statement-breakpoint
@@ -265,7 +265,7 @@ CREATE TABLE "job_actions" (
 --> statement-breakpoint
 CREATE TABLE "job_runs" (
 	"cleaning_id" uuid PRIMARY KEY NOT NULL,
-	"rooms" jsonb NOT NULL,
+	"tasks" jsonb NOT NULL,
 	"done_task_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"score" integer,
 	"awaited_media_ids" uuid[] DEFAULT '{}' NOT NULL,
@@ -412,10 +412,9 @@ CREATE TABLE "series" (
 	"recurrence" jsonb NOT NULL,
 	"first_day" date NOT NULL,
 	"last_day" date,
-	"start_time" text NOT NULL,
+	"time" text NOT NULL,
 	"duration_min" integer NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
-	"cleaner_id" uuid,
 	"planned_through" date NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -506,7 +505,6 @@ ALTER TABLE "manager_scopes" ADD CONSTRAINT "manager_scopes_property_id_properti
 ALTER TABLE "properties" ADD CONSTRAINT "properties_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_default_cleaner_id_memberships_id_fk" FOREIGN KEY ("default_cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "series" ADD CONSTRAINT "series_cleaner_id_memberships_id_fk" FOREIGN KEY ("cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "restocks" ADD CONSTRAINT "restocks_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplies" ADD CONSTRAINT "supplies_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -517,11 +515,12 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "bookings_source_id_check_out_index" ON "bookings" USING btree ("source_id","check_out");--> statement-breakpoint
 CREATE INDEX "bookings_cleaning_id_index" ON "bookings" USING btree ("cleaning_id");--> statement-breakpoint
+CREATE INDEX "bookings_check_out_index" ON "bookings" USING btree ("check_out");--> statement-breakpoint
 CREATE INDEX "calendar_questions_organisation_id_day_index" ON "calendar_questions" USING btree ("organisation_id","day");--> statement-breakpoint
 CREATE INDEX "calendar_questions_property_id_index" ON "calendar_questions" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "calendar_questions_source_id_index" ON "calendar_questions" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "calendar_questions_booking_id_index" ON "calendar_questions" USING btree ("booking_id");--> statement-breakpoint
-CREATE INDEX "calendar_sources_organisation_id_index" ON "calendar_sources" USING btree ("organisation_id");--> statement-breakpoint
+CREATE INDEX "calendar_sources_property_id_index" ON "calendar_sources" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "calendar_sources_next_poll_at_index" ON "calendar_sources" USING btree ("next_poll_at");--> statement-breakpoint
 CREATE INDEX "calendar_sources_failing" ON "calendar_sources" USING btree ("organisation_id","failing_since") WHERE failing_since is not null;--> statement-breakpoint
 CREATE INDEX "checklist_rooms_property_id_index" ON "checklist_rooms" USING btree ("property_id");--> statement-breakpoint

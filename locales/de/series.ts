@@ -1,1 +1,71 @@
-export default {};
+export default {
+  short: {
+    weekly_one: 'Wöchentlich',
+    weekly_other: 'Alle {{count}} Wochen',
+    monthly: 'Monatlich',
+    daily: 'Täglich',
+  },
+  full: {
+    weekly_one: 'Jede Woche am {{days}}',
+    weekly_other: 'Alle {{count}} Wochen am {{days}}',
+    monthly: 'Jeden Monat am {{day}}.',
+  },
+  form: {
+    whichProperty: 'Welches Objekt?',
+    noProperty: 'Eine Reinigung braucht ein Objekt',
+    howOften: 'Wie oft',
+    every: {
+      once: 'Einmalig',
+      week: 'Wöchentlich',
+      month: 'Monatlich',
+    },
+    date: 'Datum',
+    from: 'Ab dem',
+    time: 'Beginn',
+    duration: 'Dauer',
+    weekdays: 'An diesen Tagen',
+    interval: 'Wiederholung',
+    dayOfMonth: 'Tag im Monat',
+    shortMonths: 'In kürzeren Monaten gilt der letzte Tag.',
+    ends: 'Mit Enddatum',
+    lastDay: 'Letzter Tag',
+    cleaner: 'Reinigungskraft',
+    myself: 'Ich mache es selbst',
+    later: 'Später auswählen',
+    offeredOnce: 'Ein Angebot gilt für alle Termine.',
+    note: 'Notiz für die Reinigungskraft (optional)',
+    addOnce: 'Reinigung hinzufügen',
+    addRecurring: 'Serie hinzufügen',
+    added: 'Reinigung für {{day}} hinzugefügt',
+    addedRecurring: 'Eingerichtet. Die erste Reinigung ist am {{day}}.',
+  },
+  title: 'Regelmäßige Reinigung',
+  listTitle: 'Regelmäßige Reinigungen',
+  setUp: 'Regelmäßige Reinigung einrichten',
+  until: 'bis {{day}}',
+  thisDate: 'Nur dieser Termin',
+  following: 'Dieser und alle folgenden Termine',
+  edit: {
+    action: 'Diesen und folgende Termine ändern',
+    scope:
+      'Die Änderung gilt ab {{day}}. Neue Tage oder Zeiten sind ein neues Angebot an die Reinigungskraft.',
+  },
+  skip: {
+    action: 'Diesen Termin auslassen',
+    title: '{{day}} auslassen?',
+    message: 'Die Reinigungskraft wird informiert. Die anderen Termine bleiben.',
+  },
+  end: {
+    action: 'Diesen und folgende Termine absagen',
+    title: 'Diese Serie beenden?',
+    message: 'Alle Termine ab {{day}} werden abgesagt, und die Reinigungskraft wird informiert.',
+    confirm: 'Termine absagen',
+  },
+  keep: 'Behalten',
+  refusals: {
+    noWeekday: 'Wählen Sie mindestens einen Wochentag.',
+    endsBeforeStart: 'Der letzte Tag darf nicht vor dem Beginn liegen.',
+    noDates:
+      'Bis zu diesem letzten Tag fällt keine Reinigung an. Wählen Sie einen späteren oder andere Tage.',
+  },
+};

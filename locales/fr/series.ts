@@ -1,1 +1,71 @@
-export default {};
+export default {
+  short: {
+    weekly_one: 'Chaque semaine',
+    weekly_other: 'Toutes les {{count}} semaines',
+    monthly: 'Chaque mois',
+    daily: 'Tous les jours',
+  },
+  full: {
+    weekly_one: 'Chaque semaine : {{days}}',
+    weekly_other: 'Toutes les {{count}} semaines : {{days}}',
+    monthly: 'Le {{day}} de chaque mois',
+  },
+  form: {
+    whichProperty: 'Quel logement ?',
+    noProperty: 'Un ménage a besoin d’un logement',
+    howOften: 'Fréquence',
+    every: {
+      once: 'Une fois',
+      week: 'Hebdo',
+      month: 'Mensuel',
+    },
+    date: 'Date',
+    from: 'À partir du',
+    time: 'Heure de début',
+    duration: 'Durée',
+    weekdays: 'Ces jours-là',
+    interval: 'Répétition',
+    dayOfMonth: 'Jour du mois',
+    shortMonths: 'Les mois plus courts, ce sera le dernier jour.',
+    ends: 'Avec une date de fin',
+    lastDay: 'Dernier jour',
+    cleaner: 'Agent d’entretien',
+    myself: 'Je m’en occupe',
+    later: 'Choisir plus tard',
+    offeredOnce: 'Une seule offre couvre toutes les dates.',
+    note: 'Note pour l’agent (facultatif)',
+    addOnce: 'Ajouter le ménage',
+    addRecurring: 'Ajouter le ménage récurrent',
+    added: 'Ménage ajouté le {{day}}',
+    addedRecurring: 'C’est prêt. Premier ménage le {{day}}.',
+  },
+  title: 'Ménage récurrent',
+  listTitle: 'Ménages récurrents',
+  setUp: 'Créer un ménage récurrent',
+  until: 'jusqu’au {{day}}',
+  thisDate: 'Cette date seulement',
+  following: 'Cette date et toutes les suivantes',
+  edit: {
+    action: 'Modifier cette date et les suivantes',
+    scope:
+      'La modification vaut pour le {{day}} et toutes les dates suivantes. De nouveaux jours ou horaires sont une nouvelle offre pour l’agent.',
+  },
+  skip: {
+    action: 'Sauter cette date',
+    title: 'Sauter le {{day}} ?',
+    message: 'L’agent sera prévenu. Les autres dates ne changent pas.',
+  },
+  end: {
+    action: 'Annuler cette date et les suivantes',
+    title: 'Arrêter ce ménage récurrent ?',
+    message: 'Toutes les dates à partir du {{day}} seront annulées, et l’agent sera prévenu.',
+    confirm: 'Annuler ces dates',
+  },
+  keep: 'Conserver',
+  refusals: {
+    noWeekday: 'Choisissez au moins un jour de la semaine.',
+    endsBeforeStart: 'Le dernier jour ne peut pas précéder le début.',
+    noDates:
+      'Aucun ménage ne tombe avant ce dernier jour. Choisissez une date plus tardive ou d’autres jours.',
+  },
+};

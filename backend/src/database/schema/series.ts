@@ -1,12 +1,11 @@
-import { date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import type { Recurrence } from '@/contract/series/shapes';
 
 import { moment, primaryId } from '../columns';
 import { propertyReference } from './properties';
-import { memberships } from './teams';
 
-/** A recurring cleaning. Its dates are ordinary cleanings that point at it. */
+/** A recurring cleaning. Its dates are ordinary cleanings that point at it, and they say who has it. */
 export const series = pgTable(
   'series',
   {
@@ -16,11 +15,9 @@ export const series = pgTable(
     firstDay: date().notNull(),
     lastDay: date(),
     /** On the property's clock, so that a clock change moves nothing. */
-    startTime: text().notNull(),
+    time: text().notNull(),
     durationMin: integer().notNull(),
     note: text().notNull().default(''),
-    /** Who is given its new dates. */
-    cleanerId: uuid().references(() => memberships.id, { onDelete: 'set null' }),
     /** Every date up to this day has been made. */
     plannedThrough: date().notNull(),
     createdAt: moment().notNull(),
