@@ -529,8 +529,9 @@ CREATE INDEX "cleanings_organisation_id_day_scheduled_start_id_index" ON "cleani
 CREATE INDEX "cleanings_property_id_scheduled_start_index" ON "cleanings" USING btree ("property_id","scheduled_start");--> statement-breakpoint
 CREATE INDEX "cleanings_cleaner_id_day_index" ON "cleanings" USING btree ("cleaner_id","day") WHERE cleaner_id is not null;--> statement-breakpoint
 CREATE INDEX "cleanings_due_at_index" ON "cleanings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "cleanings_unfinished" ON "cleanings" USING btree ("organisation_id","status","answer_by","scheduled_start") WHERE status not in ('done', 'cancelled');--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_checkout_day" ON "cleanings" USING btree ("property_id","checkout_day") WHERE status <> 'cancelled' and checkout_day is not null;--> statement-breakpoint
-CREATE UNIQUE INDEX "cleanings_one_a_series_day" ON "cleanings" USING btree ("series_id","series_day") WHERE series_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "cleanings_one_a_series_day" ON "cleanings" USING btree ("series_id","series_day") WHERE series_id is not null and (cancel_reason is null or cancel_reason = 'organiser');--> statement-breakpoint
 CREATE INDEX "offer_links_user_id_index" ON "offer_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "offer_links_expires_at_index" ON "offer_links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "code_log_membership_id_index" ON "code_log" USING btree ("membership_id");--> statement-breakpoint

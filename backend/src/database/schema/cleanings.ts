@@ -117,12 +117,16 @@ export const cleanings = pgTable(
     index()
       .on(table.dueAt)
       .where(sql`due_at is not null`),
+    index('cleanings_unfinished')
+      .on(table.organisationId, table.status, table.answerBy, table.scheduledStart)
+      .where(sql`status not in ('done', 'cancelled')`),
     uniqueIndex(ONE_CLEANING_A_CHECKOUT)
       .on(table.propertyId, table.checkoutDay)
       .where(sql`status <> 'cancelled' and checkout_day is not null`),
+    // A skipped date keeps its place. One that an edit or archiving dropped can be made again.
     uniqueIndex('cleanings_one_a_series_day')
       .on(table.seriesId, table.seriesDay)
-      .where(sql`series_id is not null`),
+      .where(sql`series_id is not null and (cancel_reason is null or cancel_reason = 'organiser')`),
     check('cleanings_proposed_has_start', sql`(status = 'proposed') = (proposed_start is not null)`),
     check(
       'cleanings_started_has_check_in',
