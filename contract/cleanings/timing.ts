@@ -1,4 +1,5 @@
-import { after, DAY, MINUTE, type Moment } from '../time';
+import { after, atLocalTime, DAY, localClockTime, localDay, MINUTE, type Moment } from '../time';
+import { type LocalTime, localTimeInput } from './shapes';
 
 /** A stretch of work. It fits a stored cleaning and one that the API has sent. */
 export interface Slot {
@@ -39,4 +40,22 @@ export function proposalProblem(
 
 export function roundUp(moment: Moment, step: number): Date {
   return new Date(Math.ceil(timeOf(moment) / step) * step);
+}
+
+export function localTimeOf(moment: Moment, timeZone: string): LocalTime {
+  return { day: localDay(moment, timeZone), time: localClockTime(moment, timeZone) };
+}
+
+/** The moment that a form's day and time name, once both are complete. */
+export function momentOf(entered: Partial<LocalTime>, timeZone: string): Date | undefined {
+  const { data } = localTimeInput.safeParse(entered);
+  return data && atLocalTime(data.day, data.time, timeZone);
+}
+
+/** The proposed time while there is one, and otherwise the cleaning's own. */
+export function slotInQuestion(cleaning: Slot & { proposedStart: Moment | null }): Slot {
+  return {
+    scheduledStart: cleaning.proposedStart ?? cleaning.scheduledStart,
+    durationMin: cleaning.durationMin,
+  };
 }

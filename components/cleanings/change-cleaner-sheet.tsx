@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAssignCleanings, useCandidates, useChangeCleaner } from '@/api/cleanings';
+import type { Candidate, CleaningSummary } from '@/contract/cleanings/shapes';
+import { matchesSearch } from '@/utils/matches-search';
+
+import { Button } from '../button';
+import { ErrorNote } from '../error-note';
+import { Stack } from '../layout';
+import { ListRow } from '../list-row';
+import { QueryState } from '../query-state';
+import { SearchField } from '../search-field';
+import { Sheet } from '../sheet';
+import { toast } from '../toast';
+import { CandidateRow } from './candidate-row';
+
+const SEARCH_FROM = 8;
+
+interface ChangeCleanerSheetProps {
+  /** One, or several of one organisation. */
+  cleanings: readonly CleaningSummary[];
+  onClose: () => void;
+  onAssigned?: () => void;
+}
+
+interface Assignment {
+  assign: (candidate: Candidate) => void;
+  isPending: boolean;
+  error: unknown;
+}
+
+function useAssignment(
+  { cleanings, onClose, onAssigned }: ChangeCleanerSheetProps,
+  chosen?: Candidate,
+): Assignment {
+  const { t } = useTranslation();
+  const finish = (skipped: number): void => {
+    onClose();
+    onAssigned?.();
+    if (skipped > 0) toast(t('cleanings.assign.skipped', { count: skipped }), { error: true });
+    else
+      toast(
+        chosen?.isReader
+          ? t('cleanings.assign.taken')
+          : t('cleanings.history.offered', { name: chosen?.name }),
+      );
+  };
+  const one = useChangeCleaner({ inline: true, onSuccess: () => finish(0) });
+  const many = useAssignCleanings({ inline: true, onSuccess: ({ skipped }) => finish(skipped) });
+  const only = cleanings.length === 1 ? cleanings[0] : undefined;
+  const { isPending, error } = only ? one : many;
+  const assign = ({ id: cleanerId }: Candidate): void =>
+    only
+      ? one.mutate({ params: { cleaningId: only.id }, body: { cleanerId } })
+      : many.mutate({ body: { cleanerId, cleaningIds: cleanings.map(({ id }) => id) } });
+  return { assign, isPending, error };
+}
+
+export function ChangeCleanerSheet(props: ChangeCleanerSheetProps): ReactElement {
+  const { cleanings, onClose } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<Candidate>();
+  const query = useCandidates({ body: { cleaningIds: cleanings.map(({ id }) => id) } });
+  const { assign, isPending, error } = useAssignment(props, chosen);
+  const only = cleanings.length === 1 ? cleanings[0] : undefined;
+  const timeZone = cleanings[0]?.property.timeZone;
+
+  const leaveFor = (go: () => void) => (): void => {
+    onClose();
+    go();
+  };
+
+  return (
+    <Sheet
+      title={t(only?.cleaner ? 'cleanings.changeCleaner' : 'cleanings.chooseCleaner')}
+      subtitle={only?.property.name ?? t('cleanings.assign.cleanings', { count: cleanings.length })}
+      onClose={onClose}
+      header={(query.data?.length ?? 0) >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
+      footer={
+        <>
+          <ErrorNote error={error} />
+          <Button
+            label={t(chosen?.isReader ? 'cleanings.myself' : 'cleanings.assign.send')}
+            disabled={!chosen}
+            loading={isPending}
+            onPress={() => chosen && assign(chosen)}
+          />
+        </>
+      }
+    >
+      <QueryState query={query}>
+        {(candidates) => (
+          <Stack gap="none">
+            {candidates
+              .filter(({ id, name }) => id !== only?.cleaner?.id && matchesSearch(search, name))
+              .map((candidate) => (
+                <CandidateRow
+                  key={candidate.id}
+                  candidate={candidate}
+                  timeZone={timeZone}
+                  chosen={candidate.id === chosen?.id}
+                  onChoose={() => setChosen(candidate)}
+                />
+              ))}
+            <ListRow
+              icon="person-add-outline"
+              title={t('cleanings.assign.invite')}
+              onPress={leaveFor(() => navigation.navigate('Invite'))}
+            />
+            {only && (
+              <ListRow
+                icon="map-outline"
+                title={t('cleanings.assign.recruit')}
+                onPress={leaveFor(() => navigation.navigate('Recruit', { propertyId: only.property.id }))}
+              />
+            )}
+          </Stack>
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+
+import type { CleaningDetail } from '@/contract/cleanings/shapes';
+import { useFormat } from '@/utils/use-format';
+
+import type { MenuAction } from '../action-menu';
+import { Avatar } from '../avatar';
+import { Button } from '../button';
+import { Callout } from '../callout';
+import { Columns, Row, Stack } from '../layout';
+import { Section } from '../section';
+import { Text } from '../text';
+import { toast } from '../toast';
+import { nameOf } from './words';
+
+interface CleanerSectionProps {
+  cleaning: CleaningDetail;
+  /** False once the cleaning has started. */
+  change: MenuAction | false;
+}
+
+export function CleanerSection({ cleaning, change }: CleanerSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { cleaner, cleanerPhone, proposalNote } = cleaning;
+  if (!cleaner) return null;
+
+  // A tablet has no phone app, so there the number is shown instead.
+  const call = (phone: string): Promise<void> =>
+    Linking.openURL(`tel:${phone}`).catch(() => toast(format.phone(phone)));
+
+  return (
+    <Section>
+      <Row justify="flex-end" gap="xs" wrap>
+        <Row gap="md" style={styles.person}>
+          <Avatar name={cleaner.name} />
+          <Stack gap="none" grow>
+            <Text variant="lead" weight="semibold">
+              {nameOf(t, cleaner)}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {cleaner.status === 'invited'
+                ? t('cleanings.notJoined')
+                : t('cleanings.assign.cleanings', { count: cleaning.cleanerCompletedCount })}
+            </Text>
+          </Stack>
+        </Row>
+        {change && <Button variant="link" label={change.label} onPress={change.onPress} />}
+      </Row>
+      {proposalNote ? <Callout>{t('cleanings.quoted', { words: proposalNote })}</Callout> : null}
+      {cleanerPhone && cleaner.id !== cleaning.readerId && (
+        <Columns>
+          <Button
+            compact
+            variant="outline"
+            icon="call-outline"
+            label={t('cleanings.detail.call')}
+            onPress={() => call(cleanerPhone)}
+          />
+        </Columns>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ person: { flexGrow: 1, flexBasis: 190 } });

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useAnswerOffer, useJobOffer } from '@/api/cleanings';
+import { allows } from '@/contract/cleanings/commands';
+import type { CleaningSummary } from '@/contract/cleanings/shapes';
+
+import { JobCard } from './job-card';
+import { ProposeSheet } from './propose-sheet';
+import { QuickAnswer } from './quick-answer';
+
+function ProposeWithDiary(props: ComponentProps<typeof ProposeSheet>): ReactElement {
+  const { data } = useJobOffer({ params: { cleaningId: props.job.id } });
+  return <ProposeSheet {...props} diary={data} />;
+}
+
+/** An offer in a signed-in cleaner's list, answered right there. */
+export function OfferCard({
+  job,
+  clash,
+  showDay = true,
+}: {
+  job: CleaningSummary;
+  clash?: boolean;
+  showDay?: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { mutateAsync } = useAnswerOffer({ inline: true });
+  const params = { cleaningId: job.id };
+  return (
+    <JobCard
+      job={job}
+      clash={clash}
+      showDay={showDay}
+      onPress={() => navigation.navigate('JobOffer', params)}
+      footer={
+        allows(job, 'accept') && (
+          <QuickAnswer
+            job={job}
+            onAnswer={(body) => mutateAsync({ params, body })}
+            Sheet={ProposeWithDiary}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { allows } from '@/contract/cleanings/commands';
+import type { JobOffer } from '@/contract/cleanings/shapes';
+import { slotInQuestion } from '@/contract/cleanings/timing';
+import { useFormat } from '@/utils/use-format';
+
+import { Callout } from '../callout';
+import { InfoRow } from '../info-row';
+import { Stack } from '../layout';
+import { Page } from '../page';
+import { Section } from '../section';
+import { ChecklistPreview } from './checklist-preview';
+import { CleaningStrip } from './cleaning-strip';
+import { GuestRows } from './guest-rows';
+import { OfferActions } from './offer-actions';
+import { DiaryNote, MarginNote } from './time-notes';
+import type { OnAnswer } from './use-answer';
+import { WhenSection } from './when-section';
+import { addressOf, dotted } from './words';
+
+interface OfferPageProps {
+  offer: JobOffer;
+  onAnswer: OnAnswer;
+  onRefresh?: () => unknown;
+  /** The button that leads on to the work itself. */
+  next?: ReactNode;
+}
+
+/** A job as its cleaner weighs and answers it. It needs no session, so the link in a message shows it too. */
+export function OfferPage({ offer, onAnswer, onRefresh, next }: OfferPageProps): ReactElement {
+  const { t } = useTranslation();
+  const open = allows(offer, 'decline');
+  const answersToNobody = offer.ownClient && offer.status === 'accepted';
+  return (
+    <Page
+      layout="sections"
+      strip={<CleaningStrip cleaning={offer} reader="cleaner" />}
+      footer={open && !answersToNobody ? <OfferActions job={offer} onAnswer={onAnswer} next={next} /> : next}
+      onRefresh={onRefresh}
+    >
+      <WhenSection
+        cleaning={offer}
+        subtitle={
+          offer.ownClient
+            ? t('cleanings.ownClient')
+            : t('cleanings.offer.from', { name: offer.organisation.name })
+        }
+      >
+        {open && <OfferNotes offer={offer} />}
+      </WhenSection>
+      <OfferFacts offer={offer} />
+    </Page>
+  );
+}
+
+function OfferNotes({ offer }: { offer: JobOffer }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { rejection, proposalNote } = offer;
+  const slot = slotInQuestion(offer);
+  return (
+    <>
+      {rejection && (
+        <Callout
+          tone="amber"
+          icon="close-circle-outline"
+          title={t('cleanings.offer.rejected', {
+            when: format.dayTime(rejection.start, offer.property.timeZone),
+          })}
+        >
+          {rejection.note
+            ? t('cleanings.quoted', { words: rejection.note })
+            : t('cleanings.offer.firstTimeStands')}
+        </Callout>
+      )}
+      {proposalNote ? <Callout>{t('cleanings.quoted', { words: proposalNote })}</Callout> : null}
+      {offer.seriesOffer && offer.status === 'pending' && (
+        <Callout tone="primary" icon="repeat">
+          {t('cleanings.offer.wholeSeries')}
+        </Callout>
+      )}
+      <MarginNote cleaning={offer} slot={slot} onlyIfLate />
+      <DiaryNote cleaning={offer} slot={slot} diary={offer} onlyIfBusy={offer.status !== 'pending'} />
+    </>
+  );
+}
+
+function OfferFacts({ offer }: { offer: JobOffer }): ReactElement {
+  const { t } = useTranslation();
+  const { bedrooms, bathrooms, note, cleanerNotes } = offer;
+  const size = dotted(
+    bedrooms > 0 &&
+      t(offer.property.kind === 'office' ? 'cleanings.offer.rooms' : 'cleanings.offer.bedrooms', {
+        count: bedrooms,
+      }),
+    bathrooms > 0 && t('cleanings.offer.bathrooms', { count: bathrooms }),
+  );
+  return (
+    <Section>
+      <Stack gap="xs">
+        <InfoRow icon="location-outline" caption={t('cleanings.address')} value={addressOf(offer)} />
+        {size ? <InfoRow icon="bed-outline" caption={t('cleanings.offer.size')} value={size} /> : null}
+        <GuestRows cleaning={offer} />
+        <ChecklistPreview offer={offer} />
+        {note ? <InfoRow icon="chatbox-outline" caption={t('cleanings.offer.note')} value={note} /> : null}
+        {cleanerNotes ? (
+          <InfoRow
+            icon="information-circle-outline"
+            caption={t('cleanings.offer.placeNotes')}
+            value={cleanerNotes}
+          />
+        ) : null}
+      </Stack>
+    </Section>
+  );
+}

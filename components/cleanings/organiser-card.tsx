@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { CleaningSummary } from '@/contract/cleanings/shapes';
+
+import { Avatar } from '../avatar';
+import { Button } from '../button';
+import { Card } from '../card';
+import { Row } from '../layout';
+import { Text } from '../text';
+import { space } from '../theme';
+import { CardFlags, CardHead } from './card-parts';
+import { dotted, nameOf, shownStatus } from './words';
+
+interface OrganiserCardProps {
+  cleaning: CleaningSummary;
+  onPress: () => void;
+  onLongPress?: () => void;
+  onChooseCleaner?: () => void;
+  selected?: boolean;
+  showDay?: boolean;
+}
+
+export function OrganiserCard({
+  cleaning,
+  onChooseCleaner,
+  showDay,
+  ...card
+}: OrganiserCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { cleaner } = cleaning;
+  const flags = <CardFlags cleaning={cleaning} showGuests />;
+  const footer = onChooseCleaner && shownStatus(cleaning) === 'unassigned' && (
+    <Row justify="space-between" wrap style={styles.choose}>
+      <Button variant="link" label={t('cleanings.chooseCleaner')} onPress={onChooseCleaner} />
+      {flags}
+    </Row>
+  );
+  return (
+    <Card {...card} footer={footer}>
+      <CardHead cleaning={cleaning} showDay={showDay} />
+      {!footer && (
+        <Row justify="space-between" wrap>
+          <Row style={styles.cleaner}>
+            {cleaner && <Avatar name={cleaner.name} size={26} />}
+            <Text variant="small" tone="secondary" numberOfLines={1}>
+              {cleaner &&
+                dotted(nameOf(t, cleaner), cleaner.status === 'invited' && t('cleanings.notJoined'))}
+            </Text>
+          </Row>
+          {flags}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cleaner: { flexShrink: 1 },
+  // The link keeps its full target, and the card the height of its neighbours.
+  choose: { marginVertical: -space.sm },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRescheduleCleaning } from '@/api/cleanings';
+import { type CleaningDetail, rescheduleInput } from '@/contract/cleanings/shapes';
+import { localTimeOf, momentOf } from '@/contract/cleanings/timing';
+import { localDay } from '@/contract/time';
+import { useFormat } from '@/utils/use-format';
+import { useNow } from '@/utils/use-now';
+
+import { Button } from '../button';
+import { Callout } from '../callout';
+import { ErrorNote } from '../error-note';
+import { DateField, TimeField } from '../fields/date-time-fields';
+import { StepperField } from '../fields/stepper-field';
+import { useZodForm } from '../fields/use-zod-form';
+import { Sheet } from '../sheet';
+import { MarginNote } from './time-notes';
+import { nameOf } from './words';
+import { ZoneNote } from './zone-note';
+
+const DURATION_STEP = 15;
+
+export function TimeSheet({
+  cleaning,
+  onClose,
+}: {
+  cleaning: CleaningDetail;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { cleaner, checkoutAt } = cleaning;
+  const { timeZone } = cleaning.property;
+  const save = useRescheduleCleaning({ inline: true, onSuccess: onClose });
+  const { control, formState, handleSubmit } = useZodForm(rescheduleInput, {
+    ...localTimeOf(cleaning.scheduledStart, timeZone),
+    durationMin: cleaning.durationMin,
+  });
+  const { durationMin = cleaning.durationMin, ...entered } = useWatch({ control });
+  const scheduledStart = momentOf(entered, timeZone);
+  const submit = handleSubmit((body) => save.mutate({ params: { cleaningId: cleaning.id }, body }));
+  const asksAgain = cleaner && cleaner.id !== cleaning.readerId;
+
+  return (
+    <Sheet
+      title={t('cleanings.detail.changeTime')}
+      subtitle={asksAgain ? t('cleanings.detail.askedAgain', { name: nameOf(t, cleaner) }) : undefined}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNote error={save.error} />
+          <Button label={t('common.save')} loading={save.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <DateField control={control} name="day" label={t('cleanings.date')} min={localDay(now, timeZone)} />
+      <TimeField control={control} name="time" label={t('cleanings.time')} />
+      <ZoneNote cleaning={cleaning} />
+      <StepperField
+        control={control}
+        name="durationMin"
+        label={t('cleanings.detail.duration')}
+        min={DURATION_STEP}
+        step={DURATION_STEP}
+        display={format.duration}
+      />
+      {scheduledStart && checkoutAt && scheduledStart < new Date(checkoutAt) ? (
+        <Callout role="alert" tone="amber" icon="warning">
+          {t('cleanings.window.guestsStillIn', { when: format.dayTime(checkoutAt, timeZone) })}
+        </Callout>
+      ) : (
+        scheduledStart && <MarginNote cleaning={cleaning} slot={{ scheduledStart, durationMin }} />
+      )}
+    </Sheet>
+  );
+}
