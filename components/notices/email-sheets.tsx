@@ -6,10 +6,9 @@ import * as calls from '@/contract/calls';
 import { updateUser } from '@/store/session';
 
 import { Button } from '../button';
-import { ErrorNote } from '../error-note';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
-import { Sheet } from '../sheet';
+import { FormSheet } from '../form-sheet';
 import { toast } from '../toast';
 
 interface StepProps {
@@ -41,11 +40,13 @@ function AddressSheet({
   const request = useRequestEmailCode({ onSuccess: (_, { body }) => onSent(body.email) });
   const submit = handleSubmit((body) => request.mutate({ body }));
   return (
-    <Sheet
+    <FormSheet
       title={t('notices.email.add')}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('notices.email.sendCode')} loading={request.isPending} onPress={submit} />}
+      saving={request}
+      submitLabel={t('notices.email.sendCode')}
+      onSubmit={submit}
     >
       <TextField
         control={control}
@@ -59,8 +60,7 @@ function AddressSheet({
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      <ErrorNote error={request.error} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -76,17 +76,14 @@ function CodeSheet({ email, onClose, onBack }: StepProps & { onBack: () => void 
   });
   const submit = handleSubmit((body) => verify.mutate({ body }));
   return (
-    <Sheet
+    <FormSheet
       title={t('notices.email.codeTitle')}
       subtitle={t('notices.email.codeSent', { email })}
       dirty
       onClose={onClose}
-      footer={
-        <>
-          <Button label={t('notices.email.confirm')} loading={verify.isPending} onPress={submit} />
-          <Button variant="link" label={t('notices.email.startAgain')} onPress={onBack} />
-        </>
-      }
+      saving={verify}
+      submitLabel={t('notices.email.confirm')}
+      onSubmit={submit}
     >
       <TextField
         control={control}
@@ -98,7 +95,7 @@ function CodeSheet({ email, onClose, onBack }: StepProps & { onBack: () => void 
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      <ErrorNote error={verify.error} />
-    </Sheet>
+      <Button variant="link" label={t('notices.email.startAgain')} onPress={onBack} />
+    </FormSheet>
   );
 }

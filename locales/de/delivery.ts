@@ -14,9 +14,6 @@ export default {
     settings: 'Mitteilungen einstellen',
   },
   link: {
-    title_one: 'Angebot',
-    title_other: '{{count}} Angebote',
-    acceptAll: 'Alle {{total}} annehmen',
     answeredTitle: 'Danke, das war alles',
     answeredMessage:
       'Der Organisator hat Ihre Antwort. Plan, Checklisten und Zugangscodes finden Sie in der App.',

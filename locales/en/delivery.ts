@@ -14,9 +14,6 @@ export default {
     settings: 'Choose what is sent to you',
   },
   link: {
-    title_one: 'Job offer',
-    title_other: '{{count}} job offers',
-    acceptAll: 'Accept all {{total}}',
     answeredTitle: 'Thank you, that’s everything',
     answeredMessage:
       'The organiser has your answer. Your schedule, checklists and entry codes are in the app.',

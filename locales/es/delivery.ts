@@ -13,9 +13,6 @@ export default {
     settings: 'Elige qué te enviamos',
   },
   link: {
-    title_one: 'Oferta de trabajo',
-    title_other: '{{count}} ofertas de trabajo',
-    acceptAll: 'Aceptar las {{total}}',
     answeredTitle: 'Gracias, ya está todo',
     answeredMessage:
       'El organizador ya tiene tu respuesta. Tu agenda, las listas de tareas y los códigos de acceso están en la app.',

@@ -14,9 +14,6 @@ export default {
     settings: 'Choisir ce qui vous est envoyé',
   },
   link: {
-    title_one: 'Offre de mission',
-    title_other: '{{count}} offres de mission',
-    acceptAll: 'Accepter les {{total}}',
     answeredTitle: 'Merci, vous avez répondu à tout',
     answeredMessage:
       'L’organisateur a votre réponse. Votre planning, vos check-lists et les codes d’accès sont dans l’appli.',

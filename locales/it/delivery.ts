@@ -14,9 +14,6 @@ export default {
     settings: 'Scegli che cosa ricevere',
   },
   link: {
-    title_one: 'Offerta di lavoro',
-    title_other: '{{count}} offerte di lavoro',
-    acceptAll: 'Accetta tutte e {{total}}',
     answeredTitle: 'Grazie, è tutto',
     answeredMessage:
       'L’organizzatore ha la tua risposta. Agenda, checklist e codici di accesso sono nell’app.',

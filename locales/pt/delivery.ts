@@ -14,9 +14,6 @@ export default {
     settings: 'Escolher o que lhe é enviado',
   },
   link: {
-    title_one: 'Oferta de serviço',
-    title_other: '{{count}} ofertas de serviço',
-    acceptAll: 'Aceitar as {{total}}',
     answeredTitle: 'Obrigado, está tudo respondido',
     answeredMessage:
       'O organizador já tem a sua resposta. A agenda, as listas de tarefas e os códigos de acesso estão na aplicação.',
