@@ -3,7 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import * as calls from '@/contract/calls';
 import type { Property } from '@/contract/properties/shapes';
 
-import { readHook, writeHook } from './query';
+import { queryClient } from './cache';
+import { keyOf, pagedHook, readHook, writeHook } from './query';
 
 const usePropertyRead = readHook(calls.getProperty, { offline: true });
 
@@ -11,6 +12,20 @@ export function useProperty(propertyId: string | undefined): UseQueryResult<Prop
   return usePropertyRead(propertyId ? { params: { propertyId } } : undefined);
 }
 
+/** A write answers with the property, so the screen that follows need not wait for another read. */
+const showReply = {
+  onSuccess: (property: Property) =>
+    queryClient.setQueryData(keyOf(calls.getProperty, { params: { propertyId: property.id } }), property),
+};
+
 export const usePropertyNames = readHook(calls.listPropertyNames);
-export const useAddProperty = writeHook(calls.addProperty, { inline: true });
-export const useSetPropertyCleaners = writeHook(calls.setPropertyCleaners);
+export const useProperties = pagedHook(calls.listProperties, {
+  items: (page) => page.properties,
+  next: (page) => (page.next ? { cursor: page.next } : null),
+});
+export const useAddProperty = writeHook(calls.addProperty, { ...showReply, inline: true });
+export const useEditProperty = writeHook(calls.editProperty, { ...showReply, inline: true });
+export const useDuplicateProperty = writeHook(calls.duplicateProperty, { ...showReply, inline: true });
+export const useArchiveProperty = writeHook(calls.archiveProperty);
+export const useRestoreProperty = writeHook(calls.restoreProperty);
+export const useSetPropertyCleaners = writeHook(calls.setPropertyCleaners, showReply);

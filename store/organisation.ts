@@ -22,12 +22,22 @@ async function startOwn(): Promise<Organisation> {
   return own;
 }
 
+/** The organisation that the user last chose, or else the likeliest of those that they run. */
+export function useChosenOrganisation(): ChosenOrganisation {
+  const chosenId = useSession((session) => session.organisationId);
+  const query = useOrganisations();
+  const choices = query.data?.organisations.filter(({ role }) => role !== 'cleaner') ?? [];
+  const organisation =
+    choices.find(({ id }) => id === chosenId) ??
+    choices.find(({ propertyCount }) => propertyCount > 0) ??
+    choices[0];
+  return { organisation, choices, query };
+}
+
 /** The organisation that the organiser's tabs show. Somebody who runs none gets their own without being asked. */
 export function useOrganisation(): ChosenOrganisation {
-  const chosenId = useSession((session) => session.organisationId);
-  const list = useOrganisations();
-  const choices = list.data?.organisations.filter(({ role }) => role !== 'cleaner') ?? [];
-  const runsNone = list.data !== undefined && choices.length === 0;
+  const chosen = useChosenOrganisation();
+  const runsNone = chosen.query.data !== undefined && !chosen.organisation;
   // As a query, the call is made once however many screens ask, and has a retry like any read.
   const start = useQuery({
     queryKey: ['own organisation'],
@@ -35,13 +45,5 @@ export function useOrganisation(): ChosenOrganisation {
     enabled: runsNone,
     staleTime: 0,
   });
-
-  return {
-    organisation:
-      choices.find(({ id }) => id === chosenId) ??
-      choices.find(({ propertyCount }) => propertyCount > 0) ??
-      choices[0],
-    choices,
-    query: runsNone ? start : list,
-  };
+  return runsNone ? { ...chosen, query: start } : chosen;
 }

@@ -3,6 +3,7 @@ import type { CompositeScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PropertyFrame } from '@/components/properties/property-frame';
 import { withScreenBoundary } from '@/components/shell/screen-boundary';
 import { TabBar } from '@/components/shell/tab-bar';
 
@@ -64,17 +65,23 @@ export function PropertyTabs({ route }: ScreenProps<'Property'>): ReactNode {
   const { propertyId } = route.params;
 
   return (
-    <Tabs.Navigator
-      backBehavior="none"
-      screenOptions={{ headerShown: false }}
-      screenLayout={withScreenBoundary}
-      tabBar={(props) => <TabBar {...props} looks={tabs} />}
-    >
-      {Object.entries(tabs).map(([name, { title, component: Tab }]) => (
-        <Tabs.Screen key={name} name={name} options={{ title: t(title) }}>
-          {(props) => <Tab key={propertyId} {...props} propertyId={propertyId} />}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <PropertyFrame propertyId={propertyId}>
+      {({ role }) => (
+        <Tabs.Navigator
+          backBehavior="none"
+          screenOptions={{ headerShown: false }}
+          screenLayout={withScreenBoundary}
+          tabBar={(props) => <TabBar {...props} looks={tabs} />}
+        >
+          {Object.entries(tabs)
+            .filter(([name]) => role === 'owner' || name !== 'PropertyAccess')
+            .map(([name, { title, component: Tab }]) => (
+              <Tabs.Screen key={name} name={name} options={{ title: t(title) }}>
+                {(props) => <Tab key={propertyId} {...props} propertyId={propertyId} />}
+              </Tabs.Screen>
+            ))}
+        </Tabs.Navigator>
+      )}
+    </PropertyFrame>
   );
 }

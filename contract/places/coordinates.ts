@@ -1,4 +1,8 @@
+import { z } from 'zod';
+
 import { type Language, type Position, position } from '../shapes';
+
+const MAX_LENGTH = 4_000;
 
 const DECIMAL = String.raw`-?\d{1,3}\.\d+`;
 const PAIR = String.raw`(?<lat>${DECIMAL})[,~_][+\s]*(?<lng>${DECIMAL})`;
@@ -46,6 +50,7 @@ function fromTyped(typed: string, language: Language): Partial<Position> {
     .replace(/[″”“]/g, '"')
     .replace(/[−–]/g, '-')
     .replace(/\b(lat|lon|lng)[a-z]*\s*[.:=]*|[()[\]\p{Cf}]/giu, ' ')
+    .replace(/\s+/g, ' ')
     .trim()
     .toUpperCase();
   const [, first = '', second = ''] = TYPED_PAIRS.map((pattern) => pattern.exec(plain)).find(Boolean) ?? [];
@@ -54,8 +59,15 @@ function fromTyped(typed: string, language: Language): Partial<Position> {
   return { lat: degreesOf(lat, negativeSides), lng: degreesOf(lng, negativeSides) };
 }
 
-/** The position in pasted coordinates or a map link. A shortened link has none. */
-export function readCoordinates(pasted: string, language: Language): Position | undefined {
-  const link = /(?:https?:\/\/|geo:|www\.|maps\.).*/is.exec(pasted)?.[0];
-  return position.safeParse(link ? fromLink(link) : fromTyped(pasted, language)).data;
+/** Pasted coordinates or a map link, read as a position. A shortened link holds none. */
+export function pastedPosition(language: Language): z.ZodType<Position, string> {
+  return z
+    .string()
+    .max(MAX_LENGTH)
+    .transform((pasted, context) => {
+      const link = /(?:https?:\/\/|geo:|www\.|maps\.).*/is.exec(pasted)?.[0];
+      const { data } = position.safeParse(link ? fromLink(link) : fromTyped(pasted, language));
+      if (!data) context.addIssue(link ? 'properties.linkWithoutPosition' : 'properties.badCoordinates');
+      return data ?? z.NEVER;
+    });
 }

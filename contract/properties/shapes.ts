@@ -47,10 +47,23 @@ export type PropertyDetails = z.infer<typeof propertyDetails>;
 /** What a manager may change too. The rest, the position that check-ins are judged by above all, is for owners. */
 export const managersDetails = propertyDetails.pick({ cleanerNotes: true, durationMin: true });
 
-export const addressShape = propertyDetails
+const addressShape = propertyDetails
   .pick({ street: true, town: true, lat: true, lng: true, positionExact: true, timeZone: true })
   .partial({ timeZone: true });
 export type Address = z.infer<typeof addressShape>;
+
+/** The five questions that a new property starts from. */
+export const propertyAnswers = propertyDetails
+  .pick({
+    kind: true,
+    name: true,
+    clientName: true,
+    bedrooms: true,
+    bathrooms: true,
+    maxGuests: true,
+    petsAllowed: true,
+  })
+  .extend({ address: addressShape });
 
 const { shape } = propertyDetails;
 

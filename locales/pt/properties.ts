@@ -1,1 +1,173 @@
-export default {};
+export default {
+  count_one: '{{count}} propriedade',
+  count_other: '{{count}} propriedades',
+  menu: 'Opções da propriedade',
+  list: {
+    search: 'Nome, cliente ou morada',
+    none: {
+      title: 'Ainda não há propriedades',
+      forOwner: 'Responda a cinco perguntas e receba uma lista de tarefas pronta a usar.',
+      forManager: 'Peça ao proprietário que lhe atribua as propriedades que vai gerir.',
+    },
+    import: 'Importar de um software de gestão',
+    nextCleaning: 'Próxima limpeza',
+    nothingPlanned: 'Nenhuma limpeza marcada',
+    noCleaner: 'Sem profissional',
+    calendars: {
+      none: 'Sem calendário',
+      working: 'Calendário em dia',
+      failing: 'Erro no calendário',
+    },
+  },
+  kinds: {
+    rental: {
+      name: 'Alojamento',
+      hint: 'Limpo após cada saída de hóspedes.',
+      example: 'ex.: Loft do Cais',
+      guests: 'Quantos hóspedes pode receber?',
+    },
+    home: {
+      name: 'Casa',
+      hint: 'Uma casa particular, limpa em dias fixos.',
+      example: 'ex.: Casa dos Silva',
+      guests: 'Quantas pessoas lá vivem?',
+    },
+    office: {
+      name: 'Escritório',
+      hint: 'Um local de trabalho, limpo em dias fixos.',
+      example: 'ex.: Clínica dentária',
+      guests: 'Quantas pessoas lá trabalham?',
+    },
+  },
+  fields: {
+    name: 'Nome da propriedade',
+    clientName: 'Cliente (opcional)',
+    kind: 'Tipo de espaço',
+    bedrooms: 'Quartos',
+    bathrooms: 'Casas de banho',
+    workRooms: 'Salas',
+    toilets: 'Casas de banho',
+    maxGuests: 'Máx. hóspedes',
+    people: 'Pessoas',
+    petsAllowed: 'Aceita animais',
+    checkoutTime: 'Saída',
+    checkInTime: 'Chegada',
+    timeZone: 'Fuso horário',
+    timeThere: 'Hora atual no local: {{time}}.',
+    duration: 'Duração',
+    notes: 'Notas para os profissionais',
+    notesHint:
+      'Estacionamento, lixo, onde está a roupa de cama. Não escreva o código de acesso: estas notas aparecem em todas as ofertas.',
+  },
+  wizard: {
+    questions: {
+      name: 'Como chama a este espaço?',
+      address: 'Onde fica?',
+      rooms: 'Quantas divisões?',
+      pets: 'São permitidos animais?',
+    },
+    hints: {
+      name: 'Este nome aparece na agenda e em todos os serviços.',
+      address: 'Comece pela localidade.',
+      rooms: 'Cada uma terá a sua secção na lista de tarefas.',
+      guests: 'Serve para calcular os consumíveis.',
+    },
+    estimate: 'Uma limpeza deve demorar cerca de {{duration}}. Pode alterar mais tarde.',
+    noPets: 'Sem animais',
+    petTasks: 'Acrescenta tarefas que só aparecem quando houve um animal.',
+    finish: 'Criar a lista de tarefas',
+  },
+  address: {
+    title: 'Morada e localização',
+    town: 'Localidade',
+    street: 'Rua e número',
+    near: 'Perto de {{city}} · {{area}}',
+    noSuchTown:
+      'Não conhecemos esta localidade. Verifique a grafia ou experimente outra maior nas proximidades.',
+  },
+  position: {
+    exact: {
+      title: 'Localização exata definida',
+      message: 'Os relatórios mostram se o profissional fez o check-in no local.',
+    },
+    approximate: {
+      title: 'Indique a localização exata',
+      message:
+        'Com ela, os relatórios provam que o profissional esteve no local. Também pode indicá-la mais tarde.',
+    },
+    useMine: 'Usar a minha localização',
+    paste: 'Colar coordenadas',
+    pasteLabel: 'Coordenadas ou ligação de mapa',
+    pasteHint:
+      'Na sua aplicação de mapas, mantenha o dedo sobre o edifício e copie os dois números que aparecem.',
+    use: 'Usar esta localização',
+    farAway: 'Fica a {{distance}} de {{town}}',
+    farAwayMessage:
+      'Os profissionais são encaminhados para esta localização e o check-in é medido a partir dela. Use-a só se a propriedade ficar mesmo lá.',
+    denied: 'Permita que o Stayswept use a sua localização nas definições, ou cole as coordenadas.',
+    unavailable: 'Não foi possível obter a sua localização. Tente junto a uma janela ou cole as coordenadas.',
+  },
+  edit: {
+    title: 'Editar os dados',
+    times: 'Horários',
+    forCleaners: 'Para o profissional',
+    checklistStays:
+      'A lista de tarefas não muda. Adicione ou elimine divisões e tarefas no respetivo separador.',
+    cleaningsMove: 'As próximas limpezas mudam de hora e os profissionais terão de confirmar de novo.',
+  },
+  duplicate: {
+    action: 'Duplicar',
+    title: 'Duplicar {{name}}',
+    message:
+      'A cópia fica com os mesmos dados, tarefas, consumíveis e profissionais, mas sem calendários nem código de acesso.',
+    name: 'Nome da cópia',
+    done: 'Cópia criada. Verifique a morada.',
+  },
+  archive: {
+    action: 'Arquivar',
+    question: 'Arquivar {{name}}?',
+    message:
+      'As próximas limpezas são canceladas e os calendários deixam de ser lidos. Os relatórios mantêm-se e pode restaurá-la quando quiser.',
+    strip: 'Arquivada: sem limpezas marcadas',
+    restore: 'Restaurar',
+    restored: '{{name}} está de novo em uso',
+    title: 'Propriedades arquivadas',
+    link_one: '{{count}} propriedade arquivada',
+    link_other: '{{count}} propriedades arquivadas',
+    empty: 'Não há nada arquivado',
+  },
+  team: {
+    default: 'Profissional habitual',
+    defaultHint: 'Cada nova limpeza é-lhe oferecida primeiro.',
+    change: 'Alterar',
+    changeHint: 'Recebe as novas limpezas e as que não têm ninguém. Os serviços já atribuídos não mudam.',
+    choose: 'Escolher da sua equipa',
+    myself: 'Sou eu que limpo',
+    noDefault: 'Sem profissional habitual',
+    backups: 'Substitutos',
+    backupsHint: 'Contactados por esta ordem quando um serviço é recusado ou fica sem resposta.',
+    backupPlace: 'Substituto {{place}}',
+    addBackup: 'Adicionar um substituto',
+    askEarlier: 'Contactar {{name}} mais cedo',
+    removeBackup: 'Retirar {{name}} dos substitutos',
+    backupRemoved: '{{name}} já não está nos substitutos',
+    managersHint: 'Assinale os gestores desta propriedade.',
+    more: 'Encontrar mais ajuda',
+    inviteHint: 'Alguém de quem tem o número',
+    recruitHint: 'Profissionais que trabalham perto de {{town}}',
+  },
+  clients: {
+    title: 'Os meus clientes',
+    add: 'Adicionar um cliente',
+    none: 'Todo o seu trabalho numa só agenda',
+    message:
+      'Adicione um cliente que não usa o Stayswept, com dias fixos ou o respetivo calendário de reservas.',
+  },
+  refusals: {
+    noTown: 'Escreva a localidade e escolha-a nas sugestões.',
+    badTimeZone: 'Escolha um fuso horário da lista.',
+    badCoordinates: 'Escreva a latitude e depois a longitude, como 38.7077, -9.1435.',
+    linkWithoutPosition:
+      'Esta ligação não contém coordenadas. Abra-a, mantenha o dedo sobre o edifício e copie os dois números.',
+  },
+};

@@ -3,7 +3,6 @@ import { type Area, lazyScreen } from '../area';
 export type ReportsParams = {
   Report: { cleaningId: string };
   Billing: undefined;
-  DeleteAccount: undefined;
 };
 
 export const reports: Area<ReportsParams> = {
@@ -18,11 +17,6 @@ export const reports: Area<ReportsParams> = {
       path: 'settings/billing',
       title: 'shell.titles.billing',
       component: lazyScreen(async () => (await import('../../organiser/billing')).BillingScreen),
-    },
-    DeleteAccount: {
-      path: 'settings/delete-account',
-      title: 'shell.titles.deleteAccount',
-      component: lazyScreen(async () => (await import('../../account/delete-account')).DeleteAccountScreen),
     },
   },
 };

@@ -1,0 +1,157 @@
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useProperty } from '@/api/properties';
+import { useOrganisations } from '@/api/teams';
+import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { ErrorNote } from '@/components/error-note';
+import { TimeField } from '@/components/fields/date-time-fields';
+import { StepperField } from '@/components/fields/stepper-field';
+import { SwitchField } from '@/components/fields/switch-field';
+import { TextField } from '@/components/fields/text-field';
+import { useZodForm } from '@/components/fields/use-zod-form';
+import { Columns, Stack } from '@/components/layout';
+import { Page } from '@/components/page';
+import { KindField } from '@/components/properties/kind-field';
+import { GuestsField, RoomFields } from '@/components/properties/size-fields';
+import { TimeZoneField } from '@/components/properties/time-zone-field';
+import { useSaveProperty } from '@/components/properties/use-save-property';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import {
+  DURATION_STEP,
+  MAX_DURATION,
+  type Property,
+  type PropertyDetails,
+  propertyDetails,
+} from '@/contract/properties/shapes';
+import { useUser } from '@/store/session';
+import { useFormat } from '@/utils/use-format';
+
+import type { ScreenProps } from '../navigation/routes';
+
+/** A host with one place has no clients. */
+function useHasClients({ organisationId, clientName }: Property): boolean {
+  const organisation = useOrganisations().data?.organisations.find(({ id }) => id === organisationId);
+  return useUser().role === 'cleaner' || clientName !== '' || (organisation?.propertyCount ?? 0) > 1;
+}
+
+function DetailsForm({ property }: { property: Property }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useZodForm(propertyDetails, property);
+  const {
+    control,
+    formState: { isDirty, dirtyFields },
+  } = form;
+  const { save, saving, error } = useSaveProperty(property.id, isDirty);
+  const hasClients = useHasClients(property);
+  const kind = useWatch({ control, name: 'kind' });
+  const owns = property.role === 'owner';
+
+  // Only what was changed is sent, so that a colleague's edit of something else stands.
+  const saveChanges = (details: PropertyDetails): void =>
+    save(
+      Object.fromEntries(
+        Object.entries(details).filter(([name]) => dirtyFields[name as keyof PropertyDetails]),
+      ),
+    );
+
+  const footer = (
+    <>
+      <ErrorNote error={error} />
+      <Button label={t('common.save')} loading={saving} onPress={form.handleSubmit(saveChanges)} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Page layout="sections" footer={footer}>
+        {owns && (
+          <Section>
+            <TextField
+              control={control}
+              name="name"
+              label={t('properties.fields.name')}
+              icon="pricetag-outline"
+            />
+            {hasClients && (
+              <TextField
+                control={control}
+                name="clientName"
+                label={t('properties.fields.clientName')}
+                icon="person-outline"
+              />
+            )}
+            <KindField />
+            <Stack gap="none">
+              <RoomFields />
+              <GuestsField />
+              <SwitchField
+                control={control}
+                name="petsAllowed"
+                label={t('properties.fields.petsAllowed')}
+                icon="paw-outline"
+              />
+            </Stack>
+            {(dirtyFields.bedrooms || dirtyFields.bathrooms || dirtyFields.petsAllowed) && (
+              <Callout icon="checkbox-outline">{t('properties.edit.checklistStays')}</Callout>
+            )}
+          </Section>
+        )}
+        {owns && (
+          <Section title={t('properties.edit.times')}>
+            {kind === 'rental' && (
+              <Columns>
+                <TimeField
+                  control={control}
+                  name="checkoutTime"
+                  label={t('properties.fields.checkoutTime')}
+                />
+                <TimeField control={control} name="checkInTime" label={t('properties.fields.checkInTime')} />
+              </Columns>
+            )}
+            <TimeZoneField />
+            {(dirtyFields.checkoutTime || dirtyFields.timeZone) && (
+              <Callout tone="amber" icon="swap-horizontal">
+                {t('properties.edit.cleaningsMove')}
+              </Callout>
+            )}
+          </Section>
+        )}
+        <Section title={t('properties.edit.forCleaners')}>
+          <StepperField
+            control={control}
+            name="durationMin"
+            label={t('properties.fields.duration')}
+            min={DURATION_STEP}
+            max={MAX_DURATION}
+            step={DURATION_STEP}
+            display={format.duration}
+          />
+          <TextField
+            control={control}
+            name="cleanerNotes"
+            label={t('properties.fields.notes')}
+            hint={t('properties.fields.notesHint')}
+            multiline
+          />
+        </Section>
+      </Page>
+    </FormProvider>
+  );
+}
+
+export function EditPropertyScreen({ route }: ScreenProps<'EditProperty'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen layout="fill" title={t('properties.edit.title')}>
+      <QueryState query={useProperty(route.params.propertyId)}>
+        {(property) => <DetailsForm property={property} />}
+      </QueryState>
+    </Screen>
+  );
+}
