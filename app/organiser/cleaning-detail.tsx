@@ -14,6 +14,7 @@ import { HistorySection } from '@/components/cleanings/history-section';
 import { MarginNote } from '@/components/cleanings/time-notes';
 import { useCleaningActions } from '@/components/cleanings/use-cleaning-actions';
 import { WhenSection } from '@/components/cleanings/when-section';
+import { JobProgress } from '@/components/job-runs/job-progress';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { allows } from '@/contract/cleanings/commands';
@@ -74,7 +75,8 @@ function Detail({
         {cancelReason && <Callout>{t(`cleanings.cancelled.${cancelReason}`)}</Callout>}
       </WhenSection>
       <CleanerSection cleaning={cleaning} change={assign} />
-      <DetailsSection cleaning={cleaning} />
+      <JobProgress cleaningId={cleaning.id} />
+      <DetailsSection cleaning={cleaning} edit={edit} />
       <ExtraTasksSection cleaning={cleaning} />
       <HistorySection cleaning={cleaning} />
       {sheet}

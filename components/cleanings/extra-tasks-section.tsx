@@ -7,15 +7,14 @@ import { type CleaningDetail, extraTaskInput } from '@/contract/cleanings/shapes
 import type { ExtraTask } from '@/contract/cleanings/state';
 
 import { Button } from '../button';
-import { ErrorNote } from '../error-note';
 import { SwitchField } from '../fields/switch-field';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
+import { FormSheet } from '../form-sheet';
 import { IconButton } from '../icon-button';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';
 import { Section } from '../section';
-import { Sheet } from '../sheet';
 import { toast } from '../toast';
 
 /** Tasks for this cleaning alone. Once it starts, they are part of its checklist. */
@@ -79,12 +78,14 @@ function ExtraTaskSheet({ cleaningId, onClose }: { cleaningId: string; onClose: 
   });
   const submit = handleSubmit((addTask) => save.mutate({ params: { cleaningId }, body: { addTask } }));
   return (
-    <Sheet
+    <FormSheet
       title={t('cleanings.tasks.add')}
       subtitle={t('cleanings.tasks.hint')}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.add')} loading={save.isPending} onPress={submit} />}
+      saving={save}
+      submitLabel={t('common.add')}
+      onSubmit={submit}
     >
       <TextField
         control={control}
@@ -99,7 +100,6 @@ function ExtraTaskSheet({ cleaningId, onClose }: { cleaningId: string; onClose: 
         icon="camera-outline"
         label={t('cleanings.tasks.photoRequired')}
       />
-      <ErrorNote error={save.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ import { Chip, ChipRow } from '../chip';
 import { ErrorNote } from '../error-note';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
+import type { Saving } from '../form-sheet';
 import { Sheet } from '../sheet';
 import { Text } from '../text';
 
@@ -19,7 +20,7 @@ interface RemarkSheetProps {
   confirmLabel: string;
   /** Usual reasons, a tap away. */
   reasons?: string[];
-  sending: { isPending: boolean; error: unknown };
+  sending: Saving;
   onSend: (note: string) => void;
   onClose: () => void;
 }

@@ -9,13 +9,11 @@ import { localDay } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
 
-import { Button } from '../button';
 import { Callout } from '../callout';
-import { ErrorNote } from '../error-note';
 import { DateField, TimeField } from '../fields/date-time-fields';
 import { StepperField } from '../fields/stepper-field';
 import { useZodForm } from '../fields/use-zod-form';
-import { Sheet } from '../sheet';
+import { FormSheet } from '../form-sheet';
 import { MarginNote } from './time-notes';
 import { nameOf } from './words';
 import { ZoneNote } from './zone-note';
@@ -45,17 +43,13 @@ export function TimeSheet({
   const asksAgain = cleaner && cleaner.id !== cleaning.readerId;
 
   return (
-    <Sheet
+    <FormSheet
       title={t('cleanings.detail.changeTime')}
       subtitle={asksAgain ? t('cleanings.detail.askedAgain', { name: nameOf(t, cleaner) }) : undefined}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNote error={save.error} />
-          <Button label={t('common.save')} loading={save.isPending} onPress={submit} />
-        </>
-      }
+      saving={save}
+      onSubmit={submit}
     >
       <DateField control={control} name="day" label={t('cleanings.date')} min={localDay(now, timeZone)} />
       <TimeField control={control} name="time" label={t('cleanings.time')} />
@@ -75,6 +69,6 @@ export function TimeSheet({
       ) : (
         scheduledStart && <MarginNote cleaning={cleaning} slot={{ scheduledStart, durationMin }} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,7 +10,7 @@ import type { MenuAction } from '../action-menu';
 import { confirm } from '../confirm';
 import { toast } from '../toast';
 import { ChangeCleanerSheet } from './change-cleaner-sheet';
-import { DetailsSheet } from './details-section';
+import { DetailsSheet } from './details-sheet';
 import { TimeSheet } from './time-sheet';
 import { nameOf } from './words';
 

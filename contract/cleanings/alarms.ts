@@ -2,8 +2,10 @@ import { atLocalTime, MINUTE, shiftDay } from '../time';
 import { clockFrom } from './answer-clock';
 import { allows } from './commands';
 import type { Alarm, Cleaning } from './state';
+import { endOf } from './timing';
 
 const EVENING_BEFORE = '18:00';
+const END_OF_WORK = '20:00';
 
 /** So that a job with no time to spare does not raise the alarm in the very minute that it starts. */
 const CHECK_IN_GRACE = 5 * MINUTE;
@@ -13,15 +15,19 @@ interface SetAlarm {
   at: Date;
 }
 
+/** The last start that ends before the next guests. With none booked, it is the evening of the job's day. */
+function lastCheckIn(cleaning: Cleaning, timeZone: string): number {
+  const { day, scheduledStart, nextArrival, durationMin } = cleaning;
+  return nextArrival
+    ? Math.max(nextArrival.getTime() - durationMin * MINUTE, scheduledStart.getTime() + CHECK_IN_GRACE)
+    : Math.max(atLocalTime(day, END_OF_WORK, timeZone).getTime(), endOf(cleaning).getTime());
+}
+
 /** The alarms that follow from when the job is, whoever has it. */
-export function dayAlarms(
-  { day, scheduledStart, windowEnd, durationMin }: Cleaning,
-  timeZone: string,
-): SetAlarm[] {
-  const lastStart = windowEnd.getTime() - durationMin * MINUTE;
+export function dayAlarms(cleaning: Cleaning, timeZone: string): SetAlarm[] {
   return [
-    { alarm: 'eve', at: atLocalTime(shiftDay(day, -1), EVENING_BEFORE, timeZone) },
-    { alarm: 'no_check_in', at: new Date(Math.max(lastStart, scheduledStart.getTime() + CHECK_IN_GRACE)) },
+    { alarm: 'eve', at: atLocalTime(shiftDay(cleaning.day, -1), EVENING_BEFORE, timeZone) },
+    { alarm: 'no_check_in', at: new Date(lastCheckIn(cleaning, timeZone)) },
   ];
 }
 

@@ -2,22 +2,20 @@ import { randomUUID } from 'node:crypto';
 
 import { applyCommands } from '@/backend/src/cleanings/apply';
 import { transact } from '@/backend/src/platform/transaction';
-import * as calls from '@/contract/calls';
 import type { Checkout, Command } from '@/contract/cleanings/commands';
 import type { Person } from '@/dev/api-client';
 
 import type { TestBackend } from '../../support/backend';
 import { readCleaning } from '../../support/cleanings';
+import { inboxOf } from '../../support/messages';
 import { checkoutOn } from '../../unit/cleanings/support';
 
 /** The kinds in somebody's inbox that are about cleanings, oldest first. */
-export async function toldTo(person: Person) {
-  const { notices } = await person.call(calls.listNotices, { query: {} });
-  return notices
+export const toldTo = async (person: Person) =>
+  (await inboxOf(person))
     .filter(({ subjects }) => subjects[0]?.cleaningId)
     .map(({ kind }) => kind)
     .reverse();
-}
 
 export const historyOf = async (organiser: Person, cleaningId: string) =>
   (await readCleaning(organiser, cleaningId)).history.map(({ kind }) => kind);
