@@ -26,7 +26,7 @@ function homeCountry(): CountryCode {
   return (
     getLocales()
       .map(({ regionCode }) => regionCode ?? '')
-      .find(isSupportedCountry) ?? 'GB'
+      .find((code) => isSupportedCountry(code)) ?? 'GB'
   );
 }
 
