@@ -10,13 +10,13 @@ const LISTING_PAGES = [
   /^https?:\/\/abnb\.me\//i,
 ];
 
-/** A link as it is pasted (wrapped by a mail program, in quotes, `webcal://`, without a scheme) as one to fetch. */
+/** A link as it is pasted (wrapped by a mail program, in quotes, without a scheme), made clean. */
 function tidyLink(pasted: string): string {
   const link = pasted
     .replace(/[\s\u200B-\u200F\u2060]/g, '')
     .replace(/^[<"'“‘«]|[>"'”’»]$/g, '')
     .replace(/&amp;/g, '&')
-    .replace(/^webcals?:/i, 'https:');
+    .replace(/^webcals:/i, 'https:');
   return /^[\w-]+(\.[\w-]+)+(:\d+)?\//.test(link) ? `https://${link}` : link;
 }
 
@@ -24,7 +24,7 @@ export const calendarLink = z
   .string()
   .max(MAX_LENGTH, { error: 'calendars.notALink', abort: true })
   .overwrite(tidyLink)
-  .regex(/^https?:\/\/[^/?#]+/i, { error: 'calendars.notALink', abort: true })
+  .regex(/^(https?|webcal):\/\/[^/?#]+/i, { error: 'calendars.notALink', abort: true })
   .refine((link) => !LISTING_PAGES.some((page) => page.test(link)), 'calendars.listingPage');
 
 export const calendarLinkForm = z.object({ link: calendarLink });

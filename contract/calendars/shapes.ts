@@ -6,8 +6,8 @@ export const FEED_LIMITS = { megabytes: 5, events: 20_000, seconds: 20, redirect
 
 export const SOURCE_KINDS = ['ical', 'pms'] as const;
 
-/** Why the last sync of a calendar failed. */
-export const SYNC_ERRORS = [
+/** Why a link gives no calendar. */
+const LINK_ERRORS = [
   'gone',
   'denied',
   'busy',
@@ -20,10 +20,11 @@ export const SYNC_ERRORS = [
   'tooManyEvents',
   'notCalendar',
   'damaged',
-  'suddenlyEmpty',
-  'keyRefused',
-  'listingGone',
 ] as const;
+export type LinkError = (typeof LINK_ERRORS)[number];
+
+/** Why the last sync of a calendar failed. The last two are management software's. */
+export const SYNC_ERRORS = [...LINK_ERRORS, 'suddenlyEmpty', 'keyRefused', 'listingGone'] as const;
 export type SyncError = (typeof SYNC_ERRORS)[number];
 
 /** An iCal feed, or a listing in management software. */

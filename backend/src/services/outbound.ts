@@ -13,3 +13,8 @@ export function publicOnlyClient(alsoAllowed: string[] = []): AxiosInstance {
     headers: { 'User-Agent': 'Stayswept/1.0 (calendar sync)' },
   });
 }
+
+/** Whether the agents refused a request. They say so only in the error's message. */
+export function isPrivateAddressError(error: unknown): boolean {
+  return error instanceof Error && /^DNS lookup .* is not allowed/.test(error.message);
+}

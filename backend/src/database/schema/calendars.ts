@@ -18,6 +18,8 @@ import { moment, primaryId } from '../columns';
 import { cleanings } from './cleanings';
 import { propertyReference } from './properties';
 
+export const EACH_SOURCE_ONCE = 'calendar_sources_each_once';
+
 /** An iCal feed, or one listing of a management account. */
 export const calendarSources = pgTable(
   'calendar_sources',
@@ -31,7 +33,7 @@ export const calendarSources = pgTable(
     /** A feed's link, encrypted, and the host in it. */
     link: text(),
     host: text(),
-    /** A keyed hash of the link or the listing, which a property has only once. */
+    /** A keyed hash of the link or the listing, which an organisation has only once. */
     fingerprint: text().notNull(),
     createdAt: moment().notNull(),
 
@@ -54,8 +56,8 @@ export const calendarSources = pgTable(
     emptiness: text({ enum: ['seen', 'asked', 'kept'] }),
   },
   (table) => [
-    unique().on(table.propertyId, table.fingerprint),
-    index().on(table.organisationId),
+    unique(EACH_SOURCE_ONCE).on(table.organisationId, table.fingerprint),
+    index().on(table.propertyId),
     index().on(table.nextPollAt),
     index('calendar_sources_failing')
       .on(table.organisationId, table.failingSince)
@@ -121,6 +123,7 @@ export const bookings = pgTable(
   (table) => [
     index().on(table.sourceId, table.checkOut),
     index().on(table.cleaningId),
+    index().on(table.checkOut),
     check('bookings_end_after_start', sql`check_out >= check_in`),
   ],
 );
