@@ -4,9 +4,6 @@ import { id, instant } from '../shapes';
 import { usualSupply } from '../supplies/shapes';
 import { DAY } from '../time';
 
-/** A cleaning without a cleaner needs the organiser from this many days before. */
-export const STAFFING_DAYS = 30;
-
 const atProperty = z.object({ id, propertyId: id, propertyName: z.string() });
 
 /** One thing that needs an organiser. */

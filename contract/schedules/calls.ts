@@ -56,6 +56,15 @@ export const listConcerns = defineCall({
   topics: CONCERN_TOPICS,
 });
 
+export const listUnstaffed = defineCall({
+  ...ofOrganisation,
+  path: '/organisations/:organisationId/attention/unstaffed',
+  summary: 'List a page of the cleanings that need a cleaner, or whose cleaner has not answered in time',
+  query: cursorQuery.extend({ kind: z.enum(['unassigned', 'unanswered']) }),
+  response: cleaningsPageShape,
+  topics: CARD_TOPICS,
+});
+
 export const getSetUp = defineCall({
   ...ofOrganisation,
   path: '/organisations/:organisationId/set-up',

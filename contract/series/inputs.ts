@@ -6,7 +6,7 @@ import { colleagueShape } from '../teams/shapes';
 import { recurrenceShape } from './shapes';
 
 /** `day` is the day from which the series runs. It need not be one of its dates. */
-export const seriesFields = localTimeInput.extend({
+const seriesFields = localTimeInput.extend({
   recurrence: recurrenceShape,
   lastDay: localTimeInput.shape.day.nullable().default(null),
   /** Left out: the property's usual duration. */
@@ -16,13 +16,19 @@ export const seriesFields = localTimeInput.extend({
   cleanerId: id.nullable().optional(),
 });
 
-export const endsAfterStart = z.refine<{ day: string; lastDay: string | null }>(
+const endsAfterStart = z.refine<{ day: string; lastDay: string | null }>(
   ({ day: firstDay, lastDay }) => lastDay === null || lastDay >= firstDay,
   { message: 'series.endsBeforeStart', path: ['lastDay'] },
 );
 
 export const seriesInput = seriesFields.check(endsAfterStart);
 export type SeriesInput = z.infer<typeof seriesInput>;
+
+/** The form for a new cleaning, which is a one-off while it has no recurrence. */
+export const plannedCleaning = seriesFields
+  .extend({ recurrence: recurrenceShape.nullable() })
+  .check(endsAfterStart);
+export type PlannedCleaning = z.infer<typeof plannedCleaning>;
 
 export const seriesShape = z.object({
   id,

@@ -36,6 +36,7 @@ export default {
   },
   selection: {
     start: 'Auswählen',
+    several: 'Mehrere zugleich zuweisen',
     all: 'Alle auswählen',
     stop: 'Auswahl beenden',
     count_one: '{{count}} ausgewählt',
@@ -117,6 +118,7 @@ export default {
     next: 'Ihr nächster Auftrag',
   },
   mine: {
+    subtitle: 'Alle Ihre Kunden an einem Ort',
     noComing: 'Keine geplanten Aufträge',
     howJobsCome: 'Angebote all Ihrer Auftraggeber kommen hier an. Sie können auch Arbeit in der Nähe suchen.',
     findJobs: 'Aufträge in der Nähe finden',

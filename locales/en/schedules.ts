@@ -36,6 +36,7 @@ export default {
   },
   selection: {
     start: 'Select',
+    several: 'Assign several at once',
     all: 'Select all',
     stop: 'Stop selecting',
     count_one: '{{count}} selected',
@@ -116,6 +117,7 @@ export default {
     next: 'Your next job',
   },
   mine: {
+    subtitle: 'All your clients in one place',
     noComing: 'No jobs to come',
     howJobsCome: 'Offers from everyone you work for arrive here. You can also look for work nearby.',
     findJobs: 'Find jobs nearby',

@@ -36,6 +36,7 @@ export default {
   },
   selection: {
     start: 'Seleccionar',
+    several: 'Asignar varias a la vez',
     all: 'Seleccionar todo',
     stop: 'Dejar de seleccionar',
     count_one: '{{count}} seleccionada',
@@ -116,6 +117,7 @@ export default {
     next: 'Tu próximo trabajo',
   },
   mine: {
+    subtitle: 'Todos tus clientes en un solo lugar',
     noComing: 'No hay trabajos próximos',
     howJobsCome: 'Aquí llegan las ofertas de todos tus clientes. También puedes buscar trabajo cerca.',
     findJobs: 'Buscar trabajos cerca',

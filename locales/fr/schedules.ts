@@ -36,6 +36,7 @@ export default {
   },
   selection: {
     start: 'Sélectionner',
+    several: 'En attribuer plusieurs à la fois',
     all: 'Tout sélectionner',
     stop: 'Quitter la sélection',
     count_one: '{{count}} sélectionné',
@@ -116,6 +117,7 @@ export default {
     next: 'Votre prochaine mission',
   },
   mine: {
+    subtitle: 'Tous vos clients au même endroit',
     noComing: 'Aucune mission à venir',
     howJobsCome:
       'Les offres de tous vos clients arrivent ici. Vous pouvez aussi chercher des missions près de chez vous.',

@@ -36,6 +36,7 @@ export default {
   },
   selection: {
     start: 'Seleziona',
+    several: 'Assegnane più di una',
     all: 'Seleziona tutto',
     stop: 'Termina la selezione',
     count_one: '{{count}} selezionata',
@@ -116,6 +117,7 @@ export default {
     next: 'Il tuo prossimo lavoro',
   },
   mine: {
+    subtitle: 'Tutti i tuoi clienti in un solo posto',
     noComing: 'Nessun lavoro in programma',
     howJobsCome: 'Qui arrivano le offerte di tutti i tuoi clienti. Puoi anche cercare lavoro in zona.',
     findJobs: 'Cerca lavori in zona',

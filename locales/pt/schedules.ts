@@ -36,6 +36,7 @@ export default {
   },
   selection: {
     start: 'Selecionar',
+    several: 'Atribuir várias de uma vez',
     all: 'Selecionar tudo',
     stop: 'Terminar a seleção',
     count_one: '{{count}} selecionada',
@@ -116,6 +117,7 @@ export default {
     next: 'O seu próximo serviço',
   },
   mine: {
+    subtitle: 'Todos os seus clientes num só lugar',
     noComing: 'Sem serviços marcados',
     howJobsCome: 'As ofertas de todos os seus clientes chegam aqui. Também pode procurar trabalho por perto.',
     findJobs: 'Procurar serviços por perto',

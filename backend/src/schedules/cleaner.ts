@@ -1,0 +1,112 @@
+import { and, between, desc, eq, gt, gte, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
+
+import type { CleaningSummary } from '@/contract/cleanings/shapes';
+import {
+  type Agenda,
+  AGENDA_DAYS,
+  type CleaningsPage,
+  type ClientHours,
+  type Cursor,
+} from '@/contract/schedules/shapes';
+import { after, DAY, localDay, shiftDay } from '@/contract/time';
+
+import { notStarted } from '../cleanings/load';
+import { findSummaries } from '../cleanings/summaries';
+import { cleanings } from '../database/schema/cleanings';
+import { properties } from '../database/schema/properties';
+import { organisations } from '../database/schema/teams';
+import type { Context } from '../platform/context';
+import type { Viewer } from '../platform/viewer';
+import { findPage } from './pages';
+
+// The agenda is saved on the phone, and has to leave room there for the checklists.
+const MAX_AGENDA_JOBS = 150;
+const MAX_OFFERS = 100;
+
+export function jobsOf({ memberships }: Viewer): SQL {
+  return inArray(
+    cleanings.cleanerId,
+    memberships.map(({ id }) => id),
+  );
+}
+
+/** The earliest day that is still today somewhere. */
+export function earliestToday(ctx: Context): string {
+  return localDay(after(ctx.clock.now(), -DAY / 2), 'UTC');
+}
+
+async function waitingOffers(ctx: Context, viewer: Viewer): Promise<CleaningSummary[]> {
+  const { id, day, seriesId, seriesOffer } = cleanings;
+  const pending = await ctx.db
+    .select({ id, day, seriesId, seriesOffer, timeZone: properties.timeZone })
+    .from(cleanings)
+    .innerJoin(properties, eq(properties.id, cleanings.propertyId))
+    .where(and(jobsOf(viewer), eq(cleanings.status, 'pending'), gte(day, earliestToday(ctx))))
+    .orderBy(desc(cleanings.scheduledStart));
+
+  // Latest first, so that a series is left with its earliest date.
+  const offers = new Map(
+    pending
+      .filter((job) => job.day >= localDay(ctx.clock.now(), job.timeZone))
+      .map((job) => [job.seriesOffer ? job.seriesId : job.id, job.id]),
+  );
+  return offers.size > 0
+    ? findSummaries(ctx, { where: inArray(id, [...offers.values()]), limit: MAX_OFFERS })
+    : [];
+}
+
+export async function readAgenda(ctx: Context, viewer: Viewer): Promise<Agenda> {
+  const from = earliestToday(ctx);
+  const comingDays = and(
+    between(cleanings.day, from, shiftDay(from, AGENDA_DAYS + 2)),
+    ne(cleanings.status, 'cancelled'),
+  );
+  const where = and(jobsOf(viewer), or(comingDays, eq(cleanings.status, 'in_progress')));
+  const [jobs, offers] = await Promise.all([
+    findSummaries(ctx, { where, limit: MAX_AGENDA_JOBS }),
+    waitingOffers(ctx, viewer),
+  ]);
+  return { jobs, offers };
+}
+
+export function listJobs(
+  ctx: Context,
+  viewer: Viewer,
+  { when, ...cursor }: Cursor & { when: 'coming' | 'past' },
+): Promise<CleaningsPage> {
+  // A job can be started until its day ends, so it stays among the coming ones for a day.
+  const stillDue = and(notStarted, gt(cleanings.scheduledStart, after(ctx.clock.now(), -DAY)));
+  const coming = sql`(${stillDue} or ${cleanings.status} = 'in_progress')`;
+  return when === 'coming'
+    ? findPage(ctx, and(jobsOf(viewer), coming), cursor)
+    : findPage(ctx, and(jobsOf(viewer), not(coming), ne(cleanings.status, 'cancelled')), cursor, 'backwards');
+}
+
+export function sumHours(ctx: Context, viewer: Viewer): Promise<ClientHours[]> {
+  const ownClient = sql<boolean>`${organisations.founderId} is not distinct from ${viewer.userId}`;
+  const ownClientName = sql`coalesce(nullif(${properties.clientName}, ''), ${properties.name})`;
+  const month = sql<string>`to_char(${cleanings.day}, 'YYYY-MM')`.as('month');
+  const client = sql<string>`case when ${ownClient} then ${ownClientName} else ${organisations.name} end`.as(
+    'client',
+  );
+  // A job that an organiser closed ended when they did so, which says nothing of the time worked.
+  const minutes = sql<number>`coalesce(
+    sum(extract(epoch from ${cleanings.finishedAt} - ${cleanings.checkInAt}) / 60)
+      filter (where not ${cleanings.incomplete}), 0)::int`;
+  const since = `${shiftDay(earliestToday(ctx), -2 * 365).slice(0, 7)}-01`;
+  return ctx.db
+    .select({
+      month,
+      client,
+      ownClient,
+      minutes,
+      organisationId: organisations.id,
+      jobs: sql<number>`count(*)::int`,
+    })
+    .from(cleanings)
+    .innerJoin(properties, eq(properties.id, cleanings.propertyId))
+    .innerJoin(organisations, eq(organisations.id, cleanings.organisationId))
+    .where(and(jobsOf(viewer), eq(cleanings.status, 'done'), gte(cleanings.day, since)))
+    .groupBy(month, client, organisations.id)
+    .orderBy(desc(month), desc(minutes), client);
+}

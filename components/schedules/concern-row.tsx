@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Concern, ConcernKind } from '@/contract/schedules/attention';
+import type { Formatter } from '@/locales/format';
+import { supplyName } from '@/locales/supply-wording';
+import { useFormat } from '@/utils/use-format';
+
+import type { IconName } from '../icon';
+import { ListRow } from '../list-row';
+import type { Tone } from '../theme';
+
+const LOOKS: Record<ConcernKind, { icon: IconName; tone: Tone }> = {
+  late: { icon: 'alarm-outline', tone: 'red' },
+  unfinished: { icon: 'hourglass-outline', tone: 'red' },
+  proposal: { icon: 'swap-horizontal', tone: 'violet' },
+  unassigned: { icon: 'person-add-outline', tone: 'red' },
+  unanswered: { icon: 'time-outline', tone: 'amber' },
+  calendarError: { icon: 'cloud-offline-outline', tone: 'red' },
+  calendarQuestion: { icon: 'help-circle-outline', tone: 'primary' },
+  broken: { icon: 'construct-outline', tone: 'red' },
+  low: { icon: 'basket-outline', tone: 'amber' },
+  supply: { icon: 'cube-outline', tone: 'amber' },
+};
+
+function titleOf(t: TFunction, format: Formatter, concern: Concern): string {
+  if (concern.kind === 'supply') {
+    const [name, count] = [supplyName(t, concern), concern.runsOutIn];
+    if (count === null) return t('schedules.attention.one.supplyLow', { name });
+    return count === 0
+      ? t('schedules.attention.one.supplyOut', { name })
+      : t('schedules.attention.one.supply', { name, count });
+  }
+  if ('note' in concern) return t(`schedules.attention.one.${concern.kind}`);
+  if ('calendarName' in concern)
+    return t(`schedules.attention.one.${concern.kind}`, { name: concern.calendarName });
+  return t(`schedules.attention.one.${concern.kind}`, {
+    name: concern.cleanerName ?? t('common.formerMember'),
+    when: format.shortDayTime(concern.proposedStart ?? concern.start, concern.timeZone),
+  });
+}
+
+const NOTE_SHOWN = 60;
+
+function placeOf(format: Formatter, concern: Concern): string {
+  const parts = [concern.propertyName];
+  if ('start' in concern) parts.push(format.shortDayTime(concern.start, concern.timeZone));
+  if ('note' in concern && concern.note) {
+    const letters = [...concern.note.replace(/\s+/g, ' ')];
+    parts.push(letters.slice(0, NOTE_SHOWN).join('') + (letters.length > NOTE_SHOWN ? '…' : ''));
+  }
+  return parts.join(' · ');
+}
+
+/** One thing that needs the organiser, a tap from its fix. With a `count`, it stands for all of its kind. */
+export function ConcernRow({ concern, count = 1 }: { concern: Concern; count?: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { kind, propertyId } = concern;
+
+  if (count > 1) {
+    return (
+      <ListRow
+        {...LOOKS[kind]}
+        title={t(`schedules.attention.several.${kind}`, { total: format.number(count) })}
+        subtitle={t('schedules.attention.first', { what: placeOf(format, concern) })}
+        onPress={() => navigation.navigate('Attention', { kind })}
+      />
+    );
+  }
+
+  const openFix = (): void => {
+    if ('start' in concern) navigation.navigate('Cleaning', { cleaningId: concern.id });
+    else if ('cleaningId' in concern) navigation.navigate('Cleaning', { cleaningId: concern.cleaningId });
+    else
+      navigation.navigate('Property', {
+        propertyId,
+        screen: kind === 'supply' ? 'PropertySupplies' : 'PropertyCalendars',
+      });
+  };
+  return (
+    <ListRow
+      {...LOOKS[kind]}
+      title={titleOf(t, format, concern)}
+      subtitle={placeOf(format, concern)}
+      onPress={openFix}
+    />
+  );
+}

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSetPropertyCleaners } from '@/api/properties';
+import type { SetUp } from '@/contract/schedules/shapes';
+
+import { Button } from '../button';
+import { Callout } from '../callout';
+import { Card } from '../card';
+import { CheckMark } from '../check-mark';
+import { Row, Stack } from '../layout';
+import { ProgressBar } from '../progress-bar';
+import { Text } from '../text';
+
+const STEPS = ['property', 'cleanings', 'cleaner'] as const;
+type Step = (typeof STEPS)[number];
+
+type FirstProperty = NonNullable<SetUp['property']>;
+
+export function stepsLeft({ property, hasCleanings, hasCleaner }: SetUp): Step[] {
+  const done = { property: property !== null, cleanings: hasCleanings, cleaner: hasCleaner };
+  return STEPS.filter((step) => !done[step]);
+}
+
+/** Leads a new owner through a property, its cleanings and its cleaner. */
+export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { property } = setUp;
+  const left = stepsLeft(setUp);
+  const [next] = left;
+  const done = STEPS.length - left.length;
+  const progress = t('schedules.setUp.progress', { done, total: STEPS.length });
+
+  return (
+    <Card>
+      <Stack gap="lg">
+        <Stack gap="sm">
+          <Text variant="cardTitle" role="heading">
+            {t('schedules.setUp.title')}
+          </Text>
+          <ProgressBar value={done} max={STEPS.length} label={progress} />
+          <Text variant="caption" tone="muted">
+            {progress}
+          </Text>
+        </Stack>
+        {STEPS.map((step) => (
+          <Row key={step} gap="md" align={step === next ? 'flex-start' : 'center'}>
+            <CheckMark checked={!left.includes(step)} tone="green" />
+            <Stack gap="xxs" grow>
+              <Text
+                variant="lead"
+                weight={step === next ? 'semibold' : 'regular'}
+                tone={step === next ? 'text' : 'muted'}
+              >
+                {t(`schedules.setUp.${step}.title`)}
+              </Text>
+              {step === next && (
+                <Text variant="small" tone="muted">
+                  {t(`schedules.setUp.${step}.hint`)}
+                </Text>
+              )}
+            </Stack>
+          </Row>
+        ))}
+        {!property && (
+          <Button
+            icon="add"
+            label={t('shell.titles.addProperty')}
+            onPress={() => navigation.navigate('AddProperty')}
+          />
+        )}
+        {property && next === 'cleanings' && <CleaningsActions property={property} />}
+        {property && next === 'cleaner' && <CleanerActions propertyId={property.id} ownerId={ownerId} />}
+        {property && !property.positionExact && <PositionPrompt property={property} />}
+      </Stack>
+    </Card>
+  );
+}
+
+function CleaningsActions({ property: { id: propertyId, kind } }: { property: FirstProperty }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const calendar = {
+    label: t('shell.titles.addCalendar'),
+    onPress: () => navigation.navigate('AddCalendar', { propertyId }),
+  };
+  const recurring = {
+    label: t('series.setUp'),
+    onPress: () => navigation.navigate('NewCleaning', { propertyId, recurring: true }),
+  };
+  const [usual, other] = kind === 'rental' ? [calendar, recurring] : [recurring, calendar];
+  return (
+    <Stack gap="xs">
+      <Button icon="add" {...usual} />
+      <Button variant="link" {...other} />
+    </Stack>
+  );
+}
+
+function CleanerActions({ propertyId, ownerId }: { propertyId: string; ownerId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const setCleaners = useSetPropertyCleaners();
+  return (
+    <Stack gap="xs">
+      <Button
+        icon="person-add-outline"
+        label={t('schedules.setUp.invite')}
+        onPress={() => navigation.navigate('Invite', { propertyId })}
+      />
+      <Button
+        variant="link"
+        label={t('schedules.setUp.myself')}
+        loading={setCleaners.isPending}
+        onPress={() =>
+          setCleaners.mutate({
+            params: { propertyId },
+            body: { defaultCleanerId: ownerId, backupCleanerIds: [] },
+          })
+        }
+      />
+    </Stack>
+  );
+}
+
+function PositionPrompt({ property: { id: propertyId, name } }: { property: FirstProperty }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = (): void => navigation.navigate('PropertyAddress', { propertyId });
+  return (
+    <Callout
+      tone="primary"
+      icon="location-outline"
+      action={<Button variant="link" label={t('schedules.setUp.setPosition')} onPress={open} />}
+    >
+      {t('schedules.setUp.position', { name })}
+    </Callout>
+  );
+}
