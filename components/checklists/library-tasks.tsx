@@ -78,7 +78,9 @@ function TaskCard({
   });
 
   const actions = (
-    <Row gap="lg" wrap style={{ rowGap: 0 }}>
+    <Row gap="lg" wrap>
+      {added && <Pill tone="green" icon="checkmark" label={t('checklists.library.added')} />}
+      {skipped && <Pill label={t('checklists.library.skipped')} />}
       {!added && !skipped && (
         <Button
           compact
@@ -108,11 +110,7 @@ function TaskCard({
         <Text variant="strong" tone={skipped ? 'muted' : 'text'}>
           {task}
         </Text>
-        <Row justify="space-between" wrap>
-          <TaskFacts {...LIBRARY[key]} />
-          {added && <Pill tone="green" icon="checkmark" label={t('checklists.library.added')} />}
-          {skipped && <Pill label={t('checklists.library.skipped')} />}
-        </Row>
+        <TaskFacts {...LIBRARY[key]} />
       </Stack>
     </Card>
   );

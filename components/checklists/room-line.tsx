@@ -22,7 +22,7 @@ export function RoomLine({ room, onAddTask, actions }: RoomLineProps): ReactElem
   const name = roomName(t, room.name);
   return (
     <Row gap="none" style={styles.line}>
-      <Row grow wrap align="baseline" style={styles.words}>
+      <Row grow wrap align="baseline">
         <Text variant="heading">{name}</Text>
         <Text variant="caption" tone="muted">
           {t('checklists.taskCount', { count: room.tasks.length })}
@@ -41,5 +41,4 @@ export function RoomLine({ room, onAddTask, actions }: RoomLineProps): ReactElem
 
 const styles = StyleSheet.create({
   line: { paddingTop: space.sm },
-  words: { rowGap: 0 },
 });

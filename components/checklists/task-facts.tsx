@@ -24,7 +24,7 @@ export function TaskFacts({ frequency, photoRequired }: TaskFactsProps): ReactEl
   const { t } = useTranslation();
   if (!frequency && !photoRequired) return null;
   return (
-    <Row wrap gap="md" style={{ rowGap: 0 }}>
+    <Row wrap>
       {frequency && (
         <Fact icon={ICONS[frequency]} label={t(`checklists.frequency.${frequency}`)} tone="muted" />
       )}

@@ -7,6 +7,7 @@ export const THEMES = [
   'bathroom',
   'bedroom',
   'living',
+  'floors',
   'laundry',
   'finishing',
   'deep',
@@ -54,9 +55,13 @@ const tasks = {
   sofa: { theme: 'living', room: 'living', frequency: 'every', photoRequired: true },
   air: { theme: 'living', room: 'general', frequency: 'every' },
   touchPoints: { theme: 'living', room: 'general', frequency: 'every' },
-  vacuum: { theme: 'living', room: 'leaving', frequency: 'every' },
-  mop: { theme: 'living', room: 'leaving', frequency: 'every' },
   glass: { theme: 'living', room: 'living', frequency: 'weekly' },
+
+  vacuum: { theme: 'floors', room: 'leaving', frequency: 'every' },
+  mop: { theme: 'floors', room: 'leaving', frequency: 'every' },
+  behindFurniture: { theme: 'floors', room: 'general', frequency: 'monthly' },
+  stairs: { theme: 'floors', room: 'general', frequency: 'every' },
+  carpetStains: { theme: 'floors', room: 'general', frequency: 'weekly' },
 
   collectLinen: { theme: 'laundry', room: 'general', frequency: 'every' },
   towels: { theme: 'laundry', room: 'bathroom', frequency: 'every' },
@@ -82,7 +87,6 @@ const tasks = {
   windows: { theme: 'deep', room: 'general', frequency: 'monthly' },
   cobwebs: { theme: 'deep', room: 'general', frequency: 'weekly' },
   vents: { theme: 'deep', room: 'general', frequency: 'monthly' },
-  behindFurniture: { theme: 'deep', room: 'general', frequency: 'monthly' },
 
   terrace: { theme: 'outdoors', room: 'outdoors', frequency: 'every' },
   gardenFurniture: { theme: 'outdoors', room: 'outdoors', frequency: 'every' },

@@ -2,6 +2,7 @@ import type { FeedServer } from '../feed-server';
 import type { StagedBackend } from '../staged-backend';
 import { acceptFirstOffers, leaveQuestionsOpen } from './answers';
 import { breakCalendar, connectCalendars } from './bookings';
+import { tailorChecklist } from './checklists';
 import { type Company, foundCompany } from './company';
 import { setStage } from './stage';
 import { countSupplies } from './supplies';
@@ -12,6 +13,7 @@ export async function loadSamples(backend: StagedBackend, feeds: FeedServer): Pr
   stage.travelTo(-7, '09:00');
   const company = await foundCompany(stage);
   await connectCalendars(company);
+  await tailorChecklist(company);
   await countSupplies(company);
   await backend.runJobs();
 

@@ -8,8 +8,16 @@ import { openRoom, roomNamed } from './edits';
 import { loadRooms } from './load';
 import { titleIdentity } from './matching';
 
-function addMissingTasks(rooms: Room[], source: Room): Additions['added'] {
-  const existing = roomNamed(rooms, source.name);
+/** The room of the same name. A renamed room keeps its identity: "Galley" here is still "Kitchen" there. */
+function counterpart(rooms: Room[], source: Room, sources: Room[]): Room | undefined {
+  const unmatched = (among: Room[], others: Room[]): Room[] =>
+    among.filter(({ kind, name }) => kind !== null && kind === source.kind && !roomNamed(others, name));
+  return (
+    roomNamed(rooms, source.name) ?? unmatched(rooms, sources)[unmatched(sources, rooms).indexOf(source)]
+  );
+}
+
+function addMissingTasks(rooms: Room[], source: Room, existing: Room | undefined): Additions['added'] {
   const present = new Set(existing?.tasks.map(({ title }) => titleIdentity(title)));
   const missing = source.tasks.filter(({ title }) => !present.has(titleIdentity(title)));
   if (missing.length === 0) return [];
@@ -25,7 +33,8 @@ export async function copyChecklist(
   propertyIds: { from: string; to: string },
 ): Promise<Additions> {
   const sources = await loadRooms(tx, propertyIds.from);
-  return editChecklist(tx, propertyIds.to, (rooms) => ({
-    added: sources.flatMap((source) => addMissingTasks(rooms, source)),
-  }));
+  return editChecklist(tx, propertyIds.to, (rooms) => {
+    const counterparts = sources.map((source) => counterpart(rooms, source, sources));
+    return { added: sources.flatMap((source, index) => addMissingTasks(rooms, source, counterparts[index])) };
+  });
 }

@@ -47,13 +47,13 @@ export function moveRoom(rooms: Room[], roomId: string, position: number): void 
   rooms.splice(position, 0, room);
 }
 
-function hasTask(room: Room, { title }: Task): boolean {
+function taskTitled(room: Room, title: Task['title']): Task | undefined {
   const identity = titleIdentity(title);
-  return room.tasks.some((task) => titleIdentity(task.title) === identity);
+  return room.tasks.find((task) => titleIdentity(task.title) === identity);
 }
 
 function putTask(room: Room, task: Task, position = room.tasks.length): void {
-  if (hasTask(room, task)) throw new Refusal(409, 'checklists.taskExists');
+  if (taskTitled(room, task.title)) throw new Refusal(409, 'checklists.taskExists');
   room.tasks.splice(position, 0, task);
 }
 
@@ -104,11 +104,14 @@ function roomsFor(rooms: Room[], key: LibraryKey): Room[] {
   return usual.length > 0 ? usual : [roomNamed(rooms, name) ?? openRoom(rooms, { name, kind })];
 }
 
+/** A room that already has the task under this title keeps it, with the changes. */
 export function addLibraryTask(rooms: Room[], key: LibraryKey, changes: Partial<TaskDetails>): Additions {
   const task = edited(fromLibrary(key), changes);
   const chosen = changes.roomId ? [roomOf(rooms, changes.roomId)] : roomsFor(rooms, key);
-  const lacking = chosen.filter((room) => !hasTask(room, task));
-  if (lacking.length === 0) throw new Refusal(409, 'checklists.taskExists');
-  for (const room of lacking) room.tasks.push({ ...task, id: randomUUID() });
-  return { added: lacking.map(({ name }) => ({ room: name, titles: [task.title] })) };
+  for (const room of chosen) {
+    const present = taskTitled(room, task.title);
+    if (present) Object.assign(present, edited({ ...present, libraryKey: key, title: task.title }, changes));
+    else room.tasks.push({ ...task, id: randomUUID() });
+  }
+  return { added: chosen.map(({ name }) => ({ room: name, titles: [task.title] })) };
 }

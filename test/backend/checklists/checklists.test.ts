@@ -191,6 +191,15 @@ describe('the library', () => {
     expect(await task('Water the lemon tree')).toMatchObject({ frequency: 'weekly' });
   });
 
+  test('a task that is already there takes the changes, and is not doubled', async () => {
+    const { params, tasks } = await aPlace();
+    await owner.call(calls.addLibraryTask, { params, body: { key: 'oven', frequency: 'weekly' } });
+    await owner.call(calls.addLibraryTask, { params, body: { key: 'oven' } });
+    expect((await tasks()).filter(({ libraryKey }) => libraryKey === 'oven')).toMatchObject([
+      { frequency: 'weekly' },
+    ]);
+  });
+
   test('a skip is remembered, and can be taken back', async () => {
     const { params } = await aPlace();
     for (const [key, skipped] of [
@@ -234,6 +243,20 @@ describe('copying', () => {
       body: { fromPropertyId: from.id },
     });
     expect(added).toEqual([{ room: { key: 'bathroom', number: null }, titles: ['Bidé'] }]);
+  });
+
+  test('does not bring back a room that was only renamed', async () => {
+    const [from, to] = [await aPlace(), await aPlace()];
+    await owner.call(calls.renameRoom, {
+      params: { ...to.params, roomId: await to.roomId('Kitchen') },
+      body: { name: 'Galley' },
+    });
+    await owner.call(calls.addLibraryTask, { params: from.params, body: { key: 'kettle' } });
+    const { added } = await owner.call(calls.copyChecklist, {
+      params: to.params,
+      body: { fromPropertyId: from.id },
+    });
+    expect(added).toEqual([{ room: 'Galley', titles: [{ key: 'kettle' }] }]);
   });
 
   test('a manager copies between their own properties only', async () => {
