@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { pastedPosition } from '@/contract/places/coordinates';
 import type { Position } from '@/contract/shapes';
-import { useLanguage } from '@/store/language';
+import { useLanguage } from '@/utils/use-format';
 
 import { Button } from '../button';
 import { TextField } from '../fields/text-field';

@@ -6,11 +6,9 @@ import { useDuplicateProperty } from '@/api/properties';
 import * as calls from '@/contract/calls';
 import type { Property } from '@/contract/properties/shapes';
 
-import { Button } from '../button';
-import { ErrorNote } from '../error-note';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
-import { Sheet } from '../sheet';
+import { FormSheet } from '../form-sheet';
 import { toast } from '../toast';
 
 export function DuplicateSheet({
@@ -34,14 +32,14 @@ export function DuplicateSheet({
   const submit = form.handleSubmit((body) => duplicate.mutate({ params: { propertyId: property.id }, body }));
 
   return (
-    <Sheet
+    <FormSheet
       title={t('properties.duplicate.title', { name: property.name })}
       subtitle={t('properties.duplicate.message')}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <Button label={t('properties.duplicate.action')} loading={duplicate.isPending} onPress={submit} />
-      }
+      saving={duplicate}
+      submitLabel={t('properties.duplicate.action')}
+      onSubmit={submit}
     >
       <TextField
         control={form.control}
@@ -51,7 +49,6 @@ export function DuplicateSheet({
         autoFocus
         autoCapitalize="words"
       />
-      <ErrorNote error={duplicate.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

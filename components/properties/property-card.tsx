@@ -8,6 +8,7 @@ import { useNow } from '@/utils/use-now';
 
 import { Avatar } from '../avatar';
 import { Card } from '../card';
+import { dotted, shownStatus } from '../cleanings/words';
 import { Fact } from '../fact';
 import { IconTile } from '../icon-tile';
 import { Divider, Row, Stack } from '../layout';
@@ -32,7 +33,7 @@ function NextCleaning({ nextCleaning, timeZone }: ListedProperty): ReactElement 
       </Text>
     );
 
-  const { scheduledStart, status, cleaner } = nextCleaning;
+  const { scheduledStart } = nextCleaning;
   const zone = format.foreignZone(timeZone, scheduledStart);
   return (
     <Row wrap justify="space-between">
@@ -49,7 +50,7 @@ function NextCleaning({ nextCleaning, timeZone }: ListedProperty): ReactElement 
           </Text>
         ) : null}
       </Stack>
-      <StatusPill status={cleaner ? status : 'unassigned'} />
+      <StatusPill status={shownStatus(nextCleaning)} />
     </Row>
   );
 }
@@ -96,7 +97,7 @@ export function PropertyCard({
             {name}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={2}>
-            {[clientName, street ? `${street}, ${town}` : town].filter(Boolean).join(' · ')}
+            {dotted(clientName, street ? `${street}, ${town}` : town)}
           </Text>
         </Stack>
       </Row>

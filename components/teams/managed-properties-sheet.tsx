@@ -6,6 +6,7 @@ import { matchesSearch } from '@/utils/matches-search';
 
 import { Button } from '../button';
 import { CheckRow } from '../check-row';
+import { dotted } from '../cleanings/words';
 import { EmptyState } from '../empty-state';
 import { List } from '../list';
 import { NoMatches } from '../no-matches';
@@ -70,7 +71,7 @@ export function ManagedPropertiesSheet({
             renderItem={({ id, name, clientName, town }) => (
               <CheckRow
                 label={name}
-                hint={clientName ? `${clientName} · ${town}` : town}
+                hint={dotted(clientName, town)}
                 checked={chosen.includes(id)}
                 onChange={(checked) => mark([id], checked)}
               />

@@ -7,6 +7,7 @@ import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
 
 import { Button } from '../button';
+import { dotted } from '../cleanings/words';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';
 import { Section } from '../section';
@@ -34,12 +35,10 @@ export function ComingJobs({ member: { comingJobs, comingCount } }: { member: Me
           <ListRow
             key={id}
             title={propertyName}
-            subtitle={[
+            subtitle={dotted(
               format.capitalise(format.relativeDayTime(scheduledStart, now, timeZone)),
               format.foreignZone(timeZone, scheduledStart),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             trailing={<StatusPill status={status} />}
             chevron={false}
             onPress={() => navigation.navigate('Cleaning', { cleaningId: id })}

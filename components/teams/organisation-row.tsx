@@ -6,12 +6,10 @@ import * as calls from '@/contract/calls';
 import type { Organisation } from '@/contract/teams/shapes';
 
 import { ActionMenu } from '../action-menu';
-import { Button } from '../button';
-import { ErrorNote } from '../error-note';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
+import { FormSheet } from '../form-sheet';
 import { ListRow } from '../list-row';
-import { Sheet } from '../sheet';
 import { toast } from '../toast';
 import { confirmParting } from './confirm-parting';
 
@@ -29,11 +27,12 @@ function RenameSheet({
     rename.mutate({ params: { organisationId: organisation.id }, body }),
   );
   return (
-    <Sheet
+    <FormSheet
       title={t('teams.organisations.rename')}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} loading={rename.isPending} onPress={save} />}
+      saving={rename}
+      onSubmit={save}
     >
       <TextField
         control={form.control}
@@ -45,8 +44,7 @@ function RenameSheet({
         autoCapitalize="words"
         onSubmitEditing={() => save()}
       />
-      <ErrorNote error={rename.error} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -6,6 +6,7 @@ import { chooseOrganisation } from '@/store/session';
 
 import { CheckRow } from '../check-row';
 import { Chip, ChipRow } from '../chip';
+import { dotted } from '../cleanings/words';
 import { Stack } from '../layout';
 import { Sheet } from '../sheet';
 
@@ -39,7 +40,7 @@ export function OrganisationSwitcher(): ReactElement | null {
               key={id}
               kind="radio"
               label={name}
-              hint={`${t(`teams.roles.${role}`)} · ${t('properties.count', { count: propertyCount })}`}
+              hint={dotted(t(`teams.roles.${role}`), t('properties.count', { count: propertyCount }))}
               checked={id === organisation.id}
               onChange={() => choose(id)}
             />

@@ -111,7 +111,7 @@ export default {
     times: 'Zeiten',
     forCleaners: 'Für die Reinigungskraft',
     checklistStays: 'Die Checkliste bleibt unverändert. Räume und Aufgaben ändern Sie in deren Tab.',
-    cleaningsMove: 'Kommende Reinigungen verschieben sich und müssen erneut bestätigt werden.',
+    cleaningsMove: 'Verschiebt sich dadurch eine Reinigung, muss sie erneut bestätigt werden.',
   },
   duplicate: {
     action: 'Duplizieren',

@@ -109,7 +109,7 @@ export default {
     times: 'Times',
     forCleaners: 'For the cleaner',
     checklistStays: 'The checklist stays as it is. Add or delete rooms and tasks on its tab.',
-    cleaningsMove: 'Coming cleanings move with this change, and their cleaners are asked to confirm again.',
+    cleaningsMove: 'Where this moves a coming cleaning, its cleaner is asked to confirm again.',
   },
   duplicate: {
     action: 'Duplicate',

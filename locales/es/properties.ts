@@ -110,7 +110,7 @@ export default {
     times: 'Horarios',
     forCleaners: 'Para el profesional',
     checklistStays: 'La lista de tareas no cambia. Añade o elimina habitaciones y tareas en su pestaña.',
-    cleaningsMove: 'Las próximas limpiezas se moverán y sus profesionales tendrán que confirmar de nuevo.',
+    cleaningsMove: 'Si esto mueve una próxima limpieza, su profesional tendrá que confirmar de nuevo.',
   },
   duplicate: {
     action: 'Duplicar',

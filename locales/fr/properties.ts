@@ -113,7 +113,7 @@ export default {
     forCleaners: 'Pour l’agent',
     checklistStays:
       'La check-list ne change pas. Ajoutez ou supprimez des pièces et des tâches dans son onglet.',
-    cleaningsMove: 'Les prochains ménages seront déplacés et leurs agents devront confirmer à nouveau.',
+    cleaningsMove: 'Si un ménage à venir est déplacé, son agent devra confirmer à nouveau.',
   },
   duplicate: {
     action: 'Dupliquer',

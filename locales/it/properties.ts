@@ -110,7 +110,7 @@ export default {
     times: 'Orari',
     forCleaners: 'Per l’addetto',
     checklistStays: 'La checklist non cambia. Aggiungi o elimina stanze e attività nella sua scheda.',
-    cleaningsMove: 'Le prossime pulizie verranno spostate e gli addetti dovranno confermare di nuovo.',
+    cleaningsMove: 'Se una prossima pulizia viene spostata, l’addetto dovrà confermare di nuovo.',
   },
   duplicate: {
     action: 'Duplica',

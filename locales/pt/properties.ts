@@ -113,7 +113,7 @@ export default {
     forCleaners: 'Para o profissional',
     checklistStays:
       'A lista de tarefas não muda. Adicione ou elimine divisões e tarefas no respetivo separador.',
-    cleaningsMove: 'As próximas limpezas mudam de hora e os profissionais terão de confirmar de novo.',
+    cleaningsMove: 'Se uma próxima limpeza mudar de hora, o profissional terá de confirmar de novo.',
   },
   duplicate: {
     action: 'Duplicar',

@@ -1,5 +1,6 @@
 import type { CallInput } from '@/contract/call';
 import * as calls from '@/contract/calls';
+import type { MemberRole } from '@/contract/teams/shapes';
 import type { Person, Profile } from '@/dev/api-client';
 
 type PropertyAnswers = CallInput<typeof calls.addProperty>['body'];
@@ -54,6 +55,8 @@ export async function aHost(backend: SignsIn, profile: Partial<Profile> = {}, na
       join(await backend.signIn({ name: 'Inês Carvalho', role: 'cleaner', ...cleaner })),
     addManager: async (propertyIds: string[], manager: Partial<Profile> = {}) =>
       join(await backend.signIn({ name: 'Miguel Santos', ...manager }), 'manager', propertyIds),
+    setRole: (membershipId: string, role: MemberRole, propertyIds: string[] = []) =>
+      owner.call(calls.changeMember, { params: { membershipId }, body: { role, propertyIds } }),
     /** Takes membership ids. */
     setCleaners: (propertyId: string, defaultCleanerId: string | null, backupCleanerIds: string[] = []) =>
       owner.call(calls.setPropertyCleaners, {

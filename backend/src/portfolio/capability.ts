@@ -6,7 +6,7 @@ import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';
 import { transact } from '../platform/transaction';
 import { describeProperty } from '../properties/describe';
-import { loadProperty, organisedProperty, ownedProperty } from '../properties/load';
+import { loadProperty, organisedProperty } from '../properties/load';
 import { requireInviter } from '../teams/invitations';
 import { addProperty, duplicateProperty } from './add';
 import { inviteToProperties, setCleaners } from './cleaners';
@@ -37,8 +37,9 @@ export const portfolioCapability: Capability = {
       await transact(ctx, (tx) => archiveProperty(tx, owner, id));
     }),
     route(calls.restoreProperty, async ({ ctx, viewer, params }) => {
-      const { id } = await ownedProperty(ctx, viewer, params.propertyId);
-      await transact(ctx, (tx) => restoreProperty(tx, id));
+      const { id, organisationId } = await loadProperty(ctx, params.propertyId);
+      const owner = requireOwner(viewer, organisationId);
+      await transact(ctx, (tx) => restoreProperty(tx, owner, id));
     }),
     route(calls.setPropertyCleaners, async ({ ctx, viewer, params, body }) => {
       const { id, organisationId } = await organisedProperty(ctx, viewer, params.propertyId);

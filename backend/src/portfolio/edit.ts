@@ -1,11 +1,13 @@
 import type { PropertyDetails } from '@/contract/properties/shapes';
 
+import { replanProperty } from '../calendars/follow-property';
 import { cancelAtProperty, followProperty } from '../cleanings/upkeep';
 import type { PropertyRow } from '../database/schema/properties';
 import type { Transaction } from '../platform/transaction';
 import type { Member } from '../platform/viewer';
 import { lockProperty } from '../properties/load';
 import { updateProperty } from '../properties/store';
+import { resumeSeries } from '../series/planning';
 import { tellCleaners } from './tell-cleaners';
 
 /** The details that cleanings are planned from. */
@@ -21,6 +23,7 @@ export async function editProperty(
   const property = await updateProperty(tx, before, changes);
   if (PLANNED_FROM.some((detail) => property[detail] !== before[detail])) {
     await followProperty(tx, before, editor.id);
+    await replanProperty(tx, propertyId);
   }
   await tellCleaners(tx, before, property, editor.id);
   return property;
@@ -32,6 +35,8 @@ export async function archiveProperty(tx: Transaction, owner: Member, propertyId
   await cancelAtProperty(tx, propertyId, owner.id);
 }
 
-export async function restoreProperty(tx: Transaction, propertyId: string): Promise<void> {
+export async function restoreProperty(tx: Transaction, owner: Member, propertyId: string): Promise<void> {
   await updateProperty(tx, await lockProperty(tx, propertyId), { archivedAt: null });
+  await replanProperty(tx, propertyId);
+  await resumeSeries(tx, propertyId, owner.id);
 }

@@ -1,0 +1,44 @@
+import type { Company } from '@/dev/samples/company';
+
+import { newPhone } from '../support/backend';
+import { aHost } from '../support/host';
+import type { Shot } from './support/shot';
+
+/** Somebody with a firm of their own, who manages one host's flat and is invited by another. */
+async function aBusyFirm({ backend }: Company) {
+  const signUp = {
+    signIn: () => backend.signIn({ phone: newPhone(), name: 'Rita Lopes', role: 'organiser' }),
+  };
+  const { owner } = await aHost(signUp, {}, 'Bright Cleaning');
+  const host = await aHost(signUp, {}, 'Alfama Rooms');
+  await host.join(owner, 'manager', [(await host.addProperty()).id]);
+  await (await aHost(signUp, {}, 'Cascais Villas')).invite({ phone: owner.phone, role: 'manager' });
+  await host.invite({ phone: newPhone(), name: 'Joana' });
+  return owner;
+}
+
+export const shots: Shot[] = [
+  { name: 'list', who: 'owner', path: '/team' },
+  { name: 'list-with-switcher', who: aBusyFirm, path: '/team' },
+  { name: 'cleaner', who: 'owner', path: ({ ines }) => `/team/${ines.membershipId}` },
+  { name: 'manager', who: 'owner', path: ({ manager }) => `/team/${manager.membershipId}` },
+  {
+    name: 'managed-properties',
+    who: 'owner',
+    path: ({ manager }) => `/team/${manager.membershipId}`,
+    steps: ({ page, t }) => page.getByRole('button', { name: t('teams.managed.title') }).click(),
+  },
+  { name: 'invite', who: 'owner', path: ({ pineCottage }) => `/invite?propertyId=${pineCottage.id}` },
+  {
+    name: 'invite-manager',
+    who: 'owner',
+    path: '/invite',
+    async steps({ page, t }) {
+      await page.getByRole('button', { name: t('teams.invite.manager.instead') }).click();
+      await page.getByRole('textbox', { name: t('teams.invite.phone') }).fill('+351 934 567 812');
+      await page.getByRole('button', { name: t('teams.invite.send') }).click();
+    },
+  },
+  { name: 'organisations', who: aBusyFirm, path: '/settings/organisations' },
+  { name: 'delete-account', who: 'owner', path: '/settings/delete-account' },
+];
