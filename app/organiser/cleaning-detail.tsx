@@ -17,6 +17,7 @@ import { WhenSection } from '@/components/cleanings/when-section';
 import { JobProgress } from '@/components/job-runs/job-progress';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
+import { SeriesSection } from '@/components/series/series-section';
 import { allows } from '@/contract/cleanings/commands';
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
 import { slotInQuestion } from '@/contract/cleanings/timing';
@@ -78,6 +79,7 @@ function Detail({
       <JobProgress cleaningId={cleaning.id} />
       <DetailsSection cleaning={cleaning} edit={edit} />
       <ExtraTasksSection cleaning={cleaning} />
+      <SeriesSection cleaning={cleaning} />
       <HistorySection cleaning={cleaning} />
       {sheet}
     </Screen>

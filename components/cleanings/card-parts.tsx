@@ -8,6 +8,7 @@ import { useFormat } from '@/utils/use-format';
 import { Fact } from '../fact';
 import { Icon } from '../icon';
 import { Row } from '../layout';
+import { useRecurrenceText } from '../series/use-recurrence-text';
 import { StatusPill } from '../status';
 import { Text } from '../text';
 import { dotted, shownStatus } from './words';
@@ -57,12 +58,14 @@ export function CardFlags({
   showGuests?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const { guests, guestsEstimated } = cleaning;
+  const recurrenceText = useRecurrenceText();
+  const { guests, guestsEstimated, recurrence } = cleaning;
   return (
     <Row wrap>
       {cleaning.sameDay && cleaning.status !== 'cancelled' && (
         <Fact icon="flash" tone="amber" label={t('cleanings.sameDay')} />
       )}
+      {recurrence && <Fact icon="repeat" label={recurrenceText.short(recurrence)} />}
       {showGuests && guests > 0 && (
         <Fact
           icon="people-outline"

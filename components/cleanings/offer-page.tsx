@@ -11,6 +11,7 @@ import { InfoRow } from '../info-row';
 import { Stack } from '../layout';
 import { Page } from '../page';
 import { Section } from '../section';
+import { useRecurrenceText } from '../series/use-recurrence-text';
 import { ChecklistPreview } from './checklist-preview';
 import { CleaningStrip } from './cleaning-strip';
 import { GuestRows } from './guest-rows';
@@ -58,7 +59,8 @@ export function OfferPage({ offer, onAnswer, onRefresh, next }: OfferPageProps):
 function OfferNotes({ offer }: { offer: JobOffer }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { rejection, proposalNote } = offer;
+  const recurrenceText = useRecurrenceText();
+  const { rejection, proposalNote, recurrence } = offer;
   const slot = slotInQuestion(offer);
   return (
     <>
@@ -76,8 +78,8 @@ function OfferNotes({ offer }: { offer: JobOffer }): ReactElement {
         </Callout>
       )}
       {proposalNote ? <Callout>{t('cleanings.quoted', { words: proposalNote })}</Callout> : null}
-      {offer.seriesOffer && offer.status === 'pending' && (
-        <Callout tone="primary" icon="repeat">
+      {recurrence && offer.seriesOffer && offer.status === 'pending' && (
+        <Callout tone="primary" icon="repeat" title={recurrenceText.full(recurrence)}>
           {t('cleanings.offer.wholeSeries')}
         </Callout>
       )}

@@ -85,6 +85,7 @@ export function ProposeSheet({
         </>
       }
     >
+      {job.recurrence && <Callout icon="repeat">{t('cleanings.propose.thisDateOnly')}</Callout>}
       <Suggestions
         times={suggestTimes(job, diary, timeZone, now)}
         chosen={start}

@@ -90,6 +90,7 @@ export default {
     suggested: 'Passende Zeiten',
     noneFits: 'Es gibt keine freie Zeit zum Vorschlagen. Sie können trotzdem eine wählen.',
     send: 'Vorschlag senden',
+    thisDateOnly: 'Nur dieser Termin wird verschoben. Die anderen bleiben.',
   },
   decline: {
     title: 'Auftrag ablehnen?',

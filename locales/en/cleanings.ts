@@ -89,6 +89,7 @@ export default {
     suggested: 'Times that fit',
     noneFits: 'There is no free time to suggest. You can still choose one.',
     send: 'Send proposal',
+    thisDateOnly: 'This moves only this date. The others stay as they are.',
   },
   decline: {
     title: 'Decline this job?',

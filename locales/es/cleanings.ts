@@ -89,6 +89,7 @@ export default {
     suggested: 'Horas que encajan',
     noneFits: 'No hay horas libres que sugerir. Aun así puedes elegir una.',
     send: 'Enviar propuesta',
+    thisDateOnly: 'Solo se mueve esta fecha. Las demás no cambian.',
   },
   decline: {
     title: '¿Rechazar este trabajo?',

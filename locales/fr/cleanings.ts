@@ -90,6 +90,7 @@ export default {
     suggested: 'Horaires qui conviennent',
     noneFits: 'Aucun horaire libre à suggérer. Vous pouvez tout de même en choisir un.',
     send: 'Envoyer la proposition',
+    thisDateOnly: 'Seule cette date est déplacée. Les autres ne changent pas.',
   },
   decline: {
     title: 'Refuser cette mission ?',

@@ -89,6 +89,7 @@ export default {
     suggested: 'Orari compatibili',
     noneFits: 'Non ci sono orari liberi da suggerire. Puoi comunque sceglierne uno.',
     send: 'Invia la proposta',
+    thisDateOnly: 'Si sposta solo questa data. Le altre restano uguali.',
   },
   decline: {
     title: 'Rifiutare questo lavoro?',

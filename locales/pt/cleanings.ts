@@ -89,6 +89,7 @@ export default {
     suggested: 'Horas compatíveis',
     noneFits: 'Não há horas livres para sugerir. Pode escolher uma na mesma.',
     send: 'Enviar proposta',
+    thisDateOnly: 'Só esta data é remarcada. As outras mantêm-se.',
   },
   decline: {
     title: 'Recusar este serviço?',

@@ -1,31 +1,24 @@
-// Each statement takes all its rows as one JSON parameter, so that it is prepared once for any number of them.
-
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Cleaning } from '@/contract/cleanings/state';
 
 import { prepared } from '../database/prepared';
+import { givenRows, givenValues } from '../database/recordset';
 import { cleanings } from '../database/schema/cleanings';
 import type { Transaction } from '../platform/transaction';
-
-const columns = Object.entries(getTableColumns(cleanings));
-
-const given = sql`json_to_recordset(${sql.placeholder('rows')}::json) as given(${sql.raw(
-  columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`).join(),
-)})`;
 
 const insertRows = prepared((db) =>
   db
     .insert(cleanings)
-    .select(sql`select * from ${given}`)
+    .select(sql`select * from ${givenRows(cleanings)}`)
     .prepare('insert_cleanings'),
 );
 
 const updateRows = prepared((db) =>
   db
     .update(cleanings)
-    .set(Object.fromEntries(columns.map(([field]) => [field, sql.raw(`given."${field}"`)])))
-    .from(given)
+    .set(givenValues(cleanings))
+    .from(givenRows(cleanings))
     .where(sql`${cleanings.id} = given.id and ${cleanings.id} = any(${sql.placeholder('ids')})`)
     .prepare('update_cleanings'),
 );
