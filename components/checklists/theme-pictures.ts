@@ -43,6 +43,16 @@ export const THEME_PICTURES: Record<LibraryTheme, { tone: Tone; drawing: Drawing
       ['solid', 'M32 68a8 8 0 0 1 16 0v6h64v-6a8 8 0 0 1 16 0v18a6 6 0 0 1-6 6H38a6 6 0 0 1-6-6z'],
     ],
   },
+  floors: {
+    tone: 'amber',
+    drawing: [
+      ['line', 'M88 76C70 74 88 26 66 24c-8 0-10 6-11 14l-7 52M28 99h104'],
+      ['paper', box(32, 89, 32, 10)],
+      ['solid', 'M82 92v-8c0-16 12-26 28-26 10 0 16 6 16 16v18z'],
+      ['chalk', 'M92 78q3-10 13-12'],
+      ['paper', disc(112, 88, 11) + disc(112, 88, 3)],
+    ],
+  },
   laundry: {
     tone: 'cyan',
     drawing: [
