@@ -1,9 +1,11 @@
 import * as calls from '@/contract/calls';
+import { MINUTE } from '@/contract/time';
 
 import { readHook, writeHook } from './query';
 
-export const useCalendars = readHook(calls.listCalendars);
-export const useCalendarMonth = readHook(calls.getCalendarMonth, { keepPrevious: true });
+/** A poll that finds nothing new sends no event, yet it moves the time of the last sync on. */
+export const useCalendars = readHook(calls.listCalendars, { refetchInterval: 5 * MINUTE });
+export const useCalendarMonth = readHook(calls.getCalendarMonth);
 export const useAddCalendar = writeHook(calls.addCalendar, { inline: true });
 export const useReplaceCalendarLink = writeHook(calls.replaceCalendarLink, { inline: true });
 /** Asked afresh at each tap, like a write, since its count goes into a confirmation. */

@@ -28,8 +28,7 @@ export default {
     lastSynced: 'Last synced {{when}}',
     notSynced: 'Not synced yet',
     syncNow: 'Sync {{name}} now',
-    upToDate: '{{name}} is up to date',
-    syncing: '{{name}} will update shortly',
+    actions: 'More actions for {{name}}',
     replace: 'Replace the link',
     replaceHint: 'Cleanings are kept for every stay that the new link has too.',
     connection: 'Open the connection',
@@ -89,7 +88,6 @@ export default {
     estimated: 'Estimated',
     pet: 'With a pet',
     baby: 'With a baby',
-    over: 'These dates have passed.',
     openCleaning: 'Open the cleaning',
   },
   questions: {

@@ -1,4 +1,4 @@
-import { and, inArray, isNull, lte, not, type SQL } from 'drizzle-orm';
+import { and, inArray, isNull, lte, not } from 'drizzle-orm';
 
 import { after, HOUR } from '@/contract/time';
 
@@ -11,16 +11,14 @@ import { ownProperty } from './due';
 
 const BATCH = 1000;
 
-/** The sources that have failed for so long that it is no passing trouble. */
-export function failingForLong(now: Date): SQL {
-  return lte(calendarSources.failingSince, after(now, -3 * HOUR));
-}
+/** A source that has failed for this long has no passing trouble. */
+export const LONG_FAILURE = 3 * HOUR;
 
 /** Tells the owners once for each spell of failure. */
 export function tellOfFailures(ctx: Context): Promise<void> {
   return transact(ctx, async (tx) => {
-    const { propertyId, name, failureTold } = calendarSources;
-    const untold = and(failingForLong(tx.now), not(failureTold));
+    const { propertyId, name, failingSince, failureTold } = calendarSources;
+    const untold = and(lte(failingSince, after(tx.now, -LONG_FAILURE)), not(failureTold));
     const troubled = await tx.db
       .select({ id: properties.id })
       .from(calendarSources)
