@@ -18,7 +18,7 @@ import { Stack } from '../layout';
 import { Screen } from '../screen';
 import { Text } from '../text';
 import { font } from '../theme';
-import { useHardwareBack } from './use-hardware-back';
+import { useHardwareBack } from '../use-hardware-back';
 
 /** A new code ends the old one, so a slow SMS gets this long to arrive. */
 const RESEND_AFTER_SECONDS = 30;

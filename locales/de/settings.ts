@@ -1,14 +1,9 @@
 export default {
-  subtitle: {
-    organiser: 'Sie organisieren',
-    cleaner: 'Sie reinigen',
-  },
+  subtitle: 'Ihr Konto und Ihre App',
   changeName: 'Namen ändern',
   language: 'Sprache',
   notificationsHint: 'SMS, E-Mail und Ruhezeiten',
   profileHint: 'Was Organisatoren in der Nähe sehen',
-  organisation: 'Organisation',
-  account: 'Konto',
   switchTo: {
     organiser: {
       title: 'Zum Organisieren wechseln',
@@ -24,6 +19,5 @@ export default {
     question: 'Abmelden?',
     consequence: 'Für die nächste Anmeldung brauchen Sie einen neuen Code.',
   },
-  version: 'Stayswept {{version}}',
   credits: 'Ortsnamen von GeoNames, unter CC BY 4.0',
 };

@@ -1,14 +1,9 @@
 export default {
-  subtitle: {
-    organiser: 'You’re organising',
-    cleaner: 'You’re cleaning',
-  },
+  subtitle: 'Your account and preferences',
   changeName: 'Change your name',
   language: 'Language',
   notificationsHint: 'SMS, e-mail and quiet hours',
   profileHint: 'What organisers nearby see',
-  organisation: 'Organisation',
-  account: 'Account',
   switchTo: {
     organiser: {
       title: 'Switch to organising',
@@ -24,6 +19,5 @@ export default {
     question: 'Sign out?',
     consequence: 'You’ll need a new code to sign in again.',
   },
-  version: 'Stayswept {{version}}',
   credits: 'Place names from GeoNames, under CC BY 4.0',
 };

@@ -1,14 +1,9 @@
 export default {
-  subtitle: {
-    organiser: 'Estás organizando',
-    cleaner: 'Estás limpiando',
-  },
+  subtitle: 'Tu cuenta y tus preferencias',
   changeName: 'Cambiar tu nombre',
   language: 'Idioma',
   notificationsHint: 'SMS, correo y horas de silencio',
   profileHint: 'Lo que ven los organizadores cercanos',
-  organisation: 'Organización',
-  account: 'Cuenta',
   switchTo: {
     organiser: {
       title: 'Pasar a organizar',
@@ -24,6 +19,5 @@ export default {
     question: '¿Cerrar sesión?',
     consequence: 'Necesitarás un código nuevo para volver a entrar.',
   },
-  version: 'Stayswept {{version}}',
   credits: 'Nombres de lugares de GeoNames, con licencia CC BY 4.0',
 };

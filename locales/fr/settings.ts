@@ -1,14 +1,9 @@
 export default {
-  subtitle: {
-    organiser: 'Vous organisez',
-    cleaner: 'Vous faites des ménages',
-  },
+  subtitle: 'Votre compte et vos préférences',
   changeName: 'Modifier votre nom',
   language: 'Langue',
   notificationsHint: 'SMS, e-mail et heures calmes',
   profileHint: 'Ce que voient les organisateurs proches',
-  organisation: 'Organisation',
-  account: 'Compte',
   switchTo: {
     organiser: {
       title: 'Passer à l’organisation',
@@ -24,6 +19,5 @@ export default {
     question: 'Se déconnecter ?',
     consequence: 'Il vous faudra un nouveau code pour vous reconnecter.',
   },
-  version: 'Stayswept {{version}}',
   credits: 'Noms de lieux issus de GeoNames, sous licence CC BY 4.0',
 };

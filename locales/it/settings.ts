@@ -1,14 +1,9 @@
 export default {
-  subtitle: {
-    organiser: 'Stai organizzando',
-    cleaner: 'Stai facendo pulizie',
-  },
+  subtitle: 'Il tuo account e le tue preferenze',
   changeName: 'Cambia il tuo nome',
   language: 'Lingua',
   notificationsHint: 'SMS, e-mail e ore di silenzio',
   profileHint: 'Cosa vedono gli organizzatori in zona',
-  organisation: 'Organizzazione',
-  account: 'Account',
   switchTo: {
     organiser: {
       title: 'Passa a organizzare',
@@ -24,6 +19,5 @@ export default {
     question: 'Vuoi uscire?',
     consequence: 'Ti servirà un nuovo codice per accedere di nuovo.',
   },
-  version: 'Stayswept {{version}}',
   credits: 'Nomi dei luoghi da GeoNames, con licenza CC BY 4.0',
 };

@@ -1,14 +1,9 @@
 export default {
-  subtitle: {
-    organiser: 'Está a organizar',
-    cleaner: 'Está a fazer limpezas',
-  },
+  subtitle: 'A sua conta e as suas preferências',
   changeName: 'Alterar o seu nome',
   language: 'Idioma',
   notificationsHint: 'SMS, e-mail e horas de silêncio',
   profileHint: 'O que veem os organizadores por perto',
-  organisation: 'Organização',
-  account: 'Conta',
   switchTo: {
     organiser: {
       title: 'Passar a organizar',
@@ -24,6 +19,5 @@ export default {
     question: 'Terminar sessão?',
     consequence: 'Vai precisar de um novo código para voltar a entrar.',
   },
-  version: 'Stayswept {{version}}',
   credits: 'Nomes de locais do GeoNames, sob licença CC BY 4.0',
 };

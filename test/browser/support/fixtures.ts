@@ -2,14 +2,14 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import type { Moment } from '@/contract/time';
 import type { Person } from '@/dev/api-client';
-import type { ScratchOptions } from '@/dev/scratch-backend';
+import type { StageOptions } from '@/dev/staged-backend';
 
 import { startBackend, type TestBackend } from '../../support/backend';
 import { newPhonePage, type PhoneOptions, watchConsole } from './phone';
 
 interface Fixtures {
   /** Set with `test.use`. */
-  backendOptions: ScratchOptions;
+  backendOptions: StageOptions;
   /** This test's own backend. It serves the web build and works through its queue. */
   backend: TestBackend;
   /** Opens the app on a phone of its own, signed in as `person` or signed out. A fault in its console fails the test. */

@@ -2,7 +2,7 @@ import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
 import * as calls from '@/contract/calls';
 import type { Person } from '@/dev/api-client';
-import type { ScratchBackend } from '@/dev/scratch-backend';
+import type { StagedBackend } from '@/dev/staged-backend';
 
 /** Such as `timezoneId`, `locale`, `geolocation`, or `serviceWorkers: 'allow'` to reload without signal. */
 export type PhoneOptions = BrowserContextOptions;
@@ -15,7 +15,7 @@ async function storedSession(origin: string, person: Person) {
 /** A blank page in a browser context of its own, at phone size and the backend's time, with `person` signed in. */
 export async function newPhonePage(
   browser: Browser,
-  backend: Pick<ScratchBackend, 'url' | 'clock'>,
+  backend: Pick<StagedBackend, 'url' | 'clock'>,
   person: Person | null,
   options: PhoneOptions = {},
 ) {
@@ -52,8 +52,5 @@ export function watchConsole(page: Page, complaints: string[] = []) {
 
 /** Waits until the page could be reloaded without signal. It needs `serviceWorkers: 'allow'`. */
 export async function readyForOffline(page: Page) {
-  await page.evaluate(async () => {
-    if (navigator.serviceWorker.controller) return;
-    await new Promise((resolve) => navigator.serviceWorker.addEventListener('controllerchange', resolve));
-  });
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
