@@ -24,6 +24,8 @@ interface DateFormatter {
   longDay: Writer;
   /** 10 Mar */
   dayMonth: Writer;
+  /** 10 Mar 2027 */
+  shortDate: Writer;
   /** 10 March 2027 */
   date: Writer;
   /** March. Like `monthYear`, it also takes `2027-03`. */
@@ -120,6 +122,7 @@ function dateFormatter({ tag, dates: locale, patterns, words }: Conventions): Da
     shortDay: writer(patterns.shortDay),
     day: writer(patterns.day),
     longDay: writer(patterns.longDay),
+    shortDate: writer(`${patterns.dayMonth} y`),
     date: writer(patterns.date),
     month: writer('LLLL'),
     monthYear: writer(patterns.monthYear),

@@ -56,7 +56,7 @@ export function MomentInput({
     <>
       <ChooseButton
         label={label}
-        shown={value && mode === 'date' ? format.date(value) : (value ?? undefined)}
+        shown={value && mode === 'date' ? format.shortDate(value) : (value ?? undefined)}
         onPress={open}
         {...box}
       />
