@@ -218,7 +218,7 @@ describe('copying', () => {
   test('adds what is missing by title and room, keeps local edits, and says what it added', async () => {
     const [from, to] = [await aPlace(), await aPlace()];
     await from.set({ Hall: ['Sweep', 'Mirror'], Sauna: [{ title: 'Sweep', photoRequired: true }] });
-    await to.set({ hall: [{ title: 'SWEEP', frequency: 'weekly' }, 'Umbrellas'] });
+    await to.set({ hall: [{ title: 'SWEEP.', frequency: 'weekly' }, 'Umbrellas'] });
     const copy = () =>
       owner.call(calls.copyChecklist, { params: to.params, body: { fromPropertyId: from.id } });
 
@@ -227,7 +227,7 @@ describe('copying', () => {
       { room: 'Sauna', titles: ['Sweep'] },
     ]);
     expect(await to.tasks()).toMatchObject([
-      { title: 'SWEEP', frequency: 'weekly' },
+      { title: 'SWEEP.', frequency: 'weekly' },
       { title: 'Umbrellas' },
       { title: 'Mirror' },
       { title: 'Sweep', photoRequired: true },
