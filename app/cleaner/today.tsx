@@ -57,7 +57,7 @@ function TodaysJobs({ today, next, offers, clashing }: DayPlan): ReactElement {
       <InvitationCards />
       {today.map((job) =>
         job.status === 'pending' ? (
-          <OfferCard key={job.id} job={job} clash={clashing.has(job.id)} />
+          <OfferCard key={job.id} job={job} clash={clashing.has(job.id)} showDay={job.day !== day} />
         ) : (
           <MyJobCard key={job.id} job={job} clash={clashing.has(job.id)} showDay={job.day !== day} />
         ),

@@ -4,6 +4,8 @@ import { acceptFirstOffers, leaveQuestionsOpen } from './answers';
 import { breakCalendar, connectCalendars } from './bookings';
 import { tailorChecklist } from './checklists';
 import { type Company, foundCompany } from './company';
+import { finishPastJobs, startTodaysJob } from './jobs';
+import { fillOwnSchedule } from './schedules';
 import { setStage } from './stage';
 import { countSupplies } from './supplies';
 
@@ -19,7 +21,10 @@ export async function loadSamples(backend: StagedBackend, feeds: FeedServer): Pr
 
   stage.travelTo(-7, '09:25');
   await acceptFirstOffers(company);
+  await fillOwnSchedule(company);
+  await finishPastJobs(company);
 
+  await startTodaysJob(company);
   await leaveQuestionsOpen(company);
   await breakCalendar(company);
   backend.clock.set(stage.now);

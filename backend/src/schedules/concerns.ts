@@ -4,6 +4,7 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import type { ConcernKind } from '@/contract/schedules/attention';
 
+import { LONG_FAILURE } from '../calendars/failures';
 import { calendarQuestions, calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
 import { issues } from '../database/schema/job-runs';
@@ -20,7 +21,6 @@ interface Source {
   fields: SQL;
 }
 
-const LONG_FAILURE = 3 * 3_600_000;
 const inUse = sql`(select archived_at from properties where properties.id = property_id) is null`;
 
 /** A cleaning that nobody has done matters until a day after its window, and for two weeks at most. */

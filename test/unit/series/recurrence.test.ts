@@ -4,8 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { daysOfSeries } from '@/backend/src/series/recurrence';
 import type { Recurrence } from '@/contract/series/shapes';
 import { shiftDay } from '@/contract/time';
+import { weekly } from '@/test/support/schedules';
 
-const weekly = (weekdays: number[], interval = 1): Recurrence => ({ every: 'week', interval, weekdays });
 const monthly = (dayOfMonth: number): Recurrence => ({ every: 'month', dayOfMonth });
 const days = (recurrence: Recurrence, firstDay: string, to: string, lastDay: string | null = null) =>
   daysOfSeries({ recurrence, firstDay, lastDay }, firstDay, to);
