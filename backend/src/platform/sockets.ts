@@ -14,6 +14,9 @@ import type { FindViewer } from './viewer';
 // The adapter takes up to three seconds to listen again after the database returns.
 const RELISTEN_MS = 4000;
 
+// One listens and the others publish side by side, so two events of the same instant may swap.
+const RELAY_CONNECTIONS = 8;
+
 export interface SocketServer {
   io: Server;
   close(): Promise<void>;
@@ -44,8 +47,7 @@ export function openSocketServer(databaseUrl: string, log: Logger): SocketServer
     );
   }
 
-  // One connection listens and one publishes, which keeps a process's events in order.
-  const pool = openPool(databaseUrl, 2, catchUpAfterGap);
+  const pool = openPool(databaseUrl, RELAY_CONNECTIONS, catchUpAfterGap);
   releaseDeadClients(pool);
   io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'socket relay failed') }));
 
