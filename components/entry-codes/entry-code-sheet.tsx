@@ -6,10 +6,9 @@ import { entryCodeInput } from '@/contract/entry-codes/shapes';
 
 import { Button } from '../button';
 import { confirm } from '../confirm';
-import { ErrorNote } from '../error-note';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
-import { Sheet } from '../sheet';
+import { FormSheet } from '../form-sheet';
 import { toast } from '../toast';
 
 interface EntryCodeSheetProps {
@@ -42,11 +41,12 @@ export function EntryCodeSheet({ propertyId, hasCode, onClose }: EntryCodeSheetP
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('entryCodes.form.title')}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} loading={setCode.isPending} onPress={save} />}
+      saving={setCode}
+      onSubmit={save}
     >
       <TextField
         control={control}
@@ -61,10 +61,9 @@ export function EntryCodeSheet({ propertyId, hasCode, onClose }: EntryCodeSheetP
         autoComplete="off"
         onSubmitEditing={save}
       />
-      <ErrorNote error={setCode.error} />
       {hasCode && (
         <Button variant="dangerLink" label={t('entryCodes.remove.action')} onPress={confirmRemoval} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,12 +7,10 @@ import { stockEntryInput, type Supply } from '@/contract/supplies/shapes';
 import { supplyName, supplyQuantity, supplyUnit } from '@/locales/supply-wording';
 import { useFormat } from '@/utils/use-format';
 
-import { Button } from '../button';
-import { ErrorNote } from '../error-note';
 import { NumberField } from '../fields/number-field';
 import { useZodForm } from '../fields/use-zod-form';
+import { FormSheet } from '../form-sheet';
 import { SegmentedSwitch } from '../segmented-switch';
-import { Sheet } from '../sheet';
 
 /** Records a purchase or a recount. A supply that is not tracked yet starts with a count. */
 export function StockSheet({ supply, onClose }: { supply: Supply; onClose: () => void }): ReactElement {
@@ -29,12 +27,13 @@ export function StockSheet({ supply, onClose }: { supply: Supply; onClose: () =>
   const amount = supply.stock === null ? undefined : supplyQuantity(t, format, supply, supply.stock);
 
   return (
-    <Sheet
+    <FormSheet
       title={supplyName(t, supply)}
       subtitle={amount && t('supplies.stock.now', { amount })}
       dirty={formState.dirtyFields.amount}
       onClose={onClose}
-      footer={<Button label={t('common.save')} loading={enter.isPending} onPress={save} />}
+      saving={enter}
+      onSubmit={save}
     >
       {supply.stock !== null && (
         <SegmentedSwitch
@@ -55,7 +54,6 @@ export function StockSheet({ supply, onClose }: { supply: Supply; onClose: () =>
         autoFocus
         onSubmitEditing={save}
       />
-      <ErrorNote error={enter.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

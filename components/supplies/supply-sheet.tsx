@@ -11,7 +11,7 @@ import { ErrorNote } from '../error-note';
 import { NumberField } from '../fields/number-field';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
-import { Sheet } from '../sheet';
+import { FormSheet } from '../form-sheet';
 
 interface SupplySheetProps {
   propertyId: string;
@@ -49,16 +49,12 @@ export function SupplySheet({ propertyId, supply, onClose }: SupplySheetProps): 
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={supply ? shown.name : t('supplies.add')}
       dirty={isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNote error={add.error ?? edit.error ?? remove.error} />
-          <Button label={t('common.save')} loading={add.isPending || edit.isPending} onPress={save} />
-        </>
-      }
+      saving={supply ? edit : add}
+      onSubmit={save}
     >
       <TextField
         control={control}
@@ -95,6 +91,7 @@ export function SupplySheet({ propertyId, supply, onClose }: SupplySheetProps): 
         hint={t('supplies.form.alertHint')}
         icon="notifications-outline"
       />
+      <ErrorNote error={remove.error} />
       {supply && (
         <Button
           variant="dangerLink"
@@ -103,6 +100,6 @@ export function SupplySheet({ propertyId, supply, onClose }: SupplySheetProps): 
           onPress={() => confirmRemoval(supply.id)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
