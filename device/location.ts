@@ -28,3 +28,9 @@ export function locate(): Promise<Whereabouts> {
       .finally(() => clearTimeout(timer));
   });
 }
+
+/** Where the phone is, if the user has already allowed that to be known. It never asks. */
+export async function locateIfAllowed(): Promise<Position | null> {
+  const permission = await Location.getForegroundPermissionsAsync().catch(() => undefined);
+  return permission?.granted ? (await locate()).position : null;
+}

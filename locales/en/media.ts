@@ -1,1 +1,36 @@
-export default {};
+export default {
+  title: 'Photos and videos',
+  photo: 'Photo',
+  video: 'Video',
+  retake: 'Retake',
+  previous: 'Previous',
+  add: {
+    photo: 'Add photo',
+    video: 'Add video',
+  },
+  open: {
+    photo: 'Open the photo',
+    video: 'Open the video',
+  },
+  awaiting: 'Awaiting timestamp',
+  sending: 'Sending… {{percent}}%',
+  serverTime: 'Server time {{time}}',
+  cannotShow: 'This photo can’t be shown right now. Check your connection.',
+  notSaved: 'Nothing was saved from the camera. Check that the phone has free space, and try again.',
+  recovered: 'What you just took has been saved to its job.',
+  denied: {
+    title: 'Stayswept can’t use the camera',
+    message: 'Photos for a report must come from the camera. Allow it in the phone’s settings.',
+    action: 'Open settings',
+  },
+  refusals: {
+    notMedia: 'This file isn’t a photo or a video that we can read. Take it again with the camera.',
+    notPhoto: 'This file isn’t a photo that we can read. Use a JPEG, PNG or WebP picture.',
+    damaged: 'This photo is damaged and can’t be opened. Take it again.',
+    incomplete: 'The file didn’t arrive whole. Try again.',
+    gone: 'This file is no longer on the phone. Take it again.',
+    photoTooLarge: 'This photo is over the limit of {{megabytes}} MB. Take it again at a lower resolution.',
+    videoTooLarge: 'This video is over the limit of {{megabytes}} MB. Record a shorter one.',
+    tooLargeForServer: 'This server doesn’t take files this large.',
+  },
+};

@@ -1,1 +1,36 @@
-export default {};
+export default {
+  title: 'Fotos y vídeos',
+  photo: 'Foto',
+  video: 'Vídeo',
+  retake: 'Repetir',
+  previous: 'Anterior',
+  add: {
+    photo: 'Añadir foto',
+    video: 'Añadir vídeo',
+  },
+  open: {
+    photo: 'Abrir la foto',
+    video: 'Abrir el vídeo',
+  },
+  awaiting: 'Esperando sello de hora',
+  sending: 'Enviando… {{percent}} %',
+  serverTime: 'Hora del servidor: {{time}}',
+  cannotShow: 'Ahora no se puede mostrar esta foto. Comprueba tu conexión.',
+  notSaved: 'No se guardó nada de la cámara. Comprueba que el teléfono tiene espacio y vuelve a intentarlo.',
+  recovered: 'Tu última toma se ha guardado en su trabajo.',
+  denied: {
+    title: 'Stayswept no puede usar la cámara',
+    message: 'Las fotos de un informe deben hacerse con la cámara. Permítelo en los ajustes del teléfono.',
+    action: 'Abrir ajustes',
+  },
+  refusals: {
+    notMedia: 'Este archivo no es una foto ni un vídeo que podamos leer. Repítelo con la cámara.',
+    notPhoto: 'Este archivo no es una foto que podamos leer. Usa una imagen JPEG, PNG o WebP.',
+    damaged: 'Esta foto está dañada y no se puede abrir. Repítela.',
+    incomplete: 'El archivo no llegó completo. Vuelve a intentarlo.',
+    gone: 'Este archivo ya no está en el teléfono. Repítelo.',
+    photoTooLarge: 'Esta foto supera el límite de {{megabytes}} MB. Repítela con menos resolución.',
+    videoTooLarge: 'Este vídeo supera el límite de {{megabytes}} MB. Graba uno más corto.',
+    tooLargeForServer: 'Este servidor no admite archivos tan grandes.',
+  },
+};

@@ -1,1 +1,36 @@
-export default {};
+export default {
+  title: 'Fotos e vídeos',
+  photo: 'Foto',
+  video: 'Vídeo',
+  retake: 'Repetir',
+  previous: 'Anterior',
+  add: {
+    photo: 'Tirar foto',
+    video: 'Gravar vídeo',
+  },
+  open: {
+    photo: 'Abrir a foto',
+    video: 'Abrir o vídeo',
+  },
+  awaiting: 'A aguardar registo de hora',
+  sending: 'A enviar… {{percent}}%',
+  serverTime: 'Hora do servidor: {{time}}',
+  cannotShow: 'Não é possível mostrar esta foto agora. Verifique a ligação.',
+  notSaved: 'Nada foi guardado da câmara. Verifique se o telemóvel tem espaço livre e tente de novo.',
+  recovered: 'A última captura foi guardada no serviço.',
+  denied: {
+    title: 'O Stayswept não pode usar a câmara',
+    message: 'As fotos de um relatório têm de vir da câmara. Autorize-a nas definições do telemóvel.',
+    action: 'Abrir definições',
+  },
+  refusals: {
+    notMedia: 'Este ficheiro não é uma foto nem um vídeo legível. Repita com a câmara.',
+    notPhoto: 'Este ficheiro não é uma foto legível. Use uma imagem JPEG, PNG ou WebP.',
+    damaged: 'Esta foto está danificada e não abre. Tire-a de novo.',
+    incomplete: 'O ficheiro não chegou completo. Tente de novo.',
+    gone: 'Este ficheiro já não está no telemóvel. Repita a captura.',
+    photoTooLarge: 'Esta foto excede o limite de {{megabytes}} MB. Tire-a de novo com menor resolução.',
+    videoTooLarge: 'Este vídeo excede o limite de {{megabytes}} MB. Grave um mais curto.',
+    tooLargeForServer: 'Este servidor não aceita ficheiros tão grandes.',
+  },
+};

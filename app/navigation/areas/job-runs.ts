@@ -1,3 +1,5 @@
+import { JobUpkeep } from '@/components/job-runs/job-upkeep';
+
 import { type Area, lazyScreen } from '../area';
 
 export type JobRunsParams = {
@@ -13,4 +15,5 @@ export const jobRuns: Area<JobRunsParams> = {
       component: lazyScreen(async () => (await import('../../cleaner/job-run')).JobRunScreen),
     },
   },
+  WhileSignedIn: JobUpkeep,
 };

@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { Work } from '@/contract/job-runs/actions';
-import type { IssueKind, JobRoom } from '@/contract/job-runs/shapes';
+import type { IssueKind, JobTask } from '@/contract/job-runs/shapes';
 
 import { moment } from '../columns';
 import { cleaningReference } from './cleanings';
@@ -25,7 +25,7 @@ export const jobRuns = pgTable(
   {
     cleaningId: cleaningReference().primaryKey(),
     /** A copy made at check-in, which later edits of the property's checklist leave alone. */
-    rooms: jsonb().$type<JobRoom[]>().notNull(),
+    tasks: jsonb().$type<JobTask[]>().notNull(),
     doneTaskIds: uuid().array().notNull().default([]),
     /** As given so far. Finishing makes it the cleaning's. */
     score: integer(),

@@ -1,0 +1,111 @@
+import { and, between, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
+
+import type { Job } from '@/contract/job-runs/shapes';
+import { localDay, shiftDay } from '@/contract/time';
+
+import { findSummaries } from '../cleanings/summaries';
+import { cleanings } from '../database/schema/cleanings';
+import { entryCodes } from '../database/schema/entry-codes';
+import { properties } from '../database/schema/properties';
+import type { Context } from '../platform/context';
+import { found } from '../platform/refusal';
+import type { Viewer } from '../platform/viewer';
+import { suppliesOf } from '../supplies/items';
+import { addendumExists } from './addenda';
+import { sealChecklist, tasksAsThingsStand } from './checklist';
+import { directionsTo } from './directions';
+import { describeRecord, loadJobRows, revisionColumn } from './records';
+
+const DAYS_AHEAD = 7;
+/** More than one person can do in that time. */
+const MAX_JOBS_AHEAD = 80;
+
+/** The property's manager, or else an owner. An owner has nobody to call. */
+const organiserToCall = sql<Job['organiser']>`(
+  select json_build_object('name', users.name, 'phone', users.phone)
+  from memberships organiser
+  join users on users.id = organiser.user_id
+  join memberships cleaner on cleaner.id = cleanings.cleaner_id
+  where organiser.organisation_id = cleanings.organisation_id and organiser.status = 'active'
+    and organiser.id <> cleaner.id and cleaner.role <> 'owner'
+    and (organiser.role = 'owner' or exists(
+      select from manager_scopes where membership_id = organiser.id and property_id = cleanings.property_id))
+  order by organiser.role = 'owner', organiser.created_at
+  limit 1)`;
+
+/** Those of the viewer's own jobs that match, with any in progress first. */
+async function findJobs(ctx: Context, viewer: Viewer, where: SQL | undefined): Promise<Job[]> {
+  const jobs = await ctx.db
+    .select({
+      cleaning: cleanings,
+      property: properties,
+      // Read before the job's rows, so that those are at least as new as it says.
+      revision: revisionColumn,
+      organiser: organiserToCall,
+      entryCodeSetAt: entryCodes.setAt,
+      hasAddendum: addendumExists(cleanings.id, cleanings.cleanerId),
+    })
+    .from(cleanings)
+    .innerJoin(properties, eq(properties.id, cleanings.propertyId))
+    .leftJoin(entryCodes, eq(entryCodes.propertyId, properties.id))
+    .where(
+      and(
+        inArray(
+          cleanings.cleanerId,
+          viewer.memberships.map(({ id }) => id),
+        ),
+        where,
+      ),
+    )
+    .orderBy(desc(eq(cleanings.status, 'in_progress')), cleanings.scheduledStart)
+    .limit(MAX_JOBS_AHEAD);
+  if (jobs.length === 0) return [];
+
+  const all = jobs.map(({ cleaning }) => cleaning);
+  const ids = all.map(({ id }) => id);
+  const [summaries, rowsOf, dueTasks, supplies] = await Promise.all([
+    findSummaries(ctx, { where: inArray(cleanings.id, ids), limit: ids.length }),
+    loadJobRows(ctx, ids),
+    tasksAsThingsStand(
+      ctx,
+      all.filter(({ checkInAt }) => !checkInAt),
+    ),
+    suppliesOf(
+      ctx,
+      all.map(({ propertyId }) => propertyId),
+    ),
+  ]);
+
+  return jobs.map(({ cleaning, property, entryCodeSetAt, ...job }) => {
+    const rows = rowsOf(cleaning.id);
+    return {
+      ...cleaning,
+      ...found(summaries.find(({ id }) => id === cleaning.id)),
+      ...job,
+      ...describeRecord(ctx, cleaning, rows, found(cleaning.cleanerId)),
+      street: property.street,
+      cleanerNotes: property.cleanerNotes,
+      entryCodeSetAt: entryCodeSetAt?.toISOString() ?? null,
+      directions: directionsTo(property),
+      checklist: sealChecklist(ctx, cleaning.id, rows.run?.tasks ?? dueTasks.get(cleaning.id) ?? []),
+      supplies: supplies.filter(({ propertyId }) => propertyId === cleaning.propertyId),
+      restocks: rows.restocks,
+    };
+  });
+}
+
+export async function readJob(ctx: Context, viewer: Viewer, cleaningId: string): Promise<Job> {
+  const [job] = await findJobs(ctx, viewer, eq(cleanings.id, cleaningId));
+  return found(job);
+}
+
+export function jobsAhead(ctx: Context, viewer: Viewer): Promise<Job[]> {
+  // A property's day is at most one from UTC's.
+  const today = localDay(ctx.clock.now(), 'UTC');
+  const soon = between(cleanings.day, shiftDay(today, -1), shiftDay(today, DAYS_AHEAD + 1));
+  return findJobs(
+    ctx,
+    viewer,
+    or(eq(cleanings.status, 'in_progress'), and(soon, ne(cleanings.status, 'cancelled'))),
+  );
+}

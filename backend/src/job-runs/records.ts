@@ -1,0 +1,91 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+
+import type { Cleaning } from '@/contract/cleanings/state';
+import type { Issue, JobRecord } from '@/contract/job-runs/shapes';
+import type { Media } from '@/contract/media/shapes';
+import type { Restock } from '@/contract/supplies/shapes';
+
+import { cleanings } from '../database/schema/cleanings';
+import { type IssueRow, issues, type JobRunRow, jobRuns } from '../database/schema/job-runs';
+import { media, type MediaRow } from '../database/schema/media';
+import { signedPaths } from '../media/tickets';
+import type { Context } from '../platform/context';
+import { found } from '../platform/refusal';
+import { restocksOf } from '../supplies/restocks';
+
+/** For a query over `cleanings`. Neither kind of row is ever deleted before its cleaning. */
+export const revisionColumn = sql<number>`(
+  (select count(*) from job_actions where cleaning_id = cleanings.id) +
+  (select count(*) from media where cleaning_id = cleanings.id))::int`;
+
+export async function revisionOf({ db }: Context, cleaningId: string): Promise<number> {
+  const [row] = await db
+    .select({ revision: revisionColumn })
+    .from(cleanings)
+    .where(eq(cleanings.id, cleaningId));
+  return found(row).revision;
+}
+
+/** The rows of one job, oldest first. Issues and media include those that arrived late. */
+export interface JobRows {
+  run: JobRunRow | undefined;
+  issues: IssueRow[];
+  media: MediaRow[];
+  restocks: Restock[];
+}
+
+/** Reads the rows of any number of jobs in four queries, and returns the way to each job's. */
+export async function loadJobRows(ctx: Context, ids: string[]): Promise<(cleaningId: string) => JobRows> {
+  const { db } = ctx;
+  const runs = await db.select().from(jobRuns).where(inArray(jobRuns.cleaningId, ids));
+  const reported = await db
+    .select()
+    .from(issues)
+    .where(inArray(issues.cleaningId, ids))
+    .orderBy(issues.reportedAt, issues.id);
+  const received = await db
+    .select()
+    .from(media)
+    .where(inArray(media.cleaningId, ids))
+    .orderBy(media.serverTimestamp, media.id);
+  const restocks = await restocksOf(ctx, ids);
+
+  return (cleaningId) => {
+    const its = (row: { cleaningId: string }): boolean => row.cleaningId === cleaningId;
+    return {
+      run: runs.find(its),
+      issues: reported.filter(its),
+      media: received.filter(its),
+      restocks: restocks.filter(its),
+    };
+  };
+}
+
+export async function rowsOfJob(ctx: Context, cleaningId: string): Promise<JobRows> {
+  return (await loadJobRows(ctx, [cleaningId]))(cleaningId);
+}
+
+export function describeIssue(row: IssueRow): Issue {
+  return { ...row, reportedAt: row.reportedAt.toISOString(), resolved: row.resolvedAt !== null };
+}
+
+/** `readerId` is the membership that gives the right to see it. */
+export function describeMedia(ctx: Context, row: MediaRow, readerId: string): Media {
+  return { ...row, ...signedPaths(ctx, row, readerId), serverTimestamp: row.serverTimestamp.toISOString() };
+}
+
+/** What a job's report holds so far, which leaves out late work. */
+export function describeRecord(ctx: Context, cleaning: Cleaning, rows: JobRows, readerId: string): JobRecord {
+  const { id, status, incomplete, finishedAt, checkInAt, checkInPlace, checkInDistanceM } = cleaning;
+  return {
+    id,
+    status,
+    incomplete,
+    finishedAt: finishedAt?.toISOString() ?? null,
+    checkIn: checkInAt && { at: checkInAt.toISOString(), place: checkInPlace, distanceM: checkInDistanceM },
+    doneTaskIds: rows.run?.doneTaskIds ?? [],
+    score: rows.run?.score ?? null,
+    issues: rows.issues.filter(({ late }) => !late).map(describeIssue),
+    media: rows.media.filter(({ late }) => !late).map((row) => describeMedia(ctx, row, readerId)),
+  };
+}
