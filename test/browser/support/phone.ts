@@ -1,8 +1,8 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
+import type { Clock } from '@/backend/src/platform/services';
 import * as calls from '@/contract/calls';
 import type { Person } from '@/dev/api-client';
-import type { StagedBackend } from '@/dev/staged-backend';
 
 /** Such as `timezoneId`, `locale`, `geolocation`, or `serviceWorkers: 'allow'` to reload without signal. */
 export type PhoneOptions = BrowserContextOptions;
@@ -15,7 +15,7 @@ async function storedSession(origin: string, person: Person) {
 /** A blank page in a browser context of its own, at phone size and the backend's time, with `person` signed in. */
 export async function newPhonePage(
   browser: Browser,
-  backend: Pick<StagedBackend, 'url' | 'clock'>,
+  backend: { url: string; clock?: Clock },
   person: Person | null,
   options: PhoneOptions = {},
 ) {
@@ -33,7 +33,7 @@ export async function newPhonePage(
     ...options,
   });
   context.setDefaultTimeout(20_000);
-  await context.clock.setSystemTime(backend.clock.now());
+  if (backend.clock) await context.clock.setSystemTime(backend.clock.now());
   return context.newPage();
 }
 
