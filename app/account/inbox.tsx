@@ -33,7 +33,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
       <NoticeSummary
         notice={notice}
         mostLines={3}
-        caption={format.time(notice.createdAt)}
+        caption={format.capitalise(format.ago(notice.createdAt, now))}
         trailing={
           !notice.read && <Icon name="ellipse" size={12} tone="link" label={t('notices.inbox.unread')} />
         }

@@ -24,7 +24,12 @@ export function NoticeSummary({ notice, mostLines, caption, trailing }: NoticeSu
     <Row gap="md" align="flex-start">
       <IconTile {...lookOf(notice.kind)} />
       <Stack gap="xxs" grow>
-        <Text weight={notice.read ? 'medium' : 'semibold'}>{title}</Text>
+        <Row>
+          <Text grow weight={notice.read ? 'medium' : 'semibold'}>
+            {title}
+          </Text>
+          {trailing}
+        </Row>
         {lines.map((line, index) => (
           <Text key={index} variant="small" tone="secondary">
             {line}
@@ -41,7 +46,6 @@ export function NoticeSummary({ notice, mostLines, caption, trailing }: NoticeSu
           </Text>
         ) : null}
       </Stack>
-      {trailing}
     </Row>
   );
 }

@@ -1,12 +1,16 @@
+import { destinationOf } from '@/contract/notices/destination';
 import type { Notice } from '@/contract/notices/shapes';
 import type { Language } from '@/contract/shapes';
 import { formatterFor } from '@/locales/format';
 import { type NoticeWords, wordNotice } from '@/locales/notice-words';
 import { translatorFor } from '@/locales/translator';
 
+import type { UserRow } from '../database/schema/accounts';
 import type { NoticeRow } from '../database/schema/notices';
 import { presentNotices } from '../notices/present';
 import type { Context } from '../platform/context';
+import { makeOfferLink } from './offer-links';
+import type { CurrentNotice } from './still-true';
 
 /** What one message says, whichever channel carries it. */
 export interface Letter {
@@ -18,7 +22,7 @@ export interface Letter {
 }
 
 /** Notices of one kind from several transactions read as one: "12 new jobs". */
-export function summarise(ctx: Context, rows: NoticeRow[]): Promise<Notice[]> {
+function summarise(ctx: Context, rows: NoticeRow[]): Promise<Notice[]> {
   const merged = new Map<string, NoticeRow>();
   for (const row of rows) {
     const key = [row.kind, row.organisationId, row.personId].join();
@@ -30,6 +34,23 @@ export function summarise(ctx: Context, rows: NoticeRow[]): Promise<Notice[]> {
     subjects.sort(({ start: one = '' }, { start: other = '' }) => one.localeCompare(other));
   }
   return presentNotices(ctx, [...merged.values()]);
+}
+
+/** A tab depends on the role and organisation that the app was left in, so the way there is through the inbox. */
+function pathTo([first, second]: Notice[]): string {
+  const destination = first && !second && destinationOf(first);
+  return destination && destination.path !== destination.tab ? destination.path : '/inbox';
+}
+
+export async function writeLetter(
+  ctx: Context,
+  { id, language }: UserRow,
+  told: CurrentNotice[],
+): Promise<Letter> {
+  const summary = await summarise(ctx, told);
+  const answerPath = await makeOfferLink(ctx, id, told);
+  const path = answerPath ?? pathTo(summary);
+  return { language, notices: summary, link: ctx.settings.PUBLIC_URL + path, answers: Boolean(answerPath) };
 }
 
 /** The first notices in words, and a last entry that counts the rest. */

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { quietUntil } from '@/contract/cleanings/answer-clock';
 import type { Subject } from '@/contract/notices/shapes';
-import { after, HOUR } from '@/contract/time';
+import { after, HOUR, localDay } from '@/contract/time';
 
 import type { NoticeRow } from '../database/schema/notices';
 import { properties } from '../database/schema/properties';
@@ -14,9 +14,12 @@ const EARLY = 2 * HOUR;
 
 function earliestFor(subject: Subject, timeZone: string | undefined, now: Date): Date {
   const morning = timeZone && quietUntil(now, timeZone);
-  if (!morning) return now;
+  if (!timeZone || !morning) return now;
   const starts = [subject.start, subject.previousStart, subject.proposedStart];
-  return starts.some((start) => start && new Date(start) < after(morning, EARLY)) ? now : morning;
+  const isEarly = (start: Date): boolean =>
+    start < after(morning, EARLY) &&
+    (start >= now || localDay(start, timeZone) === localDay(morning, timeZone));
+  return starts.some((start) => start && isEarly(new Date(start))) ? now : morning;
 }
 
 /** A notice about no property, such as a chat message, keeps the hours of one of its organisation's. */

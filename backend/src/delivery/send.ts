@@ -1,10 +1,8 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 
-import { destinationOf } from '@/contract/notices/destination';
 import { after, DAY, MINUTE } from '@/contract/time';
 
 import { loadUser } from '../accounts/profile';
-import type { UserRow } from '../database/schema/accounts';
 import { notices, outbox, type OutboxRow } from '../database/schema/notices';
 import { sendMessageJob } from '../notices/jobs';
 import type { Context } from '../platform/context';
@@ -12,9 +10,8 @@ import { enqueue } from '../platform/jobs';
 import { transact } from '../platform/transaction';
 import { noteInHistory } from './history';
 import { sendInvitationSms } from './invitation';
-import { type Letter, summarise } from './letter';
+import { writeLetter } from './letter';
 import { mailContent } from './mail-content';
-import { makeOfferLink } from './offer-links';
 import { smsText } from './sms-text';
 import { type CurrentNotice, keepWhatIsStillTrue } from './still-true';
 
@@ -42,14 +39,6 @@ async function currentNotices(ctx: Context, { userId, noticeIds }: OutboxRow): P
     .where(inArray(notices.id, noticeIds))
     .orderBy(notices.serial);
   return keepWhatIsStillTrue(ctx, userId, rows);
-}
-
-async function writeLetter(ctx: Context, { id, language }: UserRow, told: CurrentNotice[]): Promise<Letter> {
-  const summary = await summarise(ctx, told);
-  const [first, second] = summary;
-  const answerPath = await makeOfferLink(ctx, id, told);
-  const path = answerPath ?? (first && !second ? destinationOf(first).path : '/inbox');
-  return { language, notices: summary, link: ctx.settings.PUBLIC_URL + path, answers: Boolean(answerPath) };
 }
 
 /** Says whether there was still something to tell, and somewhere to send it. */

@@ -26,8 +26,9 @@ describe('one message a person', () => {
     expect(texts().map((text) => text.split('\n'))).toEqual([
       [
         'Stayswept: 40 new jobs from Tagus Stays',
-        'Harbour Loft, Wed 10 March, 11:00',
-        'Harbour Loft, Sat 13 March, 11:00',
+        'Harbour Loft',
+        'Wed 10 March, 11:00',
+        'Sat 13 March, 11:00',
         'and 38 more',
         `Answer: ${backend.url}/o/${params.token}`,
       ],
@@ -109,6 +110,24 @@ describe('channels', () => {
     );
   });
 
+  it('gives the proposed time to the organiser, and the time that stands once it is rejected', async () => {
+    const { owner, cleaner, offer, texts } = await aStaffedFlat(backend);
+    const { id: cleaningId, version } = await offer();
+    const params = { cleaningId };
+    await cleaner.call(calls.answerOffer, {
+      params,
+      body: { answer: 'propose', version, day: '2027-03-11', time: '09:00' },
+    });
+    await backend.runJobs();
+    await owner.call(calls.decideProposal, { params, body: { decision: 'reject', version: version + 1 } });
+    await backend.runJobs();
+
+    expect(backend.textsTo(owner.phone)).toEqual([
+      expect.stringContaining('Thu 11 March, 09:00 (instead of Wed 10 March, 11:00)'),
+    ]);
+    expect(texts()).toEqual([expect.stringContaining('\nHarbour Loft, Wed 10 March, 11:00\nAnswer: ')]);
+  });
+
   it('uses e-mail once there is an address, and SMS again once it is removed', async () => {
     const { cleaner, offer, cancel, texts } = await aStaffedFlat(backend);
     const mails = await addEmail(backend, cleaner);
@@ -182,6 +201,20 @@ describe('quiet hours', () => {
   ])('let a reminder through at %s for a job at %s', async (now, jobTime) => {
     const texts = await remindAt(`2027-03-31T${now}:00+13:00`, jobTime);
     expect(texts()).toHaveLength(1);
+  });
+
+  it('do not take a job that is over for an early one', async () => {
+    const { owner, property } = await aStaffedFlat(backend);
+    await owner.call(calls.updateNoticeSettings, { body: { quietForAll: true } });
+    backend.clock.set('2027-03-01T22:00:00Z');
+    await tell(backend, {
+      kind: 'broken',
+      to: 'owners',
+      propertyId: property.id,
+      start: '2027-03-01T18:00:00Z',
+    });
+    await backend.runJobs();
+    expect(backend.textsTo(owner.phone)).toEqual([]);
   });
 
   it('hold other messages only for somebody who chooses so', async () => {
