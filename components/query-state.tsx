@@ -1,4 +1,4 @@
-import type { FetchStatus } from '@tanstack/react-query';
+import { type FetchStatus, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
   }
 
   const retry = { label: t('common.retry'), onPress: () => query.refetch() };
-  if (!error || query.fetchStatus === 'fetching') return <Waiting onRetry={retry.onPress} />;
+  if (!error || query.fetchStatus === 'fetching') return <Waiting />;
   return isUnreachable(error) ? (
     <EmptyState
       picture="offline"
@@ -50,8 +50,9 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
   );
 }
 
-function Waiting({ onRetry }: { onRetry: () => unknown }): ReactElement {
+function Waiting(): ReactElement {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     if (slow) return;
@@ -61,7 +62,8 @@ function Waiting({ onRetry }: { onRetry: () => unknown }): ReactElement {
 
   const retry = (): void => {
     setSlow(false);
-    onRetry();
+    // `refetch` would only join the call that hangs. A reset abandons it and starts another.
+    void queryClient.resetQueries({ type: 'active', predicate: ({ state }) => state.data === undefined });
   };
   return (
     <Spinner>
