@@ -1,7 +1,8 @@
 import type { ParseKeys } from 'i18next';
-import { type ComponentType, lazy } from 'react';
+import { type ComponentType, createElement, type ReactElement, useEffect, useState } from 'react';
 
 import type { TabLook } from '@/components/shell/tab-bar';
+import { Spinner } from '@/components/spinner';
 
 type AnyScreen = ComponentType<Record<string, unknown>>;
 
@@ -29,7 +30,30 @@ export interface Area<Params, Tab extends string = never> {
   WhileSignedIn?: ComponentType;
 }
 
-/** A screen whose code is loaded when it is first opened. Its navigator gives it its props. */
+/**
+ * A screen whose code is loaded when it is first opened. Its navigator gives it its props.
+ * React's own `lazy` would hold each screen back for 300 ms, even where its code is already on the device.
+ */
 export function lazyScreen<Props>(load: () => Promise<ComponentType<Props>>): AnyScreen {
-  return lazy(async () => ({ default: (await load()) as AnyScreen }));
+  let Loaded: AnyScreen | undefined;
+
+  return function LazyScreen(props): ReactElement {
+    const [{ Screen, error }, setOutcome] = useState<{ Screen?: AnyScreen; error?: unknown }>({
+      Screen: Loaded,
+    });
+
+    useEffect(() => {
+      if (Screen) return;
+      load().then(
+        (component) => {
+          Loaded = component as AnyScreen;
+          setOutcome({ Screen: Loaded });
+        },
+        (error: unknown) => setOutcome({ error }),
+      );
+    }, [Screen]);
+
+    if (error) throw error;
+    return Screen ? createElement(Screen, props) : createElement(Spinner);
+  };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useAccount } from '@/api/accounts';
 import { openSocket } from '@/api/socket';
@@ -18,12 +18,5 @@ export function SignedIn({ token }: { token: string }): ReactNode {
     if (account) void updateUser(account);
   }, [account]);
 
-  return areas.map(
-    ({ WhileSignedIn }, index) =>
-      WhileSignedIn && (
-        <Suspense key={index}>
-          <WhileSignedIn />
-        </Suspense>
-      ),
-  );
+  return areas.map(({ WhileSignedIn }, index) => WhileSignedIn && <WhileSignedIn key={index} />);
 }

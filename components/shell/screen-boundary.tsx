@@ -1,4 +1,4 @@
-import { Component, type ReactElement, type ReactNode, Suspense } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { restartIfNeeded } from '@/device/host';
@@ -6,7 +6,6 @@ import { useServices } from '@/device/services';
 
 import { EmptyState } from '../empty-state';
 import { Screen } from '../screen';
-import { Spinner } from '../spinner';
 
 interface CatcherProps {
   children: ReactNode;
@@ -48,14 +47,10 @@ class Catcher extends Component<CatcherProps, { failed: boolean }> {
   }
 }
 
-/** Shows a spinner while a screen's code loads, and keeps a fault in one screen from closing the app. */
+/** Keeps a fault in one screen from closing the app. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
   const { crashReporter } = useServices();
-  return (
-    <Catcher onError={(error) => crashReporter?.report(error)}>
-      <Suspense fallback={<Spinner />}>{children}</Suspense>
-    </Catcher>
-  );
+  return <Catcher onError={(error) => crashReporter?.report(error)}>{children}</Catcher>;
 }
 
 /** For a navigator's `screenLayout`, which is called as a function and so may use no hook. */

@@ -59,9 +59,9 @@ export function SignInHero(): ReactElement {
   return (
     <Stack gap="lg" justify="space-between" style={styles.hero}>
       {useIsFocused() && <StatusBar style="light" />}
-      <Row>
-        <Logo size={40} />
-        <Text variant="cardTitle" weight="bold" tone="onSolid" grow>
+      <Row gap="xs" style={styles.brand}>
+        <Logo size={52} />
+        <Text variant="title" tone="onSolid" grow>
           Stayswept
         </Text>
         <LanguageButton />
@@ -91,6 +91,8 @@ export function SignInHero(): ReactElement {
 const useStyles = themed(({ color }) =>
   StyleSheet.create({
     hero: { flexGrow: 1, padding: space.xl, paddingBottom: space.xxl },
+    // The mark has a margin of its own.
+    brand: { marginLeft: -space.sm },
     language: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: size.target },
     step: { width: '78%', padding: space.md, borderRadius: radius.card, backgroundColor: color.surface },
   }),
