@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { JobOffer } from '@/contract/cleanings/shapes';
 import { roomName, taskTitle } from '@/locales/checklist-words';
 
 import { Icon } from '../icon';
 import { InfoRow } from '../info-row';
+import { Row } from '../layout';
 import { List } from '../list';
-import { ListRow } from '../list-row';
 import { Sheet } from '../sheet';
+import { Text } from '../text';
+import { space } from '../theme';
 import { dotted } from './words';
 
 /** How much work a job is, and on a tap each of its tasks. */
@@ -46,15 +49,17 @@ export function ChecklistPreview({ offer }: { offer: JobOffer }): ReactElement |
           keyOf={({ id }) => id}
           sectionOf={({ room }) => roomName(t, room)}
           renderItem={({ title, photoRequired }) => (
-            <ListRow
-              title={taskTitle(t, title)}
-              trailing={
-                photoRequired && <Icon name="camera-outline" label={t('cleanings.tasks.photoRequired')} />
-              }
-            />
+            <Row style={styles.task}>
+              <Text tone="secondary" grow>
+                {taskTitle(t, title)}
+              </Text>
+              {photoRequired && <Icon name="camera-outline" label={t('cleanings.tasks.photoRequired')} />}
+            </Row>
           )}
         />
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({ task: { paddingVertical: space.md } });

@@ -24,8 +24,13 @@ interface CleanerSectionProps {
 export function CleanerSection({ cleaning, change }: CleanerSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cleaner, cleanerPhone, proposalNote } = cleaning;
+  const { cleaner, cleanerPhone, cleanerCompletedCount: count, proposalNote } = cleaning;
   if (!cleaner) return null;
+
+  const standing =
+    cleaner.status === 'invited'
+      ? t('cleanings.notJoined')
+      : count > 0 && t('cleanings.assign.cleanings', { count });
 
   // A tablet has no phone app, so there the number is shown instead.
   const call = (phone: string): Promise<void> =>
@@ -40,11 +45,11 @@ export function CleanerSection({ cleaning, change }: CleanerSectionProps): React
             <Text variant="lead" weight="semibold">
               {nameOf(t, cleaner)}
             </Text>
-            <Text variant="caption" tone="muted">
-              {cleaner.status === 'invited'
-                ? t('cleanings.notJoined')
-                : t('cleanings.assign.cleanings', { count: cleaning.cleanerCompletedCount })}
-            </Text>
+            {standing ? (
+              <Text variant="caption" tone="muted">
+                {standing}
+              </Text>
+            ) : null}
           </Stack>
         </Row>
         {change && <Button variant="link" label={change.label} onPress={change.onPress} />}

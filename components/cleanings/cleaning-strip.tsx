@@ -20,6 +20,10 @@ export function CleaningStrip({ cleaning, reader }: CleaningStripProps): ReactEl
   const now = useNow();
   const { status, answerBy, incomplete, property } = cleaning;
 
+  if (status === 'accepted' && new Date(cleaning.scheduledStart) < now && reader === 'organiser') {
+    return <StatusStrip status="pending" label={t('cleanings.strip.noCheckIn')} />;
+  }
+
   function label(): string | undefined {
     if (incomplete) return t('cleanings.strip.incomplete');
     if (status === 'proposed' && reader === 'cleaner') return t('cleanings.strip.proposalSent');

@@ -8,7 +8,6 @@ import { useFormat } from '@/utils/use-format';
 import type { MenuAction } from '../action-menu';
 import { Button } from '../button';
 import { InfoRow } from '../info-row';
-import { Stack } from '../layout';
 import { Section } from '../section';
 import { GuestRows } from './guest-rows';
 import { addressOf, dotted } from './words';
@@ -28,23 +27,21 @@ export function DetailsSection({ cleaning, edit }: DetailsSectionProps): ReactEl
       title={t('cleanings.detail.details')}
       action={edit && <Button variant="link" label={t('common.edit')} onPress={edit.onPress} />}
     >
-      <Stack gap="xs">
-        <GuestRows cleaning={cleaning} />
-        {stayStartDay && checkoutDay && (
-          <InfoRow
-            icon="calendar-outline"
-            caption={t('cleanings.detail.stay')}
-            value={dotted(format.dayRange(stayStartDay, checkoutDay), reservationCode)}
-          />
-        )}
-        {note ? <InfoRow icon="chatbox-outline" caption={t('cleanings.detail.note')} value={note} /> : null}
+      <GuestRows cleaning={cleaning} />
+      {stayStartDay && checkoutDay && (
         <InfoRow
-          icon="location-outline"
-          caption={t('cleanings.detail.property')}
-          value={addressOf(cleaning)}
-          onPress={() => navigation.navigate('Property', { propertyId: cleaning.property.id })}
+          icon="calendar-outline"
+          caption={t('cleanings.detail.stay')}
+          value={dotted(format.dayRange(stayStartDay, checkoutDay), reservationCode)}
         />
-      </Stack>
+      )}
+      {note ? <InfoRow icon="chatbox-outline" caption={t('cleanings.detail.note')} value={note} /> : null}
+      <InfoRow
+        icon="location-outline"
+        caption={t('cleanings.detail.property')}
+        value={addressOf(cleaning)}
+        onPress={() => navigation.navigate('Property', { propertyId: cleaning.property.id })}
+      />
     </Section>
   );
 }

@@ -9,7 +9,6 @@ import { useNow } from '@/utils/use-now';
 import { Button } from '../button';
 import type { IconName } from '../icon';
 import { InfoRow } from '../info-row';
-import { Stack } from '../layout';
 import { Section } from '../section';
 import { dotted, nameOf } from './words';
 
@@ -58,11 +57,9 @@ export function HistorySection({ cleaning }: { cleaning: CleaningDetail }): Reac
         )
       }
     >
-      <Stack gap="xs">
-        {shown.map((entry) => (
-          <HistoryRow key={entry.sequence} entry={entry} cleaning={cleaning} now={now} />
-        ))}
-      </Stack>
+      {shown.map((entry) => (
+        <HistoryRow key={entry.sequence} entry={entry} cleaning={cleaning} now={now} />
+      ))}
     </Section>
   );
 }

@@ -8,7 +8,6 @@ import { useFormat } from '@/utils/use-format';
 
 import { Callout } from '../callout';
 import { InfoRow } from '../info-row';
-import { Stack } from '../layout';
 import { Page } from '../page';
 import { Section } from '../section';
 import { useRecurrenceText } from '../series/use-recurrence-text';
@@ -101,20 +100,18 @@ function OfferFacts({ offer }: { offer: JobOffer }): ReactElement {
   );
   return (
     <Section>
-      <Stack gap="xs">
-        <InfoRow icon="location-outline" caption={t('cleanings.address')} value={addressOf(offer)} />
-        {size ? <InfoRow icon="bed-outline" caption={t('cleanings.offer.size')} value={size} /> : null}
-        <GuestRows cleaning={offer} />
-        <ChecklistPreview offer={offer} />
-        {note ? <InfoRow icon="chatbox-outline" caption={t('cleanings.offer.note')} value={note} /> : null}
-        {cleanerNotes ? (
-          <InfoRow
-            icon="information-circle-outline"
-            caption={t('cleanings.offer.placeNotes')}
-            value={cleanerNotes}
-          />
-        ) : null}
-      </Stack>
+      <InfoRow icon="location-outline" caption={t('cleanings.address')} value={addressOf(offer)} />
+      {size ? <InfoRow icon="bed-outline" caption={t('cleanings.offer.size')} value={size} /> : null}
+      <GuestRows cleaning={offer} />
+      <ChecklistPreview offer={offer} />
+      {note ? <InfoRow icon="chatbox-outline" caption={t('cleanings.offer.note')} value={note} /> : null}
+      {cleanerNotes ? (
+        <InfoRow
+          icon="information-circle-outline"
+          caption={t('cleanings.offer.placeNotes')}
+          value={cleanerNotes}
+        />
+      ) : null}
     </Section>
   );
 }

@@ -89,7 +89,7 @@ export function ProposeSheet({
       <Suggestions
         times={suggestTimes(job, diary, timeZone, now)}
         chosen={start}
-        timeZone={timeZone}
+        job={job}
         onChoose={choose}
       />
       <DateField control={control} name="day" label={t('cleanings.date')} min={localDay(now, timeZone)} />
@@ -104,13 +104,17 @@ export function ProposeSheet({
 interface SuggestionsProps {
   times: Date[];
   chosen: Date | undefined;
-  timeZone: string;
+  job: CleaningSummary;
   onChoose: (time: Date) => void;
 }
 
-function Suggestions({ times, chosen, timeZone, onChoose }: SuggestionsProps): ReactElement {
+function Suggestions({ times, chosen, job, onChoose }: SuggestionsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { timeZone } = job.property;
+  const write = times.every((time) => localDay(time, timeZone) === job.day)
+    ? format.time
+    : format.shortDayTime;
   if (times.length === 0)
     return <Callout icon="information-circle-outline">{t('cleanings.propose.noneFits')}</Callout>;
   return (
@@ -123,7 +127,7 @@ function Suggestions({ times, chosen, timeZone, onChoose }: SuggestionsProps): R
           <Chip
             key={time.getTime()}
             role="radio"
-            label={format.capitalise(format.shortDayTime(time, timeZone))}
+            label={format.capitalise(write(time, timeZone))}
             selected={time.getTime() === chosen?.getTime()}
             onPress={() => onChoose(time)}
           />

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { clashesWith, type Diary } from '@/contract/cleanings/diary';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
-import { endOf, minutesToSpare, type Slot } from '@/contract/cleanings/timing';
+import { endOf, minutesToSpare, roundUp, type Slot } from '@/contract/cleanings/timing';
 import { DAY, localDay, MINUTE } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
+import { useNow } from '@/utils/use-now';
 
 import { Callout } from '../callout';
 import { dotted } from './words';
@@ -26,8 +27,11 @@ export function MarginNote({
 }: NoteProps & { onlyIfLate?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  if (!cleaning.nextArrival) return null;
-  const spare = minutesToSpare(slot, cleaning.nextArrival);
+  const now = roundUp(useNow(), MINUTE);
+  if (!cleaning.nextArrival || (endOf(slot) < now && new Date(cleaning.nextArrival) < now)) return null;
+  // Work that should have begun by now can begin no sooner than now.
+  const scheduledStart = now > new Date(slot.scheduledStart) ? now : slot.scheduledStart;
+  const spare = minutesToSpare({ ...slot, scheduledStart }, cleaning.nextArrival);
   if (spare < 0) {
     return (
       <Callout role="alert" tone="red" icon="warning">

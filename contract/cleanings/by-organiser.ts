@@ -37,8 +37,11 @@ export function reschedule(change: Change, command: CommandOf<'reschedule'>): Ve
   if (!withSeries) change.set({ seriesOffer: false });
   change.set({ durationMin });
   change.record(moves ? 'moved' : 'edited', moves ? { start: start.toISOString() } : undefined);
+  const wasAccepted = cleaning.status === 'accepted';
   moveAndOffer(change, start);
-  if (cleaning.cleanerId && cleaning.cleanerId === scene.actorId) agree(change);
+  if (!cleaning.cleanerId || cleaning.cleanerId !== scene.actorId) return;
+  agree(change);
+  if (!wasAccepted) tellOwnersIfManager(change);
 }
 
 function shownDetails({ cleaning }: Change): string {

@@ -31,9 +31,10 @@ export default {
       overdue: 'Noch offen: Bitte antworten Sie jetzt',
     },
     organiser: {
-      due: 'Offen · Antwort bis {{when}}',
-      overdue: 'Offen · Antwort überfällig',
+      due: 'Angefragt · Antwort bis {{when}}',
+      overdue: 'Angefragt · Antwort überfällig',
     },
+    noCheckIn: 'Angenommen · noch kein Check-in',
   },
   window: {
     guestsLeave: 'Gäste reisen ab',
@@ -123,7 +124,7 @@ export default {
     cleanings_one: '{{count}} Reinigung',
     cleanings_other: '{{count}} Reinigungen',
     you: '{{name}} (Sie)',
-    default: 'Stammkraft',
+    default: 'Feste Reinigungskraft',
     backup: 'Vertretung',
     free: 'Verfügbar',
     busy: 'Belegt',

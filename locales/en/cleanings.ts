@@ -34,6 +34,7 @@ export default {
       due: 'Pending · answer due {{when}}',
       overdue: 'Pending · the answer is overdue',
     },
+    noCheckIn: 'Accepted · no check-in yet',
   },
   window: {
     guestsLeave: 'Guests leave',

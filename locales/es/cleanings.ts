@@ -34,6 +34,7 @@ export default {
       due: 'Pendiente · plazo: {{when}}',
       overdue: 'Pendiente · plazo vencido',
     },
+    noCheckIn: 'Aceptada · aún sin llegada',
   },
   window: {
     guestsLeave: 'Salida',

@@ -34,6 +34,7 @@ export default {
       due: 'En attente · réponse avant {{when}}',
       overdue: 'En attente · réponse en retard',
     },
+    noCheckIn: 'Accepté · pas encore d’arrivée',
   },
   window: {
     guestsLeave: 'Départ des voyageurs',

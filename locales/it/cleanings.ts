@@ -34,6 +34,7 @@ export default {
       due: 'In attesa · risposta entro {{when}}',
       overdue: 'In attesa · risposta in ritardo',
     },
+    noCheckIn: 'Accettata · ancora nessun arrivo',
   },
   window: {
     guestsLeave: 'Partenza ospiti',
@@ -123,7 +124,7 @@ export default {
     cleanings_other: '{{count}} pulizie',
     you: '{{name}} (tu)',
     default: 'Addetto abituale',
-    backup: 'Riserva',
+    backup: 'Sostituto',
     free: 'Disponibile',
     busy: 'Al lavoro',
     off: 'A riposo',

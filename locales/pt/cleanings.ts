@@ -34,6 +34,7 @@ export default {
       due: 'Pendente · resposta até {{when}}',
       overdue: 'Pendente · resposta em atraso',
     },
+    noCheckIn: 'Aceite · ainda sem chegada',
   },
   window: {
     guestsLeave: 'Saída',
@@ -123,7 +124,7 @@ export default {
     cleanings_other: '{{count}} limpezas',
     you: '{{name}} (eu)',
     default: 'Profissional habitual',
-    backup: 'Suplente',
+    backup: 'Substituto',
     free: 'Livre',
     busy: 'Em serviço',
     off: 'De folga',

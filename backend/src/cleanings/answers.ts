@@ -1,11 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
+import { commandFor } from '@/contract/cleanings/answers';
 import type { Command } from '@/contract/cleanings/commands';
 import type { Answer, BulkResult, SeenOffers } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Outcome } from '@/contract/cleanings/transition';
 import type { Language } from '@/contract/shapes';
-import { atLocalTime } from '@/contract/time';
 import { formatterFor } from '@/locales/format';
 
 import { cleanings } from '../database/schema/cleanings';
@@ -34,22 +34,6 @@ async function restOfSeries(tx: Transaction, cleanerId: string, jobs: Cleaning[]
       ),
     );
   return dates.map(({ id }) => id).filter((id) => !jobs.some((job) => job.id === id));
-}
-
-function commandFor(answer: Answer, cleaningId: string, timeZone: string): Command {
-  switch (answer.answer) {
-    case 'propose':
-      return {
-        type: 'propose',
-        cleaningId,
-        note: answer.note,
-        start: atLocalTime(answer.day, answer.time, timeZone),
-      };
-    case 'decline':
-      return { type: 'decline', cleaningId, note: answer.note };
-    default:
-      return { type: answer.answer, cleaningId };
-  }
 }
 
 /** Answers for a cleaner, who may be signed in or have followed a link. */

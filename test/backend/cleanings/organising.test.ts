@@ -2,11 +2,11 @@ import { describe, expect, test } from 'vitest';
 
 import * as calls from '@/contract/calls';
 import { MAX_EXTRA_TASKS } from '@/contract/cleanings/state';
+import { jobClient } from '@/dev/job-client';
 
 import { newPhone } from '../../support/backend';
 import { accept, addCleaning, aJob, anOffer, readCleaning, readOffer } from '../../support/cleanings';
 import { aHost } from '../../support/host';
-import { checkIn } from '../../support/job-runs';
 import { backendForFile } from '../../support/shared-backend';
 import { addCheckout, historyOf, toldTo } from './support';
 
@@ -36,7 +36,7 @@ describe('Change cleaner', () => {
       await addCleaning(owner, property.id),
       await addCleaning(owner, property.id, { day: '2027-03-11' }),
     ];
-    await checkIn(cleaner, cleaning.id);
+    await jobClient(backend, cleaner, cleaning.id).checkIn(null);
 
     const cleanerId = marek.membershipId;
     await expect(owner.call(calls.changeCleaner, { params, body: { cleanerId } })).rejects.toMatchObject({

@@ -4,10 +4,10 @@ import { ringDueAlarms } from '@/backend/src/reminders/alarms';
 import * as calls from '@/contract/calls';
 import { after, MINUTE } from '@/contract/time';
 import type { Person } from '@/dev/api-client';
+import { jobClient } from '@/dev/job-client';
 
 import { accept, addCleaning, aJob, anOffer, propose, readCleaning } from '../../support/cleanings';
 import { aHost } from '../../support/host';
-import { checkIn } from '../../support/job-runs';
 import { backendForFile } from '../../support/shared-backend';
 import { march } from '../../unit/cleanings/support';
 import { addCheckout, toldTo } from './support';
@@ -127,7 +127,7 @@ test('with no check-in, the organisers hear when the job could no longer end bef
     return { owner, cleaner, id };
   }
   const [missed, started] = [await aTurnover(), await aTurnover()];
-  await checkIn(started.cleaner, started.id);
+  await jobClient(backend, started.cleaner, started.id).checkIn(null);
 
   expect(await toldAt(march(1, '14:00'), missed.owner, started.owner)).toEqual([['noCheckIn'], []]);
 });
