@@ -45,7 +45,7 @@ function useSubtitle({ day, today, week }: Period, counts: DayCounts | undefined
   const month = format.capitalise(
     day.slice(0, 4) === today.slice(0, 4) ? format.month(day) : format.monthYear(day),
   );
-  if (!counts) return month;
+  if (!counts?.days.length) return month;
   const count = counts.days.reduce((total, counted) => total + counted.count, 0);
   const isThisWeek = week.from <= today && today <= week.to;
   return `${month} · ${t(isThisWeek ? 'schedules.thisWeek' : 'schedules.cleanings', { count })}`;

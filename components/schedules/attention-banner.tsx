@@ -1,15 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAttention } from '@/api/schedules';
 import { MINUTE } from '@/contract/time';
 
-import { Button } from '../button';
 import { RowsCard } from '../card';
-import { ConcernRow } from './concern-row';
+import { Icon } from '../icon';
+import { IconTile } from '../icon-tile';
+import { Text } from '../text';
+import { size } from '../theme';
+import { Touchable } from '../touchable';
+import { CONCERN_LOOKS, ConcernRow } from './concern-row';
 
 const ROWS_SHOWN = 3;
+const ICONS_SHOWN = 3;
 
 /** All that needs the organiser: a row for each kind, most urgent first. */
 export function AttentionBanner({ organisationId }: { organisationId: string }): ReactElement | null {
@@ -31,13 +37,21 @@ export function AttentionBanner({ organisationId }: { organisationId: string }):
           <ConcernRow key={first.kind} concern={first} count={count} />
         ))}
       {hidden > 0 && (
-        <Button
-          variant="link"
-          icon={expanded ? 'chevron-up' : 'chevron-down'}
-          label={expanded ? t('schedules.attention.less') : t('schedules.attention.more', { count: hidden })}
-          onPress={() => setExpanded(!expanded)}
-        />
+        <Touchable aria-expanded={expanded} onPress={() => setExpanded(!expanded)} style={styles.fold}>
+          <Text variant="small" weight="semibold" tone="link" grow>
+            {expanded ? t('schedules.attention.less') : t('schedules.attention.more', { count: hidden })}
+          </Text>
+          {!expanded &&
+            folded
+              .slice(0, ICONS_SHOWN)
+              .map(({ first: { kind } }) => <IconTile key={kind} size={26} {...CONCERN_LOOKS[kind]} />)}
+          <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} />
+        </Touchable>
       )}
     </RowsCard>
   );
 }
+
+const styles = StyleSheet.create({
+  fold: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

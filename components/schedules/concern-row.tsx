@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Concern, ConcernKind } from '@/contract/schedules/attention';
+import { DAY } from '@/contract/time';
 import type { Formatter } from '@/locales/format';
 import { supplyName } from '@/locales/supply-wording';
 import { useFormat } from '@/utils/use-format';
@@ -12,7 +13,7 @@ import type { IconName } from '../icon';
 import { ListRow } from '../list-row';
 import type { Tone } from '../theme';
 
-const LOOKS: Record<ConcernKind, { icon: IconName; tone: Tone }> = {
+export const CONCERN_LOOKS: Record<ConcernKind, { icon: IconName; tone: Tone }> = {
   late: { icon: 'alarm-outline', tone: 'red' },
   unfinished: { icon: 'hourglass-outline', tone: 'red' },
   proposal: { icon: 'swap-horizontal', tone: 'violet' },
@@ -25,6 +26,12 @@ const LOOKS: Record<ConcernKind, { icon: IconName; tone: Tone }> = {
   supply: { icon: 'cube-outline', tone: 'amber' },
 };
 
+/** The month is named only where it would not go without saying. */
+function whenOf(format: Formatter, start: string, timeZone: string): string {
+  const isNear = Math.abs(Date.parse(start) - Date.now()) < 14 * DAY;
+  return (isNear ? format.shortDayTime : format.dayTime)(start, timeZone);
+}
+
 function titleOf(t: TFunction, format: Formatter, concern: Concern): string {
   if (concern.kind === 'supply') {
     const [name, count] = [supplyName(t, concern), concern.runsOutIn];
@@ -36,9 +43,11 @@ function titleOf(t: TFunction, format: Formatter, concern: Concern): string {
   if ('note' in concern) return t(`schedules.attention.one.${concern.kind}`);
   if ('calendarName' in concern)
     return t(`schedules.attention.one.${concern.kind}`, { name: concern.calendarName });
+  const cleaner = concern.cleanerName ?? t('common.formerMember');
   return t(`schedules.attention.one.${concern.kind}`, {
-    name: concern.cleanerName ?? t('common.formerMember'),
-    when: format.shortDayTime(concern.proposedStart ?? concern.start, concern.timeZone),
+    // A first name leaves room on the line for the proposed time.
+    name: concern.kind === 'proposal' ? cleaner.split(' ')[0] : cleaner,
+    when: whenOf(format, concern.proposedStart ?? concern.start, concern.timeZone),
   });
 }
 
@@ -46,7 +55,7 @@ const NOTE_SHOWN = 60;
 
 function placeOf(format: Formatter, concern: Concern): string {
   const parts = [concern.propertyName];
-  if ('start' in concern) parts.push(format.shortDayTime(concern.start, concern.timeZone));
+  if ('start' in concern) parts.push(whenOf(format, concern.start, concern.timeZone));
   if ('note' in concern && concern.note) {
     const letters = [...concern.note.replace(/\s+/g, ' ')];
     parts.push(letters.slice(0, NOTE_SHOWN).join('') + (letters.length > NOTE_SHOWN ? '…' : ''));
@@ -64,7 +73,7 @@ export function ConcernRow({ concern, count = 1 }: { concern: Concern; count?: n
   if (count > 1) {
     return (
       <ListRow
-        {...LOOKS[kind]}
+        {...CONCERN_LOOKS[kind]}
         title={t(`schedules.attention.several.${kind}`, { total: format.number(count) })}
         subtitle={t('schedules.attention.first', { what: placeOf(format, concern) })}
         onPress={() => navigation.navigate('Attention', { kind })}
@@ -83,7 +92,7 @@ export function ConcernRow({ concern, count = 1 }: { concern: Concern; count?: n
   };
   return (
     <ListRow
-      {...LOOKS[kind]}
+      {...CONCERN_LOOKS[kind]}
       title={titleOf(t, format, concern)}
       subtitle={placeOf(format, concern)}
       onPress={openFix}

@@ -69,7 +69,7 @@ export function FilterBar({ organisationId, filters, onChange, onSelect }: Filte
       </ChipRow>
       {search !== undefined && (
         <SearchField
-          autoFocus
+          autoFocus={search === ''}
           label={t('schedules.filters.search')}
           value={search}
           onChange={(typed) => onChange({ ...filters, search: typed })}

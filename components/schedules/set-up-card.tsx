@@ -2,19 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSetPropertyCleaners } from '@/api/properties';
+import { useProperty, useSetPropertyCleaners } from '@/api/properties';
 import type { SetUp } from '@/contract/schedules/shapes';
 
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Card } from '../card';
-import { CheckMark } from '../check-mark';
+import { IconTile } from '../icon-tile';
+import { Illustration } from '../illustrations/illustration';
+import { PICTURES } from '../illustrations/pictures';
 import { Row, Stack } from '../layout';
 import { ProgressBar } from '../progress-bar';
 import { Text } from '../text';
 
 const STEPS = ['property', 'cleanings', 'cleaner'] as const;
 type Step = (typeof STEPS)[number];
+
+const ICONS = { property: 'home-outline', cleanings: 'calendar-outline', cleaner: 'person-outline' } as const;
 
 type FirstProperty = NonNullable<SetUp['property']>;
 
@@ -36,6 +40,11 @@ export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string })
   return (
     <Card>
       <Stack gap="lg">
+        {!property && (
+          <Stack align="center">
+            <Illustration drawing={PICTURES.properties} width={176} />
+          </Stack>
+        )}
         <Stack gap="sm">
           <Text variant="cardTitle" role="heading">
             {t('schedules.setUp.title')}
@@ -46,23 +55,7 @@ export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string })
           </Text>
         </Stack>
         {STEPS.map((step) => (
-          <Row key={step} gap="md" align={step === next ? 'flex-start' : 'center'}>
-            <CheckMark checked={!left.includes(step)} tone="green" />
-            <Stack gap="xxs" grow>
-              <Text
-                variant="lead"
-                weight={step === next ? 'semibold' : 'regular'}
-                tone={step === next ? 'text' : 'muted'}
-              >
-                {t(`schedules.setUp.${step}.title`)}
-              </Text>
-              {step === next && (
-                <Text variant="small" tone="muted">
-                  {t(`schedules.setUp.${step}.hint`)}
-                </Text>
-              )}
-            </Stack>
-          </Row>
+          <StepRow key={step} step={step} done={!left.includes(step)} isNext={step === next} />
         ))}
         {!property && (
           <Button
@@ -76,6 +69,29 @@ export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string })
         {property && !property.positionExact && <PositionPrompt property={property} />}
       </Stack>
     </Card>
+  );
+}
+
+function StepRow({ step, done, isNext }: { step: Step; done: boolean; isNext: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" align={isNext ? 'flex-start' : 'center'}>
+      {done ? (
+        <IconTile icon="checkmark" tone="green" />
+      ) : (
+        <IconTile icon={ICONS[step]} tone={isNext ? 'primary' : 'neutral'} />
+      )}
+      <Stack gap="none" grow>
+        <Text variant="lead" weight={isNext ? 'semibold' : 'regular'} tone={isNext ? 'text' : 'muted'}>
+          {t(`schedules.setUp.${step}.title`)}
+        </Text>
+        {isNext && (
+          <Text variant="small" tone="muted">
+            {t(`schedules.setUp.${step}.hint`)}
+          </Text>
+        )}
+      </Stack>
+    </Row>
   );
 }
 
@@ -103,6 +119,8 @@ function CleanerActions({ propertyId, ownerId }: { propertyId: string; ownerId: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setCleaners = useSetPropertyCleaners();
+  const backupCleanerIds =
+    useProperty(propertyId).data?.backupCleanerIds.filter((id) => id !== ownerId) ?? [];
   return (
     <Stack gap="xs">
       <Button
@@ -117,7 +135,7 @@ function CleanerActions({ propertyId, ownerId }: { propertyId: string; ownerId: 
         onPress={() =>
           setCleaners.mutate({
             params: { propertyId },
-            body: { defaultCleanerId: ownerId, backupCleanerIds: [] },
+            body: { defaultCleanerId: ownerId, backupCleanerIds },
           })
         }
       />

@@ -5,6 +5,7 @@ import { useDayCounts, useSchedule } from '@/api/schedules';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import type { DayCounts, ScheduleFilters } from '@/contract/schedules/shapes';
 import { shiftDay } from '@/contract/time';
+import { useSettled } from '@/utils/use-settled';
 
 import type { Period } from './use-period';
 
@@ -22,10 +23,11 @@ interface ScheduleView extends Listing {
 export function useScheduleView(
   organisationId: string,
   period: Period,
-  filters: ScheduleFilters,
+  typed: ScheduleFilters,
 ): ScheduleView {
   const { day, today, span, week } = period;
   const params = { organisationId };
+  const filters = { ...typed, search: useSettled(typed.search ?? '').trim() || undefined };
   const isFiltered = Object.values(filters).some(Boolean);
   const offline = !isFiltered;
   const counts = useDayCounts({ params, query: { ...filters, ...week } }, { offline });

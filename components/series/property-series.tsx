@@ -8,6 +8,7 @@ import { useFormat } from '@/utils/use-format';
 
 import { Button } from '../button';
 import { RowsCard } from '../card';
+import { dotted } from '../cleanings/words';
 import { ListRow } from '../list-row';
 import { Section } from '../section';
 import { useRecurrenceText } from './use-recurrence-text';
@@ -56,7 +57,7 @@ function SeriesRow({
       icon="repeat"
       tone="primary"
       title={useRecurrenceText().full(recurrence)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       onPress={() => navigation.navigate('EditSeries', { cleaningId: date.cleaningId })}
     />
   );

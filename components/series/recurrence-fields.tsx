@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_WEEKS_APART } from '@/contract/series/shapes';
 import { shiftDay } from '@/contract/time';
-import { useFormat } from '@/utils/use-format';
-import { WEEKDAYS } from '@/utils/weeks';
 
-import { Chip, ChipRow } from '../chip';
 import { DateField } from '../fields/date-time-fields';
 import { Field } from '../fields/field';
 import { PickerField } from '../fields/picker-field';
 import { StepperField } from '../fields/stepper-field';
 import { SwitchRow } from '../switch-row';
 import type { CleaningFormState } from './use-cleaning-form';
+import { WeekdayPicker } from './weekday-picker';
 
 type Props = Pick<CleaningFormState, 'form'>;
 
@@ -57,26 +55,12 @@ export function RecurrenceFields({ form, today }: Props & { today: string }): Re
 
 function WeeklyFields({ form: { control } }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { field, fieldState } = useController({ control, name: 'recurrence.weekdays' });
-  const chosen = new Set(field.value);
   const intervals = Array.from({ length: MAX_WEEKS_APART }, (_, index) => index + 1);
   return (
     <>
       <Field label={t('series.form.weekdays')} error={fieldState.error?.message}>
-        <ChipRow wrap>
-          {WEEKDAYS.map((weekday) => (
-            <Chip
-              key={weekday}
-              label={format.capitalise(format.weekdayName(weekday))}
-              aria-label={format.weekdayName(weekday, 'long')}
-              selected={chosen.has(weekday)}
-              onPress={() =>
-                field.onChange(WEEKDAYS.filter((other) => chosen.has(other) !== (other === weekday)))
-              }
-            />
-          ))}
-        </ChipRow>
+        <WeekdayPicker value={field.value} onChange={field.onChange} />
       </Field>
       <PickerField
         control={control}

@@ -11,7 +11,7 @@ export const askedDay = localTimeInput.shape.day;
 export const statusFilter = z.enum(['unassigned', 'unanswered', ...cleaningStatus.options]);
 
 export const scheduleFilters = z
-  .object({ search: text(100), propertyId: id, client: text(80), cleanerId: id, status: statusFilter })
+  .object({ search: text(200), propertyId: id, client: text(80), cleanerId: id, status: statusFilter })
   .partial();
 export type ScheduleFilters = z.infer<typeof scheduleFilters>;
 

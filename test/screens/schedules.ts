@@ -46,7 +46,7 @@ export const shots: Shot[] = [
     path: '/schedule',
     async steps({ page, t }) {
       await page.getByRole('button', { name: t('common.search') }).click();
-      await page.getByLabel(t('schedules.filters.search')).fill('sintra');
+      await page.getByLabel(t('schedules.filters.search')).fill('garden');
       await page.getByRole('button', { name: t('schedules.empty.showNext') }).waitFor();
     },
   },
