@@ -93,7 +93,9 @@ function About({ member }: { member: MemberDetail }): ReactElement {
               compact
               variant="tinted"
               label={t('teams.member.call')}
-              onPress={() => Linking.openURL(`tel:${member.phone}`)}
+              onPress={() =>
+                Linking.openURL(`tel:${member.phone}`).catch(() => toast(format.phone(member.phone)))
+              }
             />
           )
         }

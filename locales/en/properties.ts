@@ -47,7 +47,7 @@ export default {
     bathrooms: 'Bathrooms',
     workRooms: 'Work rooms',
     toilets: 'Toilets',
-    maxGuests: 'Most guests',
+    maxGuests: 'Max. guests',
     people: 'People',
     petsAllowed: 'Pets allowed',
     checkoutTime: 'Guests leave',

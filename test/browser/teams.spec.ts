@@ -35,17 +35,17 @@ test('a host invites a cleaner, who joins with one tap, and can remove them from
   const { owner, addProperty } = await aHost(backend);
   await addProperty();
   const cleanersPage = await open(
-    await backend.signIn({ phone: '+447400123456', name: 'Inês Carvalho', role: 'cleaner' }),
+    await backend.signIn({ phone: '+351934567812', name: 'Inês Carvalho', role: 'cleaner' }),
   );
   const page = await open(owner, '/team');
 
   await page.getByRole('button', { name: 'Invite a cleaner' }).tap();
   await expect(page.getByRole('switch', { name: 'Default cleaner of Harbour Loft' })).toBeChecked();
-  await page.getByRole('textbox', { name: 'Mobile number' }).fill('07400 123456');
+  await page.getByRole('textbox', { name: 'Mobile number' }).fill('934 567 812');
   await page.getByRole('button', { name: 'Send invitation' }).tap();
-  await expect(page.getByText('Invite +44 7400 123456?')).toBeVisible();
+  await expect(page.getByText('Invite +351 934 567 812?')).toBeVisible();
   await page.getByRole('button', { name: 'Yes, invite' }).tap();
-  await expect(page.getByRole('button', { name: /7400\s123456.*Invited/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /567\s812.*Invited/ })).toBeVisible();
 
   await cleanersPage.getByRole('button', { name: 'Join', exact: true }).tap();
   await page.getByRole('log', { name: 'Notifications' }).getByText('Inês Carvalho').tap();

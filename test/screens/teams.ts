@@ -6,13 +6,15 @@ import type { Shot } from './support/shot';
 
 /** Somebody with a firm of their own, who manages one host's flat and is invited by another. */
 async function aBusyFirm({ backend }: Company) {
-  const signUp = {
-    signIn: () => backend.signIn({ phone: newPhone(), name: 'Rita Lopes', role: 'organiser' }),
-  };
-  const { owner } = await aHost(signUp, {}, 'Bright Cleaning');
-  const host = await aHost(signUp, {}, 'Alfama Rooms');
+  const signUp = (name: string) => ({
+    signIn: () => backend.signIn({ phone: newPhone(), name, role: 'organiser' }),
+  });
+  const { owner } = await aHost(signUp('Rita Lopes'), {}, 'Bright Cleaning');
+  const host = await aHost(signUp('Tomás Reis'), {}, 'Alfama Rooms');
   await host.join(owner, 'manager', [(await host.addProperty()).id]);
-  await (await aHost(signUp, {}, 'Cascais Villas')).invite({ phone: owner.phone, role: 'manager' });
+  await (
+    await aHost(signUp('Clara Nunes'), {}, 'Cascais Villas')
+  ).invite({ phone: owner.phone, role: 'manager' });
   await host.invite({ phone: newPhone(), name: 'Joana' });
   return owner;
 }

@@ -39,7 +39,15 @@ function nearestCity(index: TownIndex, town: number): string | null {
   return nearest.city === town ? null : labelOf(index, nearest.city).name;
 }
 
-function describe(index: TownIndex, match: Match, language: Language): Town {
+function hasNamesake(index: TownIndex, town: number, matches: Match[]): boolean {
+  const shown = (each: number): string => {
+    const { name, region, country } = labelOf(index, each);
+    return [name, region, country].join();
+  };
+  return matches.some((other) => other.town !== town && shown(other.town) === shown(town));
+}
+
+function describe(index: TownIndex, match: Match, matches: Match[], language: Language): Town {
   const { name: ownName, region, country, timeZone } = labelOf(index, match.town);
   const { lat, lng } = positionOf(index, match.town);
   // Somebody who types all of "Lisboa" wants to read Lisboa, and not Lisbon.
@@ -48,7 +56,7 @@ function describe(index: TownIndex, match: Match, language: Language): Town {
     name,
     alsoCalled: name === ownName ? null : ownName,
     region: region || null,
-    near: nearestCity(index, match.town),
+    near: hasNamesake(index, match.town, matches) ? nearestCity(index, match.town) : null,
     country: countryName(country, language),
     lat: Number(lat.toFixed(4)),
     lng: Number(lng.toFixed(4)),
@@ -64,7 +72,7 @@ export async function suggestTowns(
   const index = await townIndex();
   for (const reading of readingsOf(typed)) {
     const matches = rankTowns(index, reading, whereabouts);
-    if (matches.length > 0) return matches.map((match) => describe(index, match, language));
+    if (matches.length > 0) return matches.map((match) => describe(index, match, matches, language));
   }
   return [];
 }

@@ -73,7 +73,7 @@ export async function invite(
   if (!invited) throw new Refusal(409, 'teams.alreadyInvited');
   if (role === 'manager') await storeScope(tx, invited.id, propertyIds);
   await deliver(tx, viewer, invited);
-  announceRights(tx, invited);
+  await announceRights(tx, invited);
   return invited;
 }
 
@@ -94,7 +94,7 @@ export async function announceJoining(tx: Transaction, joined: MembershipRow): P
     : [];
   const to = inviter && inviter.role !== 'cleaner' ? { membershipId: inviter.membershipId } : 'owners';
   await storeNotices(tx, [{ kind: 'memberJoined', to, organisationId, actorId: id }]);
-  announceRights(tx, joined);
+  await announceRights(tx, joined);
 }
 
 export async function acceptInvitation(

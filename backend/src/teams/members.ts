@@ -89,12 +89,16 @@ export async function forgetPerson(tx: Transaction, { userId, phone }: Viewer): 
 }
 
 /** Shows the organisers the change, and has the member's own apps connect again with their new rights. */
-export function announceRights(
+export async function announceRights(
   tx: Transaction,
-  { organisationId, userId }: Pick<MembershipRow, 'organisationId' | 'userId'>,
-): void {
+  { organisationId, userId, invitedPhone }: Pick<MembershipRow, 'organisationId' | 'userId' | 'invitedPhone'>,
+): Promise<void> {
+  // An invited number may have an account, whose app shows the invitation.
+  const invitees =
+    !userId && invitedPhone ? await tx.db.select().from(users).where(eq(users.phone, invitedPhone)) : [];
   tx.afterCommit(() => {
     tx.live.refresh({ organisationIds: [organisationId] }, ['team', 'properties', 'cleanings']);
+    tx.live.refresh({ userIds: invitees.map(({ id }) => id) }, ['organisations']);
     if (userId) tx.live.disconnect({ userIds: [userId] });
   });
 }

@@ -49,11 +49,11 @@ export async function ownOrganisation(tx: Transaction, viewer: Viewer, name?: st
     .onConflictDoNothing()
     .returning();
   if (created) {
-    const founder = { organisationId: created.id, userId };
+    const founder = { organisationId: created.id, userId, invitedPhone: null };
     await tx.db
       .insert(memberships)
       .values({ ...founder, role: 'owner', status: 'active', createdAt: tx.now });
-    announceRights(tx, founder);
+    await announceRights(tx, founder);
   }
   const [own] = await listOrganisations(tx, userId, eq(organisations.founderId, userId));
   return found(own);

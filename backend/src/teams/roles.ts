@@ -31,7 +31,7 @@ export async function changeRole(
       { kind: 'madeOwner', to: { membershipId }, organisationId: owner.organisationId, actorId: owner.id },
     ]);
   }
-  announceRights(tx, member);
+  await announceRights(tx, member);
 }
 
 /** The row stays, for the history and the reports that name it. */
@@ -49,6 +49,6 @@ export async function endMembership(tx: Transaction, membershipId: string): Prom
       .set({ founderId: null })
       .where(and(eq(organisations.id, member.organisationId), eq(organisations.founderId, member.userId)));
   }
-  announceRights(tx, member);
+  await announceRights(tx, member);
   return member;
 }

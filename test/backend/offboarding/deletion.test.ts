@@ -26,7 +26,6 @@ async function tablesHolding(text: string) {
 
 async function aFinishedJob() {
   const job = await aJob(backend);
-  backend.clock.set('2027-03-10T11:00:00Z');
   await doJob(backend, job.cleaner, job.cleaning.id);
   return job;
 }

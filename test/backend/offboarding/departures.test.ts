@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import * as calls from '@/contract/calls';
 import type { Person } from '@/dev/api-client';
+import { jobClient } from '@/dev/job-client';
 import { addCleaning, aJob, readCleaning, readOffer } from '@/test/support/cleanings';
 import { aHost } from '@/test/support/host';
-import { checkIn } from '@/test/support/job-runs';
 import { inboxOf } from '@/test/support/messages';
 import { backendForFile } from '@/test/support/shared-backend';
 import { connectSocket } from '@/test/support/socket';
@@ -48,7 +48,7 @@ describe('removing a member', () => {
     }
     backend.clock.set('2027-03-10T11:00:00Z');
     await cleaner.call(calls.readJobEntryCode, { params, body: { purpose: 'view' } });
-    await checkIn(cleaner, cleaning.id);
+    await jobClient(backend, cleaner, cleaning.id).checkIn(null);
 
     await remove(owner, cleaner);
 

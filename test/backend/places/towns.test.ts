@@ -51,6 +51,16 @@ describe('town suggestions', () => {
     expect((await suggest('cham'))[0].alsoCalled).toBeNull();
   });
 
+  it('tells towns of one name apart by the city that each is near', async () => {
+    const towns = await suggest('Neustadt, Germany');
+    const cities = towns
+      .filter(({ name, alsoCalled }) => name === 'Neustadt' && !alsoCalled)
+      .map(({ near }) => near);
+
+    expect(new Set(cities.filter(Boolean)).size).toBeGreaterThan(1);
+    expect((await suggest('Cascais'))[0].near).toBeNull();
+  });
+
   it('follows a country in any of the languages, or a state', async () => {
     expect((await suggest('Valencia, Spanien'))[0].country).toBe('Spain');
     expect((await suggest('Valencia, Venez'))[0].country).toBe('Venezuela');

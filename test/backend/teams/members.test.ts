@@ -98,7 +98,6 @@ describe('a cleaner’s work', () => {
     ] as const) {
       const { id } = await addCleaning(host.owner, place.id, { day });
       await accept(ines, id);
-      backend.clock.set(`${day}T11:00:00Z`);
       await doJob(backend, ines, id, { minutes });
     }
     const params = { membershipId: ines.membershipId };
