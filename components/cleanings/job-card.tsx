@@ -6,6 +6,7 @@ import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { Card } from '../card';
 import { Fact } from '../fact';
 import { Row } from '../layout';
+import { useRecurrenceText } from '../series/use-recurrence-text';
 import { CardFlags, CardHead } from './card-parts';
 import { dotted } from './words';
 
@@ -20,6 +21,9 @@ interface JobCardProps {
 
 export function JobCard({ job, showDay, clash, ...card }: JobCardProps): ReactElement {
   const { t } = useTranslation();
+  const recurrenceText = useRecurrenceText();
+  // Accepting a series agrees to all of its days, so its offer spells them out.
+  const onOffer = job.status === 'pending' && job.seriesOffer ? job.recurrence : null;
   return (
     <Card {...card}>
       <CardHead cleaning={job} showDay={showDay} />
@@ -29,8 +33,9 @@ export function JobCard({ job, showDay, clash, ...card }: JobCardProps): ReactEl
         ) : (
           <Fact icon="business-outline" label={dotted(job.organisation.name, job.property.town)} />
         )}
-        <CardFlags cleaning={job} />
+        <CardFlags cleaning={onOffer ? { ...job, recurrence: null } : job} />
       </Row>
+      {onOffer && <Fact icon="repeat" label={recurrenceText.full(onOffer)} />}
       {clash && <Fact icon="warning-outline" tone="red" label={t('cleanings.overlaps')} />}
     </Card>
   );

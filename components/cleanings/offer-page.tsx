@@ -14,6 +14,7 @@ import { useRecurrenceText } from '../series/use-recurrence-text';
 import { ChecklistPreview } from './checklist-preview';
 import { CleaningStrip } from './cleaning-strip';
 import { GuestRows } from './guest-rows';
+import { NoteRows } from './note-rows';
 import { OfferActions } from './offer-actions';
 import { DiaryNote, MarginNote } from './time-notes';
 import type { OnAnswer } from './use-answer';
@@ -90,7 +91,7 @@ function OfferNotes({ offer }: { offer: JobOffer }): ReactElement {
 
 function OfferFacts({ offer }: { offer: JobOffer }): ReactElement {
   const { t } = useTranslation();
-  const { bedrooms, bathrooms, note, cleanerNotes } = offer;
+  const { bedrooms, bathrooms } = offer;
   const size = dotted(
     bedrooms > 0 &&
       t(offer.property.kind === 'office' ? 'cleanings.offer.rooms' : 'cleanings.offer.bedrooms', {
@@ -104,14 +105,7 @@ function OfferFacts({ offer }: { offer: JobOffer }): ReactElement {
       {size ? <InfoRow icon="bed-outline" caption={t('cleanings.offer.size')} value={size} /> : null}
       <GuestRows cleaning={offer} />
       <ChecklistPreview offer={offer} />
-      {note ? <InfoRow icon="chatbox-outline" caption={t('cleanings.offer.note')} value={note} /> : null}
-      {cleanerNotes ? (
-        <InfoRow
-          icon="information-circle-outline"
-          caption={t('cleanings.offer.placeNotes')}
-          value={cleanerNotes}
-        />
-      ) : null}
+      <NoteRows note={offer.note} cleanerNotes={offer.cleanerNotes} />
     </Section>
   );
 }

@@ -13,8 +13,10 @@ export function nameOf(t: TFunction, colleague: Colleague | null): string {
   return colleague?.name ?? t('common.formerMember');
 }
 
+type Party = Pick<CleaningSummary, 'guests' | 'guestsEstimated' | 'pet' | 'baby'>;
+
 /** Who stayed: "6 guests · Pet". */
-export function partyOf(t: TFunction, { guests, guestsEstimated, pet, baby }: CleaningSummary): string {
+export function partyOf(t: TFunction, { guests, guestsEstimated, pet, baby }: Party): string {
   return dotted(
     guests > 0 && t(guestsEstimated ? 'cleanings.guestsAtMost' : 'cleanings.guestCount', { count: guests }),
     pet && t('cleanings.pet'),
