@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { CheckMark } from './check-mark';
 import { Divider } from './layout';
 import { radius, space, themed } from './theme';
 import { Touchable } from './touchable';
@@ -35,6 +36,11 @@ export function Card({ children, onPress, onLongPress, selected, footer, style }
         <View style={bodyStyle}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {selected !== undefined && (
+        <View style={styles.mark}>
+          <CheckMark checked={selected} />
+        </View>
+      )}
     </View>
   );
 }
@@ -65,6 +71,14 @@ const useStyles = themed(({ color }) =>
       borderColor: color.line,
     },
     selected: { borderColor: color.link, boxShadow: `0 0 0 1px ${color.link}` },
+    mark: {
+      position: 'absolute',
+      top: -6,
+      left: -6,
+      borderRadius: radius.round,
+      backgroundColor: color.surface,
+      pointerEvents: 'none',
+    },
     body: { padding: space.lg, gap: space.sm },
     aboveFooter: { paddingBottom: space.sm },
     footer: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },

@@ -21,7 +21,7 @@ interface PanelProps {
   /** Pinned under the title: a search field, say. */
   header?: ReactNode;
   footer?: ReactNode;
-  /** At full height and not scrolling, for a `List`. */
+  /** Not scrolling, for a `List`. With a `header` it takes the full height, so that a search does not move it. */
   fill?: boolean;
 }
 
@@ -73,10 +73,14 @@ function Panel({ title, subtitle, onClose, children, header, footer, fill }: Pan
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
-      style={[styles.panel, fill && styles.tall, { paddingBottom, transform: [{ translateY }] }]}
+      style={[
+        styles.panel,
+        fill && Boolean(header) && styles.tall,
+        { paddingBottom, transform: [{ translateY }] },
+      ]}
     >
-      <Row style={styles.titleBar}>
-        <Stack gap="xxs" grow>
+      <Row align="flex-start" style={styles.titleBar}>
+        <Stack gap="xxs" grow style={styles.titles}>
           <Text variant="cardTitle" role="heading">
             {title}
           </Text>
@@ -90,11 +94,10 @@ function Panel({ title, subtitle, onClose, children, header, footer, fill }: Pan
       </Row>
       {header ? <View style={styles.header}>{header}</View> : null}
       {fill ? (
-        <Stack gap="none" grow>
-          {children}
-        </Stack>
+        <View style={styles.list}>{children}</View>
       ) : (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
@@ -134,12 +137,13 @@ const useStyles = themed(({ color }) =>
       borderTopRightRadius: radius.sheet,
       backgroundColor: color.surface,
     },
+    list: { flexGrow: 1, flexShrink: 1, minHeight: 120 },
+    titles: { paddingVertical: 10 },
     tall: { height: '100%' },
     titleBar: {
       paddingLeft: space.xl,
       paddingRight: space.sm,
       paddingTop: space.md,
-      paddingBottom: space.xs,
     },
     header: { paddingHorizontal: space.xl, paddingVertical: space.sm, gap: space.sm },
     content: { padding: space.xl, paddingTop: space.sm, gap: space.lg },

@@ -7,6 +7,7 @@ import { useFormat } from '@/utils/use-format';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
+import { space } from './theme';
 
 export interface StepperRange {
   min?: number;
@@ -60,5 +61,5 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  value: { minWidth: 32, fontVariant: ['tabular-nums'] },
+  value: { minWidth: 32, paddingHorizontal: space.xs, fontVariant: ['tabular-nums'] },
 });

@@ -1,10 +1,11 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { parseISO } from 'date-fns/parseISO';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 import type { Language } from '@/contract/shapes';
-import { daysBetween, MINUTE, type Moment, shiftDay } from '@/contract/time';
+import { daysBetween, localDateTime, MINUTE, type Moment, shiftDay } from '@/contract/time';
 
 import { CONVENTIONS, type Conventions } from './conventions';
 
@@ -85,19 +86,35 @@ const CALENDAR_DAY = /^\d{4}-\d\d(-\d\d)?$/;
 const WEEKDAY_PATTERNS = { narrow: 'ccccc', short: 'ccc', long: 'cccc' };
 const A_SUNDAY = '2024-01-07';
 
-function onClock(when: Moment, timeZone: string | undefined): Date {
+/** What a clock there shows, as `2027-03-10T11:00`. */
+function onClock(when: Moment, timeZone: string | undefined): string {
   const zone = typeof when === 'string' && CALENDAR_DAY.test(when) ? 'UTC' : timeZone;
-  return zone ? new TZDate(new Date(when), zone) : new Date(when);
+  return zone ? localDateTime(when, zone) : format(when, "yyyy-MM-dd'T'HH:mm");
 }
+
+const isoDay: Writer = (when, timeZone) => onClock(when, timeZone).slice(0, 10);
+const time: Writer = (when, timeZone) => onClock(when, timeZone).slice(11);
+
+function minutesAheadOfUtc(at: Moment, timeZone: string | undefined): number {
+  return timeZone ? tzOffset(timeZone, new Date(at)) : -new Date(at).getTimezoneOffset();
+}
+
+const exactTime: Writer = (when, timeZone) => {
+  const seconds = new Date(when).toISOString().slice(17, 19);
+  const offset = minutesAheadOfUtc(when, timeZone);
+  return `${time(when, timeZone)}:${seconds} UTC${offset < 0 ? '-' : '+'}${time(Math.abs(offset) * MINUTE, 'UTC')}`;
+};
 
 function dateFormatter({ tag, dates: locale, patterns, words }: Conventions): DateFormatter {
   const writer =
     (pattern: string): Writer =>
     (when, timeZone) =>
-      format(onClock(when, timeZone), pattern, { locale });
-  const time = writer('HH:mm');
+      format(parseISO(isoDay(when, timeZone)), pattern, { locale });
+  const withTime =
+    (pattern: string, clock = time): Writer =>
+    (when, timeZone) =>
+      `${writer(pattern)(when, timeZone)}, ${clock(when, timeZone)}`;
   const dayMonth = writer(patterns.dayMonth);
-  const isoDay = writer('yyyy-MM-dd');
 
   const relativeDay: DateFormatter['relativeDay'] = (when, now, timeZone) => {
     const [day, today] = [isoDay(when, timeZone), isoDay(now, timeZone)];
@@ -126,11 +143,11 @@ function dateFormatter({ tag, dates: locale, patterns, words }: Conventions): Da
     date: writer(patterns.date),
     month: writer('LLLL'),
     monthYear: writer(patterns.monthYear),
-    shortDayTime: writer(`${patterns.shortDay}, HH:mm`),
-    dayTime: writer(`${patterns.day}, HH:mm`),
-    longDayTime: writer(`${patterns.longDay}, HH:mm`),
-    dateTime: writer(`${patterns.date}, HH:mm`),
-    timestamp: writer(`${patterns.date}, HH:mm:ss 'UTC'xxx`),
+    shortDayTime: withTime(patterns.shortDay),
+    dayTime: withTime(patterns.day),
+    longDayTime: withTime(patterns.longDay),
+    dateTime: withTime(patterns.date),
+    timestamp: withTime(patterns.date, exactTime),
     timeRange: (from, to, timeZone) => `${time(from, timeZone)} – ${time(to, timeZone)}`,
     dayRange: (from, to, timeZone) => `${dayMonth(from, timeZone)} – ${dayMonth(to, timeZone)}`,
     relativeDayTime: (when, now, timeZone) => `${relativeDay(when, now, timeZone)}, ${time(when, timeZone)}`,
@@ -141,7 +158,7 @@ function dateFormatter({ tag, dates: locale, patterns, words }: Conventions): Da
         : formatDistanceStrict(when, now, { locale, addSuffix: true, roundingMethod: 'floor' }),
     weekdayName: (weekday, width = 'short') => writer(WEEKDAY_PATTERNS[width])(shiftDay(A_SUNDAY, weekday)),
     foreignZone: (timeZone, at, readerZone) =>
-      tzOffset(timeZone, new Date(at)) === -onClock(new Date(at), readerZone).getTimezoneOffset()
+      minutesAheadOfUtc(at, timeZone) === minutesAheadOfUtc(at, readerZone)
         ? undefined
         : zoneName(timeZone, at),
   };

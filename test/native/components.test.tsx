@@ -2,7 +2,7 @@ import { afterEach, expect, jest, test } from '@jest/globals';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Modal, Platform } from 'react-native';
@@ -65,8 +65,9 @@ function MenuAndForm() {
   );
 }
 
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }, { timeout: 30_000 }));
+async function press(name: string | RegExp, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
 
 async function openForm() {
   render(<MenuAndForm />);
@@ -79,7 +80,9 @@ async function pickMoment(field: RegExp, moment: Date) {
   await press(field);
   const event = { nativeEvent: { timestamp: moment.getTime(), utcOffset: 0 } };
   if (Platform.OS === 'android') {
-    act(() => jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onValueChange?.(event, moment));
+    await act(async () =>
+      jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onValueChange?.(event, moment),
+    );
   } else {
     fireEvent(screen.UNSAFE_getByProps({ themeVariant: 'light' }), 'valueChange', event, moment);
     await press('Done');
@@ -112,13 +115,13 @@ test('the back button asks before a sheet’s text is lost, from inside that she
   const sheet = screen.UNSAFE_getByType(Modal);
   await act(async () => fireEvent.changeText(screen.getByLabelText('Amount'), '7'));
 
-  fireEvent(sheet, 'requestClose');
+  act(() => void sheet.props.onRequestClose());
   expect(await within(sheet).findAllByText('Discard your changes?')).toHaveLength(1);
   await press('Keep editing');
   expect(screen.getByDisplayValue('7')).toBeTruthy();
 
-  fireEvent(sheet, 'requestClose');
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Discard' })));
+  act(() => void sheet.props.onRequestClose());
+  await press('Discard');
   expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
 });
 

@@ -10,6 +10,7 @@ describe('dates', () => {
     expect(en.shortDayTime(MOMENT, 'Europe/Lisbon')).toBe('Wed 10, 11:00');
     expect(en.shortDayTime(MOMENT, 'Pacific/Auckland')).toBe('Thu 11, 00:00');
     expect(en.timestamp(MOMENT, 'Asia/Kolkata')).toBe('10 March 2027, 16:30:42 UTC+05:30');
+    expect(en.timestamp(MOMENT, 'America/St_Johns')).toBe('10 March 2027, 07:30:42 UTC-03:30');
   });
 
   test('a calendar day is the same in every zone', () => {
