@@ -33,16 +33,16 @@ const LABELLED_CODE =
 
 /** What an event's description says in labelled lines. Nothing else in it is kept. */
 export function readDescription(text: string): Pick<Entry, 'guests' | 'pet' | 'baby' | 'reservationCode'> {
+  /** NaN for a yes. */
   function count(pattern: RegExp): number {
     const [, labelled, listed] = pattern.exec(text) ?? [];
-    const number = Number(labelled ?? listed ?? 0);
-    return Number.isNaN(number) ? 1 : number;
+    return Number(labelled ?? listed ?? 0);
   }
-  const adults = count(ADULTS);
+  const [guests = 0, adults = 0, children = 0] = [GUESTS, ADULTS, CHILDREN].map((label) => count(label) || 0);
   return {
-    guests: Math.max(count(GUESTS), adults && adults + count(CHILDREN)) || null,
-    pet: count(PETS) > 0,
-    baby: count(INFANTS) > 0,
+    guests: Math.max(guests, adults && adults + children) || null,
+    pet: count(PETS) !== 0,
+    baby: count(INFANTS) !== 0,
     reservationCode: (CODE_IN_LINK.exec(text) ?? LABELLED_CODE.exec(text))?.[1] ?? null,
   };
 }
