@@ -13,6 +13,7 @@ import { useOpenNotice } from '@/components/notices/use-open-notice';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { Notice } from '@/contract/notices/shapes';
+import { after, HOUR } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
 
@@ -28,12 +29,15 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
   const open = useOpenNotice();
   const openSettings = (): void => navigation.navigate('NotificationSettings');
 
+  const arrivalOf = ({ createdAt }: Notice): string =>
+    after(createdAt, HOUR) > now ? format.capitalise(format.ago(createdAt, now)) : format.time(createdAt);
+
   const card = (notice: Notice): ReactElement => (
     <Card onPress={() => open(notice)}>
       <NoticeSummary
         notice={notice}
         mostLines={3}
-        caption={format.capitalise(format.ago(notice.createdAt, now))}
+        caption={arrivalOf(notice)}
         trailing={
           !notice.read && <Icon name="ellipse" size={12} tone="link" label={t('notices.inbox.unread')} />
         }

@@ -28,7 +28,7 @@ export default {
     accepted_one: '{{person}} hat den Auftrag angenommen',
     accepted_other: '{{person}} hat {{count}} Aufträge angenommen',
     finished: '{{person}} ist fertig: Das Objekt ist bereit',
-    addendum: 'Arbeit von {{person}} kam später an und wurde im Bericht ergänzt',
+    addendum: 'Arbeit von {{person}} kam später an und bleibt als Nachtrag erhalten',
     declined_one: '{{person}} hat den Auftrag abgelehnt',
     declined_other: '{{person}} hat {{count}} Aufträge abgelehnt',
     handedBack_one: '{{person}} hat den Auftrag zurückgegeben',

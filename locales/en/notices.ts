@@ -28,7 +28,7 @@ export default {
     accepted_one: '{{person}} accepted the job',
     accepted_other: '{{person}} accepted {{count}} jobs',
     finished: '{{person}} has finished: the place is ready',
-    addendum: 'Work by {{person}} arrived late and was added to the report',
+    addendum: 'Work by {{person}} arrived late and is kept as an addendum',
     declined_one: '{{person}} declined the job',
     declined_other: '{{person}} declined {{count}} jobs',
     handedBack_one: '{{person}} handed the job back',

@@ -28,7 +28,7 @@ export default {
     accepted_one: '{{person}} aceptó el trabajo',
     accepted_other: '{{person}} aceptó {{count}} trabajos',
     finished: '{{person}} ha terminado: todo está listo',
-    addendum: 'El trabajo de {{person}} llegó tarde y se añadió al informe',
+    addendum: 'El trabajo de {{person}} llegó tarde y se guarda como anexo',
     declined_one: '{{person}} rechazó el trabajo',
     declined_other: '{{person}} rechazó {{count}} trabajos',
     handedBack_one: '{{person}} devolvió el trabajo',

@@ -28,7 +28,7 @@ export default {
     accepted_one: '{{person}} a accepté la mission',
     accepted_other: '{{person}} a accepté {{count}} missions',
     finished: '{{person}} a terminé : le logement est prêt',
-    addendum: 'Le travail de {{person}}, reçu après coup, a été ajouté au rapport',
+    addendum: 'Le travail de {{person}}, reçu après coup, est conservé en annexe',
     declined_one: '{{person}} a refusé la mission',
     declined_other: '{{person}} a refusé {{count}} missions',
     handedBack_one: '{{person}} a rendu la mission',

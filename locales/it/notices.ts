@@ -28,7 +28,7 @@ export default {
     accepted_one: '{{person}} ha accettato il lavoro',
     accepted_other: '{{person}} ha accettato {{count}} lavori',
     finished: '{{person}} ha finito: è tutto pronto',
-    addendum: 'Il lavoro di {{person}} è arrivato tardi ed è stato aggiunto al rapporto',
+    addendum: 'Il lavoro di {{person}} è arrivato tardi ed è conservato come integrazione',
     declined_one: '{{person}} ha rifiutato il lavoro',
     declined_other: '{{person}} ha rifiutato {{count}} lavori',
     handedBack_one: '{{person}} ha rinunciato al lavoro',

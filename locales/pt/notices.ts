@@ -28,7 +28,7 @@ export default {
     accepted_one: '{{person}} aceitou o serviço',
     accepted_other: '{{person}} aceitou {{count}} serviços',
     finished: '{{person}} terminou: está tudo pronto',
-    addendum: 'O trabalho de {{person}} chegou tarde e foi anexado ao relatório',
+    addendum: 'O trabalho de {{person}} chegou tarde e fica guardado como adenda',
     declined_one: '{{person}} recusou o serviço',
     declined_other: '{{person}} recusou {{count}} serviços',
     handedBack_one: '{{person}} devolveu o serviço',

@@ -6,7 +6,7 @@ import { type NoticeWords, wordNotice } from '@/locales/notice-words';
 import { translatorFor } from '@/locales/translator';
 
 import type { UserRow } from '../database/schema/accounts';
-import type { NoticeRow } from '../database/schema/notices';
+import { mergeNotices } from '../notices/merge';
 import { presentNotices } from '../notices/present';
 import type { Context } from '../platform/context';
 import { makeOfferLink } from './offer-links';
@@ -21,21 +21,6 @@ export interface Letter {
   answers: boolean;
 }
 
-/** Notices of one kind from several transactions read as one: "12 new jobs". */
-function summarise(ctx: Context, rows: NoticeRow[]): Promise<Notice[]> {
-  const merged = new Map<string, NoticeRow>();
-  for (const row of rows) {
-    const key = [row.kind, row.organisationId, row.personId].join();
-    const notice = merged.get(key) ?? { ...row, subjects: [] };
-    for (const subject of row.subjects) notice.subjects.push(subject);
-    merged.set(key, notice);
-  }
-  for (const { subjects } of merged.values()) {
-    subjects.sort(({ start: one = '' }, { start: other = '' }) => one.localeCompare(other));
-  }
-  return presentNotices(ctx, [...merged.values()]);
-}
-
 /** A tab depends on the role and organisation that the app was left in, so the way there is through the inbox. */
 function pathTo([first, second]: Notice[]): string {
   const destination = first && !second && destinationOf(first);
@@ -47,7 +32,7 @@ export async function writeLetter(
   { id, language }: UserRow,
   told: CurrentNotice[],
 ): Promise<Letter> {
-  const summary = await summarise(ctx, told);
+  const summary = await presentNotices(ctx, mergeNotices(told));
   const answerPath = await makeOfferLink(ctx, id, told);
   const path = answerPath ?? pathTo(summary);
   return { language, notices: summary, link: ctx.settings.PUBLIC_URL + path, answers: Boolean(answerPath) };

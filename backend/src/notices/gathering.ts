@@ -2,24 +2,26 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, isNotNull } from 'drizzle-orm';
 
-import { MINUTE } from '@/contract/time';
-
 import { notices } from '../database/schema/notices';
 import type { Context } from '../platform/context';
-import { enqueue } from '../platform/jobs';
-import { composeMessagesJob } from './jobs';
-import { distinct } from './people';
+import { transact, type Transaction } from '../platform/transaction';
+import { mergeNotices } from './merge';
+import { type Gathering, insertNotices } from './store';
 
-/** After this long the notices go out anyway, since the process that held them may have died. */
-export const LONGEST_GATHERING = 3 * MINUTE;
-
-export interface Gathering {
-  gatheringId?: string;
+/** Stores what was held back again, as if one transaction had caused it all. */
+async function release(tx: Transaction, gatheringId: string): Promise<void> {
+  const held = await tx.db
+    .delete(notices)
+    .where(and(isNotNull(notices.dueAt), eq(notices.gatheringId, gatheringId)))
+    .returning();
+  const rows = mergeNotices(held.sort((one, other) => one.serial - other.serial));
+  await insertNotices(tx, rows);
+  tx.afterCommit(() => tx.live.refresh({ userIds: rows.map(({ userId }) => userId) }, ['notices']));
 }
 
 /**
  * For an action of several transactions, such as a sync of many properties. What `work` stores through the
- * context that it is given reaches the inbox at once, and goes out as one message a person when it ends.
+ * context that it is given reaches the inbox at once, and becomes one message a person when it ends.
  */
 export async function gatherMessages<Result>(
   ctx: Context & Gathering,
@@ -30,12 +32,6 @@ export async function gatherMessages<Result>(
   try {
     return await work(gathering);
   } finally {
-    const released = await ctx.db
-      .update(notices)
-      .set({ gatheringId: null, dueAt: ctx.clock.now() })
-      .where(and(isNotNull(notices.dueAt), eq(notices.gatheringId, gathering.gatheringId)))
-      .returning({ userId: notices.userId });
-    const userIds = distinct(released.map(({ userId }) => userId));
-    if (userIds.length > 0) await enqueue(ctx, composeMessagesJob, [{ payload: { userIds } }]);
+    await transact(ctx, (tx) => release(tx, gathering.gatheringId));
   }
 }

@@ -6,6 +6,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { outbox } from '@/backend/src/database/schema/notices';
 import { composeMessages } from '@/backend/src/delivery/compose';
 import { sendMessage } from '@/backend/src/delivery/send';
+import { gatherMessages } from '@/backend/src/notices/gathering';
 import { smtpSender } from '@/backend/src/services/mail';
 import { smsByMail } from '@/backend/src/services/sms';
 import * as calls from '@/contract/calls';
@@ -16,7 +17,7 @@ import { startInbox } from '@/dev/inbox';
 import { freePort, LOOPBACK } from '@/dev/loopback';
 import { newPhone } from '@/test/support/backend';
 import { startBackendProcess } from '@/test/support/backend-process';
-import { aStaffedFlat, inboxOf } from '@/test/support/messages';
+import { aStaffedFlat, inboxOf, tell } from '@/test/support/messages';
 import { backendForFile } from '@/test/support/shared-backend';
 
 const backend = await backendForFile();
@@ -128,6 +129,22 @@ describe('with more than one process', () => {
     await backend.runJobs();
     expect(texts()).toEqual([]);
 
+    await passMinutes(1);
+    expect(texts()).toHaveLength(1);
+  });
+
+  it('delivers what a sync was holding back when it stopped short', async () => {
+    const { cleaner, texts } = await aStaffedFlat(backend);
+    await gatherMessages(backend.ctx, async (ctx) => {
+      await tell(
+        { ...backend, ctx },
+        { kind: 'organisationClosed', to: { userId: cleaner.id }, label: 'Brilho' },
+      );
+      await passMinutes(2);
+      expect(texts()).toEqual([]);
+      await passMinutes(1);
+      expect(texts()).toHaveLength(1);
+    });
     await passMinutes(1);
     expect(texts()).toHaveLength(1);
   });

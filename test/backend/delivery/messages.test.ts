@@ -61,6 +61,7 @@ describe('one message a person', () => {
     await backend.runJobs();
 
     expect(texts()).toEqual([expect.stringContaining('3 new jobs')]);
+    expect(await inboxOf(cleaner)).toMatchObject([{ kind: 'offered', count: 3 }, { kind: 'invited' }]);
   });
 
   it('gathers reminders that are due together', async () => {
