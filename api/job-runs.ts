@@ -1,4 +1,4 @@
-import { replaceEqualDeep, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hashKey, replaceEqualDeep, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import * as calls from '@/contract/calls';
 import type { Job } from '@/contract/job-runs/shapes';
@@ -33,6 +33,17 @@ export function updateJob(cleaningId: string, revision: number, change: (job: Jo
   );
 }
 
+/** A job that is past, or is no longer the user's, leaves the phone. */
+function saveOnly(jobs: readonly Job[]): void {
+  const ahead = new Set(jobs.map(({ id }) => hashKey(jobKey(id))));
+  queryClient.removeQueries({
+    queryKey: [calls.getJob.path],
+    type: 'inactive',
+    predicate: ({ queryHash }) => !ahead.has(queryHash),
+  });
+  for (const job of jobs) queryClient.setQueryData(jobKey(job.id), job);
+}
+
 /** The user's coming jobs. Each is saved as `useJob` reads it, so that it opens without signal. */
 export function useJobsAhead(): UseQueryResult<Job[]> {
   return useQuery({
@@ -40,7 +51,7 @@ export function useJobsAhead(): UseQueryResult<Job[]> {
     async queryFn({ signal }) {
       // Signing out aborts the call, so that its reply cannot reach the next user's cache.
       const jobs = await request(calls.listJobsAhead, {}, { signal });
-      for (const job of jobs) queryClient.setQueryData(jobKey(job.id), job);
+      saveOnly(jobs);
       return jobs;
     },
   });

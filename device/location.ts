@@ -7,26 +7,26 @@ const GIVE_UP_AFTER = 10_000;
 // A browser would otherwise answer with the first position that it ever found. Phones ignore `maximumAge`.
 const FRESH_AND_EXACT = { accuracy: Location.Accuracy.High, maximumAge: 0 };
 
-export type Whereabouts =
+type Whereabouts =
   { position: Position; problem?: undefined } | { position: null; problem: 'denied' | 'unavailable' };
 
-const UNAVAILABLE: Whereabouts = { position: null, problem: 'unavailable' };
-
-async function askThePhone(): Promise<Whereabouts> {
-  const { status } = await Location.requestForegroundPermissionsAsync();
-  if (status !== Location.PermissionStatus.GRANTED) return { position: null, problem: 'denied' };
-  const { coords } = await Location.getCurrentPositionAsync(FRESH_AND_EXACT);
-  return { position: { lat: coords.latitude, lng: coords.longitude } };
+function inTime<Answer>(question: Promise<Answer>): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('No answer came in time.')), GIVE_UP_AFTER);
+    void question.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
-/** Where the phone is now, or why that is not known. It asks for permission, and answers within ten seconds. */
-export function locate(): Promise<Whereabouts> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(UNAVAILABLE), GIVE_UP_AFTER);
-    void askThePhone()
-      .then(resolve, () => resolve(UNAVAILABLE))
-      .finally(() => clearTimeout(timer));
-  });
+/** Where the phone is now, or why that is not known. The user's permission and the fix each get ten seconds. */
+export async function locate(): Promise<Whereabouts> {
+  try {
+    const { status } = await inTime(Location.requestForegroundPermissionsAsync());
+    if (status !== Location.PermissionStatus.GRANTED) return { position: null, problem: 'denied' };
+    const { coords } = await inTime(Location.getCurrentPositionAsync(FRESH_AND_EXACT));
+    return { position: { lat: coords.latitude, lng: coords.longitude } };
+  } catch {
+    return { position: null, problem: 'unavailable' };
+  }
 }
 
 /** Where the phone is, if the user has already allowed that to be known. It never asks. */

@@ -2,7 +2,7 @@
 
 import { onlineManager } from '@tanstack/react-query';
 
-import { request, send } from '@/api/client';
+import { request } from '@/api/client';
 import { hasStatus } from '@/api/errors';
 import * as calls from '@/contract/calls';
 import { givesEntryCode } from '@/contract/job-runs/rules';
@@ -18,7 +18,7 @@ const COPIES_KEY = 'entry-codes';
 const PATIENCE = 3000;
 const LONGEST_DAY = DAY + HOUR;
 
-export interface ShownCode {
+interface ShownCode {
   code: string | null;
   /** The end of the job's day, on the phone's clock. */
   expiresAt: number;
@@ -61,22 +61,38 @@ export async function eraseCopy(cleaningId: string): Promise<void> {
   await changeCopies((copies) => copies.filter((copy) => copy.cleaningId !== cleaningId));
 }
 
-const beingFetched = new Set<string>();
+async function readCode(
+  cleaningId: string,
+  purpose: 'view' | 'offlineCopy',
+  config?: { timeout: number },
+): Promise<ShownCode> {
+  const askedAt = Date.now();
+  const { code, validForMs } = await request(
+    calls.readJobEntryCode,
+    { params: { cleaningId }, body: { purpose } },
+    config,
+  );
+  return { code, expiresAt: askedAt + validForMs };
+}
 
-async function fetchCopy(userId: string, { id: cleaningId, entryCodeSetAt: setAt }: Job): Promise<void> {
-  beingFetched.add(cleaningId);
+/** Every fetch is a line in the owner's log, so none is repeated, even if the keychain fails to keep it. */
+const fetched = new Set<string>();
+
+async function fetchCopy(
+  userId: string,
+  { id: cleaningId, version, entryCodeSetAt: setAt }: Job,
+): Promise<void> {
+  const occasion = [useSession.getState().token, cleaningId, version, setAt].join();
+  if (fetched.has(occasion)) return;
+  fetched.add(occasion);
   try {
-    const askedAt = Date.now();
-    const { code, validForMs } = await send(calls.readJobEntryCode, {
-      params: { cleaningId },
-      body: { purpose: 'offlineCopy' },
-    });
+    const code = await readCode(cleaningId, 'offlineCopy');
     await changeCopies((copies) => [
-      ...copies,
-      { userId, cleaningId, setAt, code, expiresAt: askedAt + validForMs },
+      ...copies.filter((copy) => copy.cleaningId !== cleaningId),
+      { ...code, userId, cleaningId, setAt },
     ]);
-  } finally {
-    beingFetched.delete(cleaningId);
+  } catch {
+    fetched.delete(occasion);
   }
 }
 
@@ -90,18 +106,15 @@ export async function keepCopiesFor(userId: string, jobs: readonly Job[]): Promi
 
   const missing = today
     .filter(({ status }) => status === 'accepted' || status === 'in_progress')
-    .filter((job) => !beingFetched.has(job.id) && !kept.some((copy) => isFor(copy, job)));
-  await Promise.allSettled(missing.map((job) => fetchCopy(userId, job)));
+    .filter((job) => !kept.some((copy) => isFor(copy, job)));
+  await Promise.all(missing.map((job) => fetchCopy(userId, job)));
 }
 
 /** Reads a job's code in order to show it: from the server, or else from the copy. Either way it is logged. */
 export async function viewEntryCode(cleaningId: string): Promise<ShownCode> {
   const copy = (await changeCopies()).find((kept) => kept.cleaningId === cleaningId);
   try {
-    const askedAt = Date.now();
-    const input = { params: { cleaningId }, body: { purpose: 'view' } };
-    const { code, validForMs } = await request(calls.readJobEntryCode, input, copy && { timeout: PATIENCE });
-    return { code, expiresAt: askedAt + validForMs };
+    return await readCode(cleaningId, 'view', copy && { timeout: PATIENCE });
   } catch (error) {
     const refused = hasStatus(error, 401, 403, 404);
     if (refused) await eraseCopy(cleaningId);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasStatus } from '@/api/errors';
@@ -12,6 +12,7 @@ import { SafetyStrip } from '@/components/job-runs/sending-state';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { Job } from '@/contract/job-runs/shapes';
+import { eraseCopy } from '@/store/entry-code-copies';
 import { useWithUnsent } from '@/store/job-queue/hooks';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -21,6 +22,12 @@ export function JobRunScreen({ route }: ScreenProps<'JobRun'>): ReactElement {
   const { cleaningId } = route.params;
   const { data, error, fetchStatus, refetch } = useJob({ params: { cleaningId } });
   const job = useWithUnsent(data);
+  const lost = hasStatus(error, 403, 404);
+  const cancelled = data?.status === 'cancelled';
+
+  useEffect(() => {
+    if (lost || cancelled) void eraseCopy(cleaningId);
+  }, [lost, cancelled, cleaningId]);
 
   function stageOf(shown: Job): ReactElement {
     if (shown.status === 'in_progress') return <JobWork key={shown.id} job={shown} />;
@@ -38,7 +45,7 @@ export function JobRunScreen({ route }: ScreenProps<'JobRun'>): ReactElement {
       strip={<SafetyStrip />}
       layout="fill"
     >
-      {hasStatus(error, 403, 404) ? (
+      {lost ? (
         <LostJob cleaningId={cleaningId} />
       ) : (
         <QueryState query={{ data: job, error, fetchStatus, refetch }}>{stageOf}</QueryState>

@@ -38,7 +38,7 @@ export function EntryCode({ job }: { job: Job }): ReactElement {
   if (!data) {
     const problem = error && (isUnreachable(error) ? t('jobRuns.code.needsSignal') : errorSentence(t, error));
     return (
-      <Row justify="space-between">
+      <Row justify="space-between" style={!problem && styles.waiting}>
         <Fact icon="key-outline" label={problem ?? t('jobRuns.code.logged')} />
         <IconButton icon="refresh" label={t('common.retry')} loading={isFetching} onPress={refetch} />
       </Row>
@@ -56,6 +56,8 @@ export function EntryCode({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 44, alignContent: 'center', rowGap: 0 },
+  row: { minHeight: 24, rowGap: 0 },
+  // The button's target reaches into the card's padding, so the code's arrival moves nothing.
+  waiting: { marginVertical: -10 },
   digits: { fontSize: 20, letterSpacing: 2, fontVariant: ['tabular-nums'] },
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Media } from '@/contract/media/shapes';
 import { keptFileUri } from '@/device/kept-files';
-import { useUploadProgress } from '@/store/job-queue/deliver';
 import type { QueuedUpload } from '@/store/job-queue/entries';
+import { useUploadProgress } from '@/store/job-queue/upload-progress';
 import { useFormat } from '@/utils/use-format';
 
 import { Row, Stack } from '../layout';

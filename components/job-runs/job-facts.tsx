@@ -10,6 +10,7 @@ import { mapLink } from '@/device/map-app';
 import { useFormat } from '@/utils/use-format';
 
 import { GuestRows } from '../cleanings/guest-rows';
+import { NoteRows } from '../cleanings/note-rows';
 import { addressOf } from '../cleanings/words';
 import { IconButton } from '../icon-button';
 import { InfoRow } from '../info-row';
@@ -32,7 +33,7 @@ export function JobFacts({ job }: { job: Job }): ReactElement {
     Linking.openURL(link).catch(() => toast(t('jobRuns.facts.cannotOpen'), { error: true }));
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <InfoRow
         icon="location-outline"
         caption={
@@ -68,14 +69,7 @@ export function JobFacts({ job }: { job: Job }): ReactElement {
         />
       )}
       <GuestRows cleaning={job} />
-      {note ? <InfoRow icon="chatbox-outline" caption={t('cleanings.offer.note')} value={note} /> : null}
-      {cleanerNotes ? (
-        <InfoRow
-          icon="information-circle-outline"
-          caption={t('cleanings.offer.placeNotes')}
-          value={cleanerNotes}
-        />
-      ) : null}
+      <NoteRows note={note} cleanerNotes={cleanerNotes} />
     </Stack>
   );
 }

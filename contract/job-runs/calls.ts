@@ -14,7 +14,7 @@ export const getJob = defineCall({
   summary: 'Read a job with its checklist and all that has been recorded, as its cleaner',
   params,
   response: jobShape,
-  topics: ['cleanings', 'properties', 'checklists', 'supplies'],
+  topics: ['cleanings', 'properties', 'checklists', 'supplies', 'entry-codes'],
 });
 
 export const listJobsAhead = defineCall({

@@ -1,5 +1,3 @@
-import { create } from 'zustand';
-
 import { refreshTopics } from '@/api/cache';
 import { request, upload } from '@/api/client';
 import { ApiError } from '@/api/errors';
@@ -20,13 +18,11 @@ import {
   withUploaded,
 } from './entries';
 import { changeQueue } from './queue';
+import { watchUpload } from './upload-progress';
 
 /** Signed out, timed out, too many requests: the same request may well succeed later. */
 const PASSING_STATUSES = [401, 408, 429];
 const TOO_LARGE = 413;
-
-/** The share sent so far of each upload that is under way, by its id. */
-export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
 
 const refusal = (code: RefusalCode, values = {}): RefusalBody => ({ code, values, message: '' });
 
@@ -64,11 +60,10 @@ async function sendUpload(entry: QueuedUpload, signal: AbortSignal): Promise<voi
   const form = await keptFileForm(file.name);
   if (!form) throw new ApiError(410, refusal('media.gone'));
 
-  const { media, late, revision } = await upload(
-    calls.uploadJobMedia,
-    { params: { cleaningId, mediaId: id }, query: { step, taskId: taskId ?? undefined } },
-    { form, signal, onProgress: (share) => useUploadProgress.setState({ [id]: share }) },
-  ).finally(() => useUploadProgress.setState({ [id]: undefined }));
+  const input = { params: { cleaningId, mediaId: id }, query: { step, taskId: taskId ?? undefined } };
+  const { media, late, revision } = await watchUpload(id, signal, (watching) =>
+    upload(calls.uploadJobMedia, input, { form, ...watching }),
+  );
 
   if (late) void refreshTopics(calls.getJob.topics);
   else updateJob(cleaningId, revision, (job) => withMedia(job, media));

@@ -70,3 +70,8 @@ export async function discardEntry(entry: Entry): Promise<void> {
 export function countUnsentWork(): number {
   return useJobQueue.getState().entries.filter(isWork).length;
 }
+
+/** For a deleted account, whose work can never be sent. */
+export async function discardQueue(): Promise<void> {
+  await Promise.all(useJobQueue.getState().entries.map(discardEntry));
+}

@@ -1,7 +1,10 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 
 import sharp from 'sharp';
 
+import { pathOf } from '@/contract/call';
 import * as calls from '@/contract/calls';
 import type { WorkOf } from '@/contract/job-runs/actions';
 import { restockCounters } from '@/contract/job-runs/rules';
@@ -40,6 +43,25 @@ export function aVideo(bytes = 10_000) {
 }
 
 export const sha256 = (content: Buffer) => createHash('sha256').update(content).digest('hex');
+
+/** An upload that states no length, and whose file is written to `sending` piece by piece. */
+export function startUpload({ url }: { url: string }, cleaner: Person, cleaningId: string) {
+  const sending = request(
+    `${url}${pathOf(calls.uploadJobMedia, { cleaningId, mediaId: randomUUID() })}?step=extra`,
+    {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${cleaner.token}`,
+        'content-type': 'multipart/form-data; boundary=edge',
+      },
+    },
+  );
+  const reply = new Promise((resolve) =>
+    sending.on('response', (body) => resolve(json(body))).on('error', resolve),
+  );
+  sending.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="shot.jpg"\r\n\r\n');
+  return { sending, reply, end: () => sending.end('\r\n--edge--\r\n') };
+}
 
 export const finish = (
   job: JobClient,

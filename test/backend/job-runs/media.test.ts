@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { request } from 'node:http';
 import { join } from 'node:path';
-import { json } from 'node:stream/consumers';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
 
-import { pathOf } from '@/contract/call';
 import * as calls from '@/contract/calls';
 import { MEGABYTE } from '@/contract/media/shapes';
 import { HOUR, MINUTE } from '@/contract/time';
 
 import { START } from '../../support/backend';
-import { aJobToday, aPhoto, aVideo, sha256 } from '../../support/job-runs';
+import { aJobToday, aPhoto, aVideo, sha256, startUpload } from '../../support/job-runs';
 import { backendForFile } from '../../support/shared-backend';
 
 const backend = await backendForFile();
@@ -22,6 +19,11 @@ const backend = await backendForFile();
 const download = (path: string, range?: string) =>
   fetch(backend.url + path, { headers: range ? { range } : {} });
 const bytesOf = async (reply: Response) => Buffer.from(await reply.arrayBuffer());
+async function statusOf(path: string, range?: string) {
+  const reply = await download(path, range);
+  await bytesOf(reply);
+  return reply.status;
+}
 const padded = (content: Buffer, bytes: number) => Buffer.concat([content], bytes);
 
 async function checkedIn() {
@@ -34,24 +36,7 @@ async function checkedIn() {
     const entries = await readdir(folder, { recursive: true, withFileTypes: true }).catch(() => []);
     return entries.filter((entry) => entry.isFile()).length;
   }
-
-  /** An upload that states no length and is sent piece by piece. */
-  function startUpload() {
-    const path = pathOf(calls.uploadJobMedia, { ...params, mediaId: randomUUID() });
-    const sending = request(`${backend.url}${path}?step=extra`, {
-      method: 'POST',
-      headers: {
-        authorization: `Bearer ${cleaner.token}`,
-        'content-type': 'multipart/form-data; boundary=edge',
-      },
-    });
-    const reply = new Promise((resolve) =>
-      sending.on('response', (body) => resolve(json(body))).on('error', resolve),
-    );
-    sending.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="shot.jpg"\r\n\r\n');
-    return { sending, reply, end: () => sending.end('\r\n--edge--\r\n') };
-  }
-  return { ...setting, storedFiles, startUpload };
+  return { ...setting, storedFiles, startUpload: () => startUpload(backend, cleaner, params.cleaningId) };
 }
 
 describe('an upload', () => {
@@ -183,18 +168,18 @@ describe('a signed address', () => {
       ]);
       expect(await bytesOf(reply)).toEqual(video.subarray(start, end + 1));
     }
-    expect((await download(path, 'bytes=10000-')).status).toBe(416);
+    expect(await statusOf(path, 'bytes=10000-')).toBe(416);
   });
 
   test('works for half an hour at least and an hour at most, and for its own file only', async () => {
     const { path, thumbnailPath } = (await (await checkedIn()).job.upload(await aPhoto())).media;
     const mixed = path.replace(/signature=.*/, thumbnailPath.match(/signature=.*/)[0]);
-    expect((await download(mixed)).status).toBe(403);
+    expect(await statusOf(mixed)).toBe(403);
 
     backend.clock.advance(HOUR / 2);
-    expect((await download(path)).status).toBe(200);
+    expect(await statusOf(path)).toBe(200);
     backend.clock.advance(HOUR / 2);
-    expect((await download(path)).status).toBe(403);
+    expect(await statusOf(path)).toBe(403);
   });
 
   test('ends with the membership that it was given to', async () => {
@@ -202,7 +187,7 @@ describe('a signed address', () => {
     const { media } = await job.upload(await aPhoto());
     await owner.call(calls.removeMember, { params: { membershipId: cleaner.membershipId } });
 
-    expect((await download(media.path)).status).toBe(403);
-    expect((await download((await progress()).media[0].path)).status).toBe(200);
+    expect(await statusOf(media.path)).toBe(403);
+    expect(await statusOf((await progress()).media[0].path)).toBe(200);
   });
 });
