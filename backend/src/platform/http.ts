@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from 'node:timers';
+
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
@@ -77,6 +79,15 @@ function logRequests(server: FastifyInstance, { log }: Context): void {
   });
 }
 
+/** A connection that is busy when shutdown begins would otherwise be kept alive, and waited for. */
+function dropConnectionsWhenClosing(server: FastifyInstance): void {
+  server.addHook('preClose', (done) => {
+    const dropping = setInterval(() => server.server.closeIdleConnections(), 50).unref();
+    server.server.once('close', () => clearInterval(dropping));
+    done();
+  });
+}
+
 function addOperatorRoutes(server: FastifyInstance, { pool }: Context): void {
   server.get(`${API_PREFIX}/health`, { schema: { summary: 'Answer while the process runs' } }, () => ({
     ok: true,
@@ -108,6 +119,7 @@ export async function buildHttpServer(
   server.setSerializerCompiler(serializerCompiler);
   server.decorateRequest('viewer', null);
   logRequests(server, ctx);
+  dropConnectionsWhenClosing(server);
 
   await server.register(fastifyHelmet, securityHeaders);
   // Calls carry a bearer token and no cookie, so another origin gains nothing by making one.
