@@ -9,6 +9,7 @@ export const topicShape = z.enum([
   'checklists',
   'calendars',
   'cleanings',
+  'job-progress',
   'entry-codes',
   'supplies',
   'reports',

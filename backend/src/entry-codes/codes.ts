@@ -10,6 +10,7 @@ import { requireDoorAccess } from '../access/rights';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import { entryCodes } from '../database/schema/entry-codes';
 import type { PropertyRow } from '../database/schema/properties';
+import { memberships } from '../database/schema/teams';
 import { storeNotices } from '../notices/store';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
@@ -68,10 +69,12 @@ async function tellCleaners(tx: Transaction, property: PropertyRow, owner: Membe
   const nextJobs = await tx.db
     .selectDistinctOn([cleanings.cleanerId], {
       cleaningId: cleanings.id,
-      membershipId: cleanings.cleanerId,
+      membershipId: memberships.id,
+      userId: memberships.userId,
       start: cleanings.scheduledStart,
     })
     .from(cleanings)
+    .innerJoin(memberships, eq(memberships.id, cleanings.cleanerId))
     .where(
       and(
         eq(cleanings.propertyId, property.id),
@@ -83,18 +86,17 @@ async function tellCleaners(tx: Transaction, property: PropertyRow, owner: Membe
 
   await storeNotices(
     tx,
-    nextJobs.flatMap(({ membershipId, ...job }) =>
-      membershipId
-        ? {
-            kind: 'entryCodeChanged',
-            to: { membershipId },
-            actorId: owner.id,
-            propertyId: property.id,
-            ...job,
-          }
-        : [],
-    ),
+    nextJobs.map(({ membershipId, cleaningId, start }) => ({
+      kind: 'entryCodeChanged',
+      to: { membershipId },
+      actorId: owner.id,
+      propertyId: property.id,
+      cleaningId,
+      start,
+    })),
   );
+  const userIds = nextJobs.flatMap(({ userId }) => userId ?? []);
+  tx.afterCommit(() => tx.live.refresh({ userIds }, ['properties']));
 }
 
 export async function setCode(
