@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/api/online';
+import { isWork } from '@/store/job-queue/entries';
+import { useJobQueue } from '@/store/job-queue/queue';
 
 import { Icon } from '../icon';
 import { Row } from '../layout';
@@ -16,6 +18,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const online = useOnline();
+  const holdsWork = useJobQueue(({ entries, unsaved }) => entries.some(isWork) && !unsaved);
   const insets = useSafeAreaInsets();
   const insetsBelow = useMemo(() => (online ? insets : { ...insets, top: 0 }), [online, insets]);
 
@@ -27,7 +30,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactEl
           <Row role="status" aria-live="polite" justify="center" style={styles.words}>
             <Icon name="cloud-offline-outline" size={16} tone="onSolid" />
             <Text variant="caption" weight="semibold" tone="onSolid">
-              {t('shell.offline')}
+              {t(holdsWork ? 'jobRuns.unsent.noSignal' : 'shell.offline')}
             </Text>
           </Row>
         </View>
