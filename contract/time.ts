@@ -6,10 +6,29 @@ export const DAY = 24 * HOUR;
 
 export type Moment = Date | string | number;
 
+const MAX_REMEMBERED = 50_000;
+const midnightOffsets = new Map<string, number>();
+
+function offsetAtMidnight(timeZone: string, utcDay: number): number {
+  const key = `${utcDay} ${timeZone}`;
+  const offset = midnightOffsets.get(key) ?? tzOffset(timeZone, new Date(utcDay * DAY));
+  if (midnightOffsets.size >= MAX_REMEMBERED) midnightOffsets.clear();
+  midnightOffsets.set(key, offset);
+  return offset;
+}
+
+/** In milliseconds. Intl is slow, so it is asked about the moment itself only on a day when the clocks change. */
+function offsetAt(time: number, timeZone: string): number {
+  const utcDay = Math.floor(time / DAY);
+  const atStart = offsetAtMidnight(timeZone, utcDay);
+  const steady = atStart === offsetAtMidnight(timeZone, utcDay + 1);
+  return (steady ? atStart : tzOffset(timeZone, new Date(time))) * MINUTE;
+}
+
 /** What a clock in `timeZone` shows at that moment, as `2027-03-10T11:00`. */
 export function localDateTime(moment: Moment, timeZone: string): string {
-  const date = new Date(moment);
-  return new Date(date.getTime() + tzOffset(timeZone, date) * MINUTE).toISOString().slice(0, 16);
+  const time = new Date(moment).getTime();
+  return new Date(time + offsetAt(time, timeZone)).toISOString().slice(0, 16);
 }
 
 export function localDay(moment: Moment, timeZone: string): string {
@@ -26,12 +45,10 @@ export function localClockTime(moment: Moment, timeZone: string): string {
  */
 export function atLocalTime(day: string, clockTime: string, timeZone: string): Date {
   const onClock = Date.parse(`${day}T${clockTime}Z`);
-  const offsetAt = (time: number): number => tzOffset(timeZone, new Date(time)) * MINUTE;
-  const earlier = offsetAt(onClock - DAY);
-  const later = offsetAt(onClock + DAY);
-  const onlyLaterFits =
-    earlier !== later && offsetAt(onClock - earlier) !== earlier && offsetAt(onClock - later) === later;
-  return new Date(onClock - (onlyLaterFits ? later : earlier));
+  const earlier = offsetAt(onClock - DAY, timeZone);
+  const later = offsetAt(onClock + DAY, timeZone);
+  const fits = (offset: number): boolean => offsetAt(onClock - offset, timeZone) === offset;
+  return new Date(onClock - (earlier !== later && !fits(earlier) && fits(later) ? later : earlier));
 }
 
 export function shiftDay(day: string, days: number): string {
