@@ -94,7 +94,7 @@ export default {
       title: 'Genaue Position ergänzen',
       message: 'Damit belegen Berichte, dass die Reinigungskraft vor Ort war. Das geht auch später.',
     },
-    useMine: 'Meinen Standort nutzen',
+    useMine: 'Mein Standort',
     paste: 'Koordinaten einfügen',
     pasteLabel: 'Koordinaten oder Kartenlink',
     pasteHint: 'Halten Sie in Ihrer Karten-App das Gebäude gedrückt und kopieren Sie die beiden Zahlen.',

@@ -37,7 +37,7 @@ test('a host invites a cleaner, who joins with one tap, and can remove them from
   const cleanersPage = await open(
     await backend.signIn({ phone: '+351934567812', name: 'Inês Carvalho', role: 'cleaner' }),
   );
-  const page = await open(owner, '/team');
+  const page = await open(owner, '/team', { locale: 'en-PT' });
 
   await page.getByRole('button', { name: 'Invite a cleaner' }).tap();
   await expect(page.getByRole('switch', { name: 'Default cleaner of Harbour Loft' })).toBeChecked();

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/list-row';
 import { Page } from '@/components/page';
 import { BackupCleaners } from '@/components/properties/backup-cleaners';
 import { DefaultCleaner } from '@/components/properties/default-cleaner';
+import { PropertyManagers } from '@/components/properties/property-managers';
 import { QueryState } from '@/components/query-state';
 import { Section } from '@/components/section';
-import { PropertyManagers } from '@/components/properties/property-managers';
 
 import type { PropertyTabProps } from '../../navigation/property-tabs';
 

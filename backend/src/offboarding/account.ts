@@ -4,6 +4,9 @@ import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Organisation, TeamMember } from '@/contract/teams/shapes';
 
+import { closeOrganisation } from './closing';
+import { leave } from './departure';
+import { eraseMedia } from './erase-media';
 import { requireMember } from '../access/rights';
 import { users } from '../database/schema/accounts';
 import { memberships } from '../database/schema/teams';
@@ -14,9 +17,6 @@ import type { Member, Viewer } from '../platform/viewer';
 import { forgetPerson, listMembers, lockTeam } from '../teams/members';
 import { listOrganisations, renameOrganisation } from '../teams/organisations';
 import { changeRole } from '../teams/roles';
-import { closeOrganisation } from './closing';
-import { leave } from './departure';
-import { eraseMedia } from './erase-media';
 
 type Handovers = CallRequest<typeof calls.deleteAccount>['body']['handovers'];
 

@@ -1,5 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
+import { isLastOwner } from './departure';
+import { eraseMedia } from './erase-media';
 import { memberships } from '../database/schema/teams';
 import { storeNotices } from '../notices/store';
 import { Refusal } from '../platform/refusal';
@@ -7,8 +9,6 @@ import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
 import { inTeam, lockTeam } from '../teams/members';
 import { deleteOrganisation } from '../teams/organisations';
-import { isLastOwner } from './departure';
-import { eraseMedia } from './erase-media';
 
 export async function closeOrganisation(tx: Transaction, viewer: Viewer, owner: Member): Promise<void> {
   const { organisationId } = owner;

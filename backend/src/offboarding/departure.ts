@@ -3,7 +3,6 @@ import { and, eq } from 'drizzle-orm';
 import { releaseJobs } from '../cleanings/upkeep';
 import { type MembershipRow, memberships } from '../database/schema/teams';
 import { propertiesWithCodeSeenBy } from '../entry-codes/log';
-import type { NoticeDraft } from '../notices/draft';
 import { storeNotices } from '../notices/store';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';

@@ -28,8 +28,8 @@ export interface SourceTown {
   lng: number;
   population: number;
   country: string;
-  /** Spellings by their key, the town's own first. */
-  names: Map<string, string>;
+  /** The town's own comes first. */
+  names: { key: string; spelling: string }[];
 }
 
 function townIn(line: string): SourceTown {
@@ -37,21 +37,18 @@ function townIn(line: string): SourceTown {
   const cell = (column: keyof typeof COLUMNS): string => cells[COLUMNS[column]] ?? '';
   const name = cell('name');
   const region = /^[A-Z]{2}$/.test(cell('region')) ? cell('region') : '';
-  // Of several spellings with one key, a Map keeps the last in the place of the first.
-  const spellings = [
-    name,
-    ...cell('otherNames')
-      .split(',')
-      .filter((other) => !NOT_A_NAME.test(other)),
-    name,
-  ];
+  const own = { key: keyOf(name), spelling: name };
+  const others = cell('otherNames')
+    .split(',')
+    .filter((spelling) => !NOT_A_NAME.test(spelling))
+    .map((spelling) => ({ key: keyOf(spelling), spelling }));
   return {
     label: [name, region, cell('country'), cell('timeZone')].join('\t'),
     lat: Number(cell('lat')),
     lng: Number(cell('lng')),
     population: Number(cell('population')),
     country: cell('country'),
-    names: new Map(spellings.map((spelling) => [keyOf(spelling), spelling])),
+    names: [own, ...others.filter(({ key }) => key !== own.key)],
   };
 }
 

@@ -31,7 +31,7 @@ function indexOf(towns: SourceTown[]): TownIndex {
   const countries = [...new Set(towns.map(({ country }) => country))];
   const names = towns
     .flatMap((source, town) =>
-      [...source.names].map(([key, spelling], at) => ({ key, spelling, town, own: at === 0 })),
+      source.names.map(({ key, spelling }, at) => ({ key, spelling, town, own: at === 0 })),
     )
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
   return {

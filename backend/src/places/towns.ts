@@ -47,11 +47,21 @@ function hasNamesake(index: TownIndex, town: number, matches: Match[]): boolean 
   return matches.some((other) => other.town !== town && shown(other.town) === shown(town));
 }
 
-function describe(index: TownIndex, match: Match, matches: Match[], language: Language): Town {
+/** Somebody who types all of "Roma" wants to read Roma, and neither Rome nor the Hungarian Róma. */
+function spellingFor({ names }: TownIndex, { name, town }: Match, typed: string): string {
+  const first = textAt(names.spellings, name);
+  for (let at = name; names.town[at] === town; at += 1) {
+    const spelling = textAt(names.spellings, at);
+    if (keyOf(spelling) === keyOf(first) && typed.toLowerCase().includes(spelling.toLowerCase()))
+      return spelling;
+  }
+  return first;
+}
+
+function describe(index: TownIndex, match: Match, matches: Match[], typed: string, language: Language): Town {
   const { name: ownName, region, country, timeZone } = labelOf(index, match.town);
   const { lat, lng } = positionOf(index, match.town);
-  // Somebody who types all of "Lisboa" wants to read Lisboa, and not Lisbon.
-  const name = match.whole ? textAt(index.names.spellings, match.name) : ownName;
+  const name = match.whole ? spellingFor(index, match, typed) : ownName;
   return {
     name,
     alsoCalled: name === ownName ? null : ownName,
@@ -72,7 +82,7 @@ export async function suggestTowns(
   const index = await townIndex();
   for (const reading of readingsOf(typed)) {
     const matches = rankTowns(index, reading, whereabouts);
-    if (matches.length > 0) return matches.map((match) => describe(index, match, matches, language));
+    if (matches.length > 0) return matches.map((match) => describe(index, match, matches, typed, language));
   }
   return [];
 }

@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
+import type { Whereabouts } from './town-ranking';
 import { prepared } from '../database/prepared';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Viewer } from '../platform/viewer';
-import type { Whereabouts } from './town-ranking';
 
 const anyPropertyOf = prepared((db) =>
   db

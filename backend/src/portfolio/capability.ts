@@ -1,6 +1,9 @@
 import * as calls from '@/contract/calls';
 import { managersDetails } from '@/contract/properties/shapes';
 
+import { addProperty, duplicateProperty } from './add';
+import { inviteToProperties, setCleaners } from './cleaners';
+import { archiveProperty, editProperty, restoreProperty } from './edit';
 import { requireOrganiser, requireOwner } from '../access/rights';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';
@@ -8,9 +11,6 @@ import { transact } from '../platform/transaction';
 import { describeProperty } from '../properties/describe';
 import { loadProperty, organisedProperty } from '../properties/load';
 import { requireInviter } from '../teams/invitations';
-import { addProperty, duplicateProperty } from './add';
-import { inviteToProperties, setCleaners } from './cleaners';
-import { archiveProperty, editProperty, restoreProperty } from './edit';
 
 export const portfolioCapability: Capability = {
   routes: [

@@ -1,11 +1,11 @@
 import * as calls from '@/contract/calls';
 
-import { requireOrganiser } from '../access/rights';
-import type { Capability } from '../platform/capability';
-import { route } from '../platform/route';
 import { describeProperty } from './describe';
 import { listProperties, listPropertyNames } from './list';
 import { loadProperty } from './load';
+import { requireOrganiser } from '../access/rights';
+import type { Capability } from '../platform/capability';
+import { route } from '../platform/route';
 
 export const propertiesCapability: Capability = {
   routes: [

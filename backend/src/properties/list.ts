@@ -4,6 +4,7 @@ import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { ListedProperty } from '@/contract/properties/listed';
 
+import { matchingProperties } from './search';
 import { calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
@@ -12,7 +13,6 @@ import type { Member } from '../platform/viewer';
 import { colleague } from '../teams/colleagues';
 import { organisedBy } from '../teams/scopes';
 import { stillToDo } from '../teams/still-to-do';
-import { matchingProperties } from './search';
 
 const PAGE_SIZE = 20;
 

@@ -5,10 +5,10 @@ import { inSameArea } from '@/contract/places/distance';
 import { usualDuration } from '@/contract/properties/duration';
 import type { NewProperty } from '@/contract/properties/shapes';
 
+import { keysOf } from './search';
 import { backupCleaners, properties, type PropertyRow } from '../database/schema/properties';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import { keysOf } from './search';
 
 function announce(tx: Transaction, property: PropertyRow): PropertyRow {
   tx.afterCommit(() => tx.live.refresh({ organisationIds: [property.organisationId] }, ['properties']));

@@ -3,6 +3,9 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { Invitation, InvitationInput, Organisation } from '@/contract/teams/shapes';
 import { DAY } from '@/contract/time';
 
+import { announceRights, listMembers } from './members';
+import { listOrganisations } from './organisations';
+import { storeScope } from './scopes';
 import { requireOrganiser, requireOwner } from '../access/rights';
 import { users } from '../database/schema/accounts';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
@@ -13,9 +16,6 @@ import { enforceRate, type Rate } from '../platform/rate-limit';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
-import { announceRights, listMembers } from './members';
-import { listOrganisations } from './organisations';
-import { storeScope } from './scopes';
 
 const INVITATIONS: Rate = { name: 'invitations', limit: 50, period: DAY };
 

@@ -2,15 +2,15 @@ import { and, count, desc, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import type { MemberDetail } from '@/contract/teams/member-detail';
 
+import { describeMember } from './members';
+import { mayRemove } from './removable';
+import { stillToDo } from './still-to-do';
 import { withinScope } from '../access/rights';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { MembershipRow } from '../database/schema/teams';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
-import { describeMember } from './members';
-import { mayRemove } from './removable';
-import { stillToDo } from './still-to-do';
 
 const JOBS_SHOWN = 30;
 const MONTHS_SHOWN = 24;

@@ -2,6 +2,7 @@ import { and, eq, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
 
 import type { TeamMember } from '@/contract/teams/shapes';
 
+import { colleagueName } from './colleagues';
 import { users } from '../database/schema/accounts';
 import { managerScopes } from '../database/schema/properties';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
@@ -9,7 +10,6 @@ import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
-import { colleagueName } from './colleagues';
 
 /** Joined or invited: either can be given jobs. */
 export const inTeam = ne(memberships.status, 'removed');

@@ -2,13 +2,13 @@ import { and, eq } from 'drizzle-orm';
 
 import type { MemberRole } from '@/contract/teams/shapes';
 
+import { announceRights, loadMember, lockTeam } from './members';
+import { requireAllOrganised, storeScope } from './scopes';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
 import { storeNotices } from '../notices/store';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Member } from '../platform/viewer';
-import { announceRights, loadMember, lockTeam } from './members';
-import { requireAllOrganised, storeScope } from './scopes';
 
 /** An owner changes only the others' roles, so an organisation always keeps an owner. */
 export async function changeRole(

@@ -37,7 +37,8 @@ describe('town suggestions', () => {
     ['St Malo', 'Saint-Malo'],
     ['aix en provence', 'Aix-en-Provence'],
     ['L’Aquila', "L'Aquila"],
-    ['munchen', 'München'],
+    ['MÜNCHEN', 'München'],
+    ['roma, italia', 'Roma'],
     ['львів', 'Львів'],
   ])('reads "%s" as %s', async (typed, name) => {
     expect((await suggest(typed))[0].name).toBe(name);
