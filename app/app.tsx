@@ -24,21 +24,20 @@ export function createApp(services: Services): ComponentType {
   return function App(): ReactNode {
     const [ready, setReady] = useState(false);
     useEffect(() => void started.then(() => setReady(true)), []);
+    if (!ready) return null;
 
     return (
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="auto" />
-            {ready && (
-              <ScreenBoundary>
-                <ConnectionBanner>
-                  <Navigation />
-                </ConnectionBanner>
-                <ToastHost />
-                <ConfirmHost />
-              </ScreenBoundary>
-            )}
+            <ScreenBoundary>
+              <ConnectionBanner>
+                <Navigation />
+              </ConnectionBanner>
+              <ToastHost />
+              <ConfirmHost />
+            </ScreenBoundary>
           </SafeAreaProvider>
         </QueryClientProvider>
       </ServicesContext>
