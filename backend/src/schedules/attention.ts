@@ -20,49 +20,47 @@ import { scopeOf, withinPreparedScope } from './prepared-scope';
 
 const MAX_LISTED = 200;
 
-function concernsOf(kind: ConcernKind): SQL {
+function concernsOf(kind: ConcernKind, limit: number): SQL {
   const { table, where, order, fields } = CONCERNS[kind];
+  // With the limit written out and the time in a subquery, PostgreSQL sees no gain in planning each run afresh.
   return sql`(
     select total::int, json_build_object(
       'kind', ${kind}::text, 'id', item.id, 'propertyId', place.id, 'propertyName', place.name, ${fields}) as concern
     from (
       select *, count(*) over () as total from ${table}
-      where ${kind} = any(${sql.placeholder('kinds')}::text[])
-        and ${withinPreparedScope(table)}
-        and ${where(sql`${sql.placeholder('now')}::timestamptz`)}
-      order by ${order}, id limit ${sql.placeholder('limit')}) item
+      where ${withinPreparedScope(table)} and ${where(sql`(select ${sql.placeholder('now')}::timestamptz)`)}
+      order by ${order}, id limit ${sql.raw(String(limit))}) item
     join properties place on place.id = item.property_id
     order by ${order}, item.id)`;
 }
 
-// One prepared statement, since planning its ten parts takes longer than running them.
-const concernsQuery = prepared((db) =>
-  db
-    .select({ first: sql<Concern>`concern`, count: sql<number>`total` })
-    .from(sql`(${sql.join(concernKind.options.map(concernsOf), sql` union all `)}) concerns`)
-    .prepare('concerns'),
-);
-
-function findConcerns(
-  ctx: Context,
-  organiser: Member,
-  kinds: ConcernKind[],
-  limit: number,
-): Promise<ConcernGroup[]> {
-  return concernsQuery(ctx.db).execute({
-    ...scopeOf(organiser),
-    now: ctx.clock.now().toISOString(),
-    kinds,
-    limit,
-  });
+/** Prepared, since planning the banner's ten parts takes far longer than running them. */
+function concernsReader(
+  name: string,
+  parts: SQL[],
+): (ctx: Context, organiser: Member) => Promise<ConcernGroup[]> {
+  const statement = prepared((db) =>
+    db
+      .select({ first: sql<Concern>`concern`, count: sql<number>`total` })
+      .from(sql`(${sql.join(parts, sql` union all `)}) concerns`)
+      .prepare(name),
+  );
+  return (ctx, organiser) =>
+    statement(ctx.db).execute({ ...scopeOf(organiser), now: ctx.clock.now().toISOString() });
 }
 
+const firstOfEachKind = concernsReader(
+  'first_concerns',
+  concernKind.options.map((kind) => concernsOf(kind, 1)),
+);
+
 export async function readAttention(ctx: Context, organiser: Member): Promise<ConcernGroup[]> {
-  return mostUrgentFirst(await findConcerns(ctx, organiser, concernKind.options, 1), ctx.clock.now());
+  return mostUrgentFirst(await firstOfEachKind(ctx, organiser), ctx.clock.now());
 }
 
 export async function listConcerns(ctx: Context, organiser: Member, kind: ConcernKind): Promise<Concern[]> {
-  return (await findConcerns(ctx, organiser, [kind], MAX_LISTED)).map(({ first }) => first);
+  const allOfKind = concernsReader(`${kind}_concerns`, [concernsOf(kind, MAX_LISTED)]);
+  return (await allOfKind(ctx, organiser)).map(({ first }) => first);
 }
 
 export function listUnstaffed(

@@ -45,7 +45,12 @@ export async function keepSeriesAhead(ctx: Context): Promise<void> {
     )
     .orderBy(series.plannedThrough)
     .limit(SERIES_A_SWEEP);
-  for (const { id, propertyId } of due) await transact(ctx, (tx) => extend(tx, id, propertyId));
+  for (const { id, propertyId } of due) {
+    // One that fails would be first in line again at every sweep, so it must not hold up the rest.
+    await transact(ctx, (tx) => extend(tx, id, propertyId)).catch((err: unknown) =>
+      ctx.log.error({ err, seriesId: id }, 'series not extended'),
+    );
+  }
 }
 
 /** Offers the series of a property that has left the archive anew, since their cleaners were told that they were off. */
