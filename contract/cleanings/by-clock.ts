@@ -7,11 +7,16 @@ import type { Alarm } from './state';
 
 const PASSED_ON_WITHIN = 7 * DAY;
 
+/** Halfway can fall on the evening before, and one reminder is enough. */
+function remindOfOffer(change: Change): void {
+  if (!change.told.some(({ kind }) => kind === 'offerReminder')) change.tellCleaner('offerReminder');
+}
+
 // After an outage several alarms are due at once, so each says nothing once a later event has overtaken it.
 const RING: Record<Alarm, (change: Change) => void> = {
   halfway(change) {
     const { answerBy } = change.cleaning;
-    if (answerBy && change.scene.now < answerBy) change.tellCleaner('offerReminder');
+    if (answerBy && change.scene.now < answerBy) remindOfOffer(change);
   },
   answer_by(change) {
     change.record('unanswered');
@@ -36,7 +41,8 @@ const RING: Record<Alarm, (change: Change) => void> = {
   eve(change) {
     const { status, day } = change.cleaning;
     if (day <= change.today) return;
-    change.tellCleaner(status === 'pending' ? 'offerReminder' : 'jobTomorrow');
+    if (status === 'pending') remindOfOffer(change);
+    else change.tellCleaner('jobTomorrow');
     if (status !== 'accepted') change.tell('organisers', 'notAcceptedTomorrow');
   },
   no_check_in(change) {

@@ -18,10 +18,11 @@ test('acceptance 3: a cleaner proposes the 11th at 09:00, and the owner approves
   const { owner, cleaner, property } = await anOffer(backend, { day: '2027-03-20' });
   const id = await addCheckout(backend, property.id, '2027-03-10');
   const [office, phone] = await Promise.all([
-    open(owner, `/cleanings/${id}`),
+    open(owner, `/cleanings/${id}`, { timezoneId: 'America/Los_Angeles' }),
     open(cleaner, `/offers/${id}`),
   ]);
   await expect(status(phone, 'Please answer by tomorrow, 19:00')).toBeVisible();
+  await expect(office.getByText('Western European Standard Time').last()).toBeVisible();
   await expect(office.getByText('Seen by Inês Carvalho')).toBeVisible();
 
   await button(phone, 'Propose a date').click();

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { offerClock, quietUntil } from '@/contract/cleanings/answer-clock';
 import { atLocalTime, localDateTime } from '@/contract/time';
 
-import { apply, created, march } from './support';
+import { apply, created, march, told } from './support';
 
 const ZONES = ['Europe/Lisbon', 'America/Los_Angeles', 'Asia/Kathmandu'];
 
@@ -37,6 +37,21 @@ test('the clock stands still while a proposal waits, even one that is changed', 
 
   expect(cleaning.answerBy).toEqual(march(2, '19:00'));
   expect(withdrawn.answerBy).toEqual(march(5, '19:00'));
+});
+
+test('a cleaner is reminded once when halfway falls on the evening before', () => {
+  const { cleaning } = created({}, { now: march(9, '17:00') });
+  const outcome = apply(cleaning, null, { type: 'ringAlarms' }, { now: march(9, '18:00') });
+  expect(told(outcome)).toEqual(['ines: offerReminder', 'organisers: notAcceptedTomorrow']);
+});
+
+test('with no guests booked, a missing check-in is reported that evening', () => {
+  const morning = { now: march(10, '08:00') };
+  const { cleaning } = apply(created({}, morning).cleaning, 'ines', { type: 'accept' }, morning);
+  expect(cleaning.dueAt).toEqual(march(10, '20:00'));
+  expect(told(apply(cleaning, null, { type: 'ringAlarms' }, { now: march(10, '20:00') }))).toEqual([
+    'organisers: noCheckIn',
+  ]);
 });
 
 test('quiet hours run from 21:00 to 07:00', () => {
