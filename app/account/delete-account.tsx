@@ -16,7 +16,7 @@ import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
-import { discardEntry, useJobQueue } from '@/store/job-queue/queue';
+import { discardQueue } from '@/store/job-queue/queue';
 import { endSession } from '@/store/session';
 import { useFormat } from '@/utils/use-format';
 
@@ -76,7 +76,7 @@ function Deletion({ organisations }: { organisations: Owned[] }): ReactElement {
   const [successors, setSuccessors] = useState<Record<string, Successor>>({});
   const deletion = useDeleteAccount({
     async onSuccess() {
-      await Promise.allSettled(useJobQueue.getState().entries.map(discardEntry));
+      await discardQueue();
       await endSession();
       toast(t('offboarding.account.done'));
     },
