@@ -25,7 +25,7 @@ export function LinkField({ form, onSubmit, onChangeText }: LinkFieldProps): Rea
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="go"
-      selectTextOnFocus
+
       onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
     />

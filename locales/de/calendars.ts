@@ -8,14 +8,14 @@ export default {
       'Sobald ein Inhaber die Buchungskalender dieses Objekts hinzufügt, wird aus jeder Abreise eine Reinigung.',
   },
   counts: {
-    stays_one: '{{count}} Aufenthalt',
-    stays_other: '{{count}} Aufenthalte',
-    blocks_one: '{{count}} Sperre',
-    blocks_other: '{{count}} Sperren',
-    created_one: '{{count}} Reinigung angelegt',
-    created_other: '{{count}} Reinigungen angelegt',
-    cancelled_one: '{{count}} Reinigung abgesagt',
-    cancelled_other: '{{count}} Reinigungen abgesagt',
+    stays_one: '{{count}}\u00A0Aufenthalt',
+    stays_other: '{{count}}\u00A0Aufenthalte',
+    blocks_one: '{{count}}\u00A0Sperre',
+    blocks_other: '{{count}}\u00A0Sperren',
+    created_one: '{{count}}\u00A0Reinigung angelegt',
+    created_other: '{{count}}\u00A0Reinigungen angelegt',
+    cancelled_one: '{{count}}\u00A0Reinigung abgesagt',
+    cancelled_other: '{{count}}\u00A0Reinigungen abgesagt',
   },
   month: {
     previous: 'Voriger Monat',
@@ -25,7 +25,7 @@ export default {
     cleaningAt: 'Reinigung um {{time}}',
   },
   source: {
-    synced: 'Abgeglichen {{ago}}',
+    synced: 'Abgleich {{ago}}',
     lastSynced: 'Letzter Abgleich: {{when}}',
     notSynced: 'Noch nicht abgeglichen',
     syncNow: '{{name}} jetzt abgleichen',
@@ -99,7 +99,7 @@ export default {
     sameGuests: {
       title: 'Dieselben Gäste oder neue?',
       message:
-        'Ein Aufenthalt bei {{name}} reicht jetzt über {{day}} hinweg, wo vielleicht die Gäste wechseln. Bis zu Ihrer Antwort ist an dem Tag eine Reinigung geplant.',
+        'Ein Aufenthalt bei {{name}} ist länger geworden, und am {{day}} wechseln vielleicht die Gäste. Bis zu Ihrer Antwort ist an dem Tag eine Reinigung geplant.',
       yes: 'Neue Gäste',
       no: 'Dieselben',
     },

@@ -7,14 +7,14 @@ export default {
     forManagers: 'Once an owner adds this property’s booking calendars, every checkout becomes a cleaning.',
   },
   counts: {
-    stays_one: '{{count}} stay',
-    stays_other: '{{count}} stays',
-    blocks_one: '{{count}} block',
-    blocks_other: '{{count}} blocks',
-    created_one: '{{count}} cleaning created',
-    created_other: '{{count}} cleanings created',
-    cancelled_one: '{{count}} cleaning cancelled',
-    cancelled_other: '{{count}} cleanings cancelled',
+    stays_one: '{{count}}\u00A0stay',
+    stays_other: '{{count}}\u00A0stays',
+    blocks_one: '{{count}}\u00A0block',
+    blocks_other: '{{count}}\u00A0blocks',
+    created_one: '{{count}}\u00A0cleaning created',
+    created_other: '{{count}}\u00A0cleanings created',
+    cancelled_one: '{{count}}\u00A0cleaning cancelled',
+    cancelled_other: '{{count}}\u00A0cleanings cancelled',
   },
   month: {
     previous: 'Previous month',
@@ -94,7 +94,7 @@ export default {
     sameGuests: {
       title: 'Same guests, or new ones?',
       message:
-        'A stay on {{name}} now runs through {{day}}, where guests may change. That day has a cleaning until you say.',
+        'A stay on {{name}} has grown, and guests may change on {{day}}. That day has a cleaning until you say.',
       yes: 'New guests',
       no: 'Same guests',
     },

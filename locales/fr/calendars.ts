@@ -8,14 +8,14 @@ export default {
       'Dès qu’un propriétaire ajoute les calendriers de ce logement, chaque départ devient un ménage.',
   },
   counts: {
-    stays_one: '{{count}} séjour',
-    stays_other: '{{count}} séjours',
-    blocks_one: '{{count}} blocage',
-    blocks_other: '{{count}} blocages',
-    created_one: '{{count}} ménage créé',
-    created_other: '{{count}} ménages créés',
-    cancelled_one: '{{count}} ménage annulé',
-    cancelled_other: '{{count}} ménages annulés',
+    stays_one: '{{count}}\u00A0séjour',
+    stays_other: '{{count}}\u00A0séjours',
+    blocks_one: '{{count}}\u00A0blocage',
+    blocks_other: '{{count}}\u00A0blocages',
+    created_one: '{{count}}\u00A0ménage créé',
+    created_other: '{{count}}\u00A0ménages créés',
+    cancelled_one: '{{count}}\u00A0ménage annulé',
+    cancelled_other: '{{count}}\u00A0ménages annulés',
   },
   month: {
     previous: 'Mois précédent',
@@ -97,7 +97,7 @@ export default {
     sameGuests: {
       title: 'Mêmes voyageurs, ou des nouveaux ?',
       message:
-        'Un séjour sur {{name}} couvre désormais le {{day}}, où les voyageurs changent peut-être. Un ménage est prévu ce jour-là en attendant votre réponse.',
+        'Un séjour sur {{name}} s’est allongé, et les voyageurs changent peut-être le {{day}}. Un ménage est prévu ce jour-là en attendant votre réponse.',
       yes: 'Des nouveaux',
       no: 'Les mêmes',
     },

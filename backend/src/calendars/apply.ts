@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Command, CommandType } from '@/contract/cleanings/commands';
 import { localDay } from '@/contract/time';
+import type { Topic } from '@/contract/topics';
 
 import { applyCommands } from '../cleanings/apply';
 import { lockProperties } from '../cleanings/lock';
@@ -31,27 +32,40 @@ export function tallyOf(commands: Command[]): Tally {
   return { created: count('createForCheckout', 'revive'), cancelled: count('cancel') };
 }
 
-/** Locks the property, so that no other process changes it meanwhile, and works out what a revision leads to. */
-export async function makePlan(tx: Transaction, propertyId: string, revise: Revision): Promise<Planned> {
-  const property = found((await lockProperties(tx, [propertyId]))[0]);
-  const setting = { property, now: tx.now, today: localDay(tx.now, property.timeZone), newId: randomUUID };
-  const stored = await loadStored(tx, propertyId, setting.today);
-  return { ...plan(stored, revise, setting), stored, setting };
+/** Locks the properties, so that no other process changes them meanwhile, and plans each with its revision. */
+async function makePlans(tx: Transaction, revisions: Map<string, Revision>): Promise<Planned[]> {
+  const properties = await lockProperties(tx, [...revisions.keys()]);
+  const storedOf = await loadStored(tx, [...revisions.keys()]);
+  return properties.map((property) => {
+    const setting = { property, now: tx.now, today: localDay(tx.now, property.timeZone), newId: randomUUID };
+    const stored = storedOf(property.id);
+    return { ...plan(stored, found(revisions.get(property.id)), setting), stored, setting };
+  });
 }
 
-export async function applyPlan(tx: Transaction, planned: Planned, actorId?: string): Promise<Tally> {
-  const { stored, setting, commands, questions, sources } = planned;
-  await applyCommands(tx, commands, actorId);
-  await storeCalendars(tx, stored, planned);
-  await storeQuestions(tx, setting.property, stored, questions);
+export async function makePlan(tx: Transaction, propertyId: string, revise: Revision): Promise<Planned> {
+  const [planned] = await makePlans(tx, new Map([[propertyId, revise]]));
+  return found(planned);
+}
 
-  const organisers = { organisationIds: [setting.property.organisationId] };
-  const healthChanged = sources.some(
-    ({ lastError }, index) => lastError !== stored.sources[index]?.lastError,
+function changesHealth({ sources, stored }: Planned): boolean {
+  return sources.some(({ lastError }, index) => lastError !== stored.sources[index]?.lastError);
+}
+
+export async function applyPlans(tx: Transaction, plans: Planned[], actorId?: string): Promise<Tally> {
+  const commands = plans.flatMap((each) => each.commands);
+  await applyCommands(tx, commands, actorId);
+  await storeCalendars(
+    tx,
+    plans.map(({ stored }) => stored),
+    plans,
   );
-  tx.afterCommit(() =>
-    tx.live.refresh(organisers, healthChanged ? ['calendars', 'properties'] : ['calendars']),
-  );
+  for (const { setting, stored, questions } of plans)
+    await storeQuestions(tx, setting.property, stored, questions);
+
+  const organisationIds = plans.map(({ setting }) => setting.property.organisationId);
+  const topics: Topic[] = plans.some(changesHealth) ? ['calendars', 'properties'] : ['calendars'];
+  tx.afterCommit(() => tx.live.refresh({ organisationIds }, topics));
   return tallyOf(commands);
 }
 
@@ -61,15 +75,21 @@ export async function replan(
   revise: Revision,
   actorId?: string,
 ): Promise<Tally> {
-  return applyPlan(tx, await makePlan(tx, propertyId, revise), actorId);
+  return applyPlans(tx, [await makePlan(tx, propertyId, revise)], actorId);
 }
 
-/** Takes in what some of a property's sources gave, all in one plan and one transaction. */
-export async function applyReadings(ctx: Context, propertyId: string, readings: Reading[]): Promise<void> {
-  if (readings.length === 0) return;
-  await transact(ctx, (tx) =>
-    replan(tx, propertyId, (stored, setting) =>
-      readings.reduce((calendars, reading) => takeReading(calendars, reading, setting), stored),
-    ),
-  );
+function taking(readings: Reading[]): Revision {
+  return (stored, setting) =>
+    readings.reduce((calendars, each) => takeReading(calendars, each, setting), stored);
+}
+
+/** Takes in what sources gave, by property: one plan for each, and one transaction for all. */
+export async function applyReadingsOf(ctx: Context, byProperty: Map<string, Reading[]>): Promise<void> {
+  if (byProperty.size === 0) return;
+  const revisions = new Map([...byProperty].map(([propertyId, readings]) => [propertyId, taking(readings)]));
+  await transact(ctx, async (tx) => applyPlans(tx, await makePlans(tx, revisions)));
+}
+
+export function applyReadings(ctx: Context, propertyId: string, readings: Reading[]): Promise<void> {
+  return applyReadingsOf(ctx, new Map([[propertyId, readings]]));
 }

@@ -4,13 +4,12 @@ import type { EntryChanges } from '@/contract/calendars/shapes';
 import type { Command } from '@/contract/cleanings/commands';
 import { localDay, shiftDay } from '@/contract/time';
 
-import { applyCommands } from '../cleanings/apply';
 import { type Booking, bookings, calendarSources, type SourceRow } from '../database/schema/calendars';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Member } from '../platform/viewer';
-import { applyPlan, makePlan } from './apply';
+import { applyPlans, makePlan } from './apply';
 import { withChanges } from './plan/decisions';
 import { needsCleaning } from './plan/state';
 
@@ -47,11 +46,8 @@ export async function changeEntry(
 ): Promise<void> {
   const planned = await makePlan(tx, propertyId, withChanges(bookingId, changes));
   const booking = planned.bookings.find(({ id }) => id === bookingId);
-  await applyPlan(
-    tx,
-    { ...planned, commands: [...planned.commands, ...overrule(booking, changes)] },
-    organiser.id,
-  );
+  const commands = [...planned.commands, ...overrule(booking, changes)];
+  await applyPlans(tx, [{ ...planned, commands }], organiser.id);
 }
 
 export async function forgetOldEntries(ctx: Context): Promise<void> {

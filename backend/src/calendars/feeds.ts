@@ -3,8 +3,10 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { calendarSources, type SourceRow } from '../database/schema/calendars';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
+import { applyReadingsOf } from './apply';
 import { ownProperty } from './due';
 import { type Fetched, fetchFeed } from './feed/fetch';
+import { groupBy } from './lists';
 import type { Reading } from './reading';
 
 /** What it takes to fetch a stored feed. */
@@ -29,7 +31,7 @@ export function findFeeds(ctx: Context, where: SQL | undefined, limit: number): 
     .from(calendarSources)
     .innerJoin(properties, ownProperty)
     .where(and(eq(kind, 'ical'), where))
-    .orderBy(sql`${lastFetchAt} nulls first`)
+    .orderBy(sql`${lastFetchAt} nulls first`, id)
     .limit(limit);
 }
 
@@ -37,6 +39,15 @@ export function fetchStored(ctx: Context, { link, timeZone }: Feed): Promise<Fet
   return fetchFeed(ctx, ctx.vault.decrypt(link), timeZone);
 }
 
-export function readingOf({ id, fingerprint }: Feed, { fetchedAt, read }: Fetched): Reading {
-  return { sourceId: id, fingerprint, fetchedAt, ...read() };
+export type FeedReading = Reading & Pick<Feed, 'propertyId'>;
+
+export function readingOf({ id, propertyId, fingerprint }: Feed, { fetchedAt, read }: Fetched): FeedReading {
+  return { sourceId: id, propertyId, fingerprint, fetchedAt, ...read() };
+}
+
+export function applyFeedReadings(ctx: Context, readings: FeedReading[]): Promise<void> {
+  return applyReadingsOf(
+    ctx,
+    groupBy(readings, ({ propertyId }) => propertyId),
+  );
 }

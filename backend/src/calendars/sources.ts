@@ -7,7 +7,7 @@ import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { lockProperty } from '../properties/load';
-import { applyPlan, makePlan, type Tally, tallyOf } from './apply';
+import { applyPlans, makePlan, type Tally, tallyOf } from './apply';
 import { withoutSource } from './plan/decisions';
 import { anyPollMinute } from './poll-times';
 
@@ -56,7 +56,7 @@ export async function removeSource(
   const commands = planned.commands.map((command): Command =>
     command.type === 'cancel' ? { ...command, reason: 'source_removed' } : command,
   );
-  const tally = await applyPlan(tx, { ...planned, commands }, actorId);
+  const tally = await applyPlans(tx, [{ ...planned, commands }], actorId);
   await tx.db.delete(calendarSources).where(eq(calendarSources.id, id));
   return tally;
 }

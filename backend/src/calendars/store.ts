@@ -1,8 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { and, eq, gte, inArray, sql } from 'drizzle-orm';
-
-import { shiftDay } from '@/contract/time';
+import { and, type Column, gte, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { prepared } from '../database/prepared';
 import { givenRows, givenValues } from '../database/recordset';
@@ -10,17 +8,18 @@ import { bookings, calendarQuestions, calendarSources } from '../database/schema
 import { cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
-import { type Calendars, DAYS_OF_HINDSIGHT, type Stored } from './plan/state';
+import { groupBy } from './lists';
+import { type Calendars, startOfHindsight, type Stored } from './plan/state';
 
-const propertyId = sql.placeholder('propertyId');
 const since = sql.placeholder('since');
-const ids = sql.placeholder('ids');
+
+const amongIds = (column: Column): SQL => sql`${column} = any(${sql.placeholder('ids')})`;
 
 const selectSources = prepared((db) =>
   db
     .select()
     .from(calendarSources)
-    .where(eq(calendarSources.propertyId, propertyId))
+    .where(amongIds(calendarSources.propertyId))
     .orderBy(calendarSources.createdAt, calendarSources.name, calendarSources.id)
     .prepare('sources_of_property'),
 );
@@ -29,7 +28,7 @@ const selectBookings = prepared((db) =>
   db
     .select()
     .from(bookings)
-    .where(and(sql`${bookings.sourceId} = any(${ids})`, gte(bookings.checkOut, since)))
+    .where(and(amongIds(bookings.sourceId), gte(bookings.checkOut, since)))
     .orderBy(bookings.checkOut, bookings.id)
     .prepare('bookings_of_sources'),
 );
@@ -38,13 +37,14 @@ const selectCleanings = prepared((db) =>
   db
     .select({
       id: cleanings.id,
+      propertyId: cleanings.propertyId,
       status: cleanings.status,
       day: cleanings.day,
       cancelReason: cleanings.cancelReason,
       checkoutDay: sql<string>`${cleanings.checkoutDay}`,
     })
     .from(cleanings)
-    .where(and(eq(cleanings.propertyId, propertyId), gte(cleanings.checkoutDay, since)))
+    .where(and(amongIds(cleanings.propertyId), gte(cleanings.checkoutDay, since)))
     .orderBy(cleanings.checkoutDay, cleanings.createdAt)
     .prepare('checkout_cleanings'),
 );
@@ -53,7 +53,7 @@ const selectQuestions = prepared((db) =>
   db
     .select()
     .from(calendarQuestions)
-    .where(eq(calendarQuestions.propertyId, propertyId))
+    .where(amongIds(calendarQuestions.propertyId))
     .prepare('questions_of_property'),
 );
 
@@ -70,27 +70,44 @@ const updater = (table: typeof bookings | typeof calendarSources, name: string) 
       .update(table)
       .set(givenValues(table))
       .from(givenRows(table))
-      .where(sql`${table.id} = given.id and ${table.id} = any(${ids})`)
+      .where(sql`${table.id} = given.id and ${amongIds(table.id)}`)
       .prepare(name),
   );
 const updateBookings = updater(bookings, 'update_bookings');
 const updateSources = updater(calendarSources, 'update_sources');
 
-/** A property's sources, oldest first, with the bookings that end on or after a day. */
-export async function loadCalendars({ db }: Context, property: string, firstDay: string): Promise<Calendars> {
-  const sources = await selectSources(db).execute({ propertyId: property });
+/** Some properties' sources, oldest first, with the bookings that end on or after a day. */
+export async function loadCalendars(
+  { db }: Context,
+  propertyIds: string[],
+  firstDay: string,
+): Promise<Calendars> {
+  const sources = await selectSources(db).execute({ ids: propertyIds });
   return {
     sources,
     bookings: await selectBookings(db).execute({ ids: sources.map(({ id }) => id), since: firstDay }),
   };
 }
 
-export async function loadStored(ctx: Context, property: string, today: string): Promise<Stored> {
-  const values = { propertyId: property, since: shiftDay(today, -DAYS_OF_HINDSIGHT) };
-  return {
-    ...(await loadCalendars(ctx, property, values.since)),
-    cleanings: await selectCleanings(ctx.db).execute(values),
-    questions: await selectQuestions(ctx.db).execute(values),
+/** Reads what the planner needs of several properties at once, and gives a way to each one's part. */
+export async function loadStored(tx: Transaction, ids: string[]): Promise<(propertyId: string) => Stored> {
+  const values = { ids, since: startOfHindsight(tx.now) };
+  const byProperty = <Row extends { propertyId: string }>(rows: Row[]): Map<string, Row[]> =>
+    groupBy(rows, ({ propertyId }) => propertyId);
+  const calendars = await loadCalendars(tx, ids, values.since);
+  const sourcesOf = byProperty(calendars.sources);
+  const bookingsOf = groupBy(calendars.bookings, ({ sourceId }) => sourceId);
+  const cleaningsOf = byProperty(await selectCleanings(tx.db).execute(values));
+  const questionsOf = byProperty(await selectQuestions(tx.db).execute(values));
+
+  return (propertyId) => {
+    const sources = sourcesOf.get(propertyId) ?? [];
+    return {
+      sources,
+      bookings: sources.flatMap(({ id }) => bookingsOf.get(id) ?? []),
+      cleanings: cleaningsOf.get(propertyId) ?? [],
+      questions: questionsOf.get(propertyId) ?? [],
+    };
   };
 }
 
@@ -112,14 +129,20 @@ function asGiven(rows: { id: string }[]): Record<string, unknown> {
 /** Writes what differs, in a few statements however many rows that is. */
 export async function storeCalendars(
   { db }: Transaction,
-  before: Calendars,
-  after: Calendars,
+  before: Calendars[],
+  after: Calendars[],
 ): Promise<void> {
-  const { added, changed, removedIds } = compare(before.bookings, after.bookings);
+  const { added, changed, removedIds } = compare(
+    before.flatMap((each) => each.bookings),
+    after.flatMap((each) => each.bookings),
+  );
   if (added.length > 0) await insertBookings(db).execute(asGiven(added));
   if (changed.length > 0) await updateBookings(db).execute(asGiven(changed));
   if (removedIds.length > 0) await db.delete(bookings).where(inArray(bookings.id, removedIds));
 
-  const sources = compare(before.sources, after.sources).changed;
+  const sources = compare(
+    before.flatMap((each) => each.sources),
+    after.flatMap((each) => each.sources),
+  ).changed;
   if (sources.length > 0) await updateSources(db).execute(asGiven(sources));
 }

@@ -7,15 +7,11 @@ import { and, eq, lte, notInArray, or, type SQL } from 'drizzle-orm';
 import { after, MINUTE } from '@/contract/time';
 
 import { calendarSources } from '../database/schema/calendars';
-import { gatherMessages } from '../notices/gathering';
 import type { Context } from '../platform/context';
 import { enforceRate, type Rate } from '../platform/rate-limit';
 import type { Viewer } from '../platform/viewer';
-import { applyReadings } from './apply';
 import { mayBeFetched, pollSoon } from './due';
-import { type Feed, fetchStored, findFeeds, readingOf } from './feeds';
-import { groupBy } from './lists';
-import type { Reading } from './reading';
+import { applyFeedReadings, type Feed, type FeedReading, fetchStored, findFeeds, readingOf } from './feeds';
 
 const FEEDS_WHILE_WAITING = 20;
 /** Less than the ten seconds after which the app offers a retry. */
@@ -25,29 +21,21 @@ const FRESH_ENOUGH = 5 * MINUTE;
 const SYNCS: Rate = { name: 'sync', limit: 30, period: MINUTE };
 
 /** What a feed gives before `patience` runs out. What it gives later is applied then, on its own. */
-async function readInTime(ctx: Context, feed: Feed, patience: Promise<void>): Promise<Reading[]> {
+async function readInTime(ctx: Context, feed: Feed, patience: Promise<void>): Promise<FeedReading[]> {
   const reading = fetchStored(ctx, feed).then((fetched) => readingOf(feed, fetched));
   const inTime = await Promise.race([reading, patience]);
   if (inTime) return [inTime];
   reading
-    .then((late) => applyReadings(ctx, feed.propertyId, [late]))
+    .then((late) => applyFeedReadings(ctx, [late]))
     .catch((err: unknown) => ctx.log.error({ err }, 'late sync failed'));
   return [];
 }
 
-/** A property's feeds are planned together, so that a stay and its echo change in one step. */
+/** The feeds are applied together, so a stay and its echo change in one step, and a person gets one message. */
 async function syncFeeds(ctx: Context, feeds: Feed[]): Promise<void> {
   const patience = wait(PATIENCE_MS, undefined, { ref: false });
-  const byProperty = await Promise.all(
-    [...groupBy(feeds, ({ propertyId }) => propertyId)].map(async ([propertyId, own]) => ({
-      propertyId,
-      readings: await Promise.all(own.map((feed) => readInTime(ctx, feed, patience))),
-    })),
-  );
-  await gatherMessages(ctx, async (gathering) => {
-    for (const { propertyId, readings } of byProperty)
-      await applyReadings(gathering, propertyId, readings.flat());
-  });
+  const readings = await Promise.all(feeds.map((feed) => readInTime(ctx, feed, patience)));
+  await applyFeedReadings(ctx, readings.flat());
 }
 
 /** `where` picks the sources. */
@@ -61,5 +49,5 @@ export async function syncNow(ctx: Context, viewer: Viewer, where: SQL | undefin
     feeds.map((feed) => feed.id),
   );
   await pollSoon(ctx, and(where, others, or(eq(kind, 'pms'), lte(lastFetchAt, after(now, -FRESH_ENOUGH)))));
-  if (feeds.length > 0) await syncFeeds(ctx, feeds);
+  await syncFeeds(ctx, feeds);
 }

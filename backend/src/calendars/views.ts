@@ -26,7 +26,7 @@ export async function listCalendars(
   property: PropertyRow,
   { withLinkHints }: { withLinkHints: boolean },
 ): Promise<Calendar[]> {
-  const calendars = await loadCalendars(ctx, property.id, localDay(ctx.clock.now(), property.timeZone));
+  const calendars = await loadCalendars(ctx, [property.id], localDay(ctx.clock.now(), property.timeZone));
   return calendars.sources.map(({ id, kind, name, link, lastSyncAt, lastError, unreadable }) => {
     const own = calendars.bookings.filter(({ sourceId, state }) => sourceId === id && state !== 'cancelled');
     const closed = own.filter(

@@ -6,7 +6,8 @@ import type { JobType } from './jobs';
 
 type Lane = JobType<unknown>['lane'];
 
-const WORKERS: Record<Lane, number> = { prompt: 8, polling: 8 };
+/** A polling job is one host or account, and mostly waits. With many workers, slow ones hold up no other. */
+const WORKERS: Record<Lane, number> = { prompt: 8, polling: 32 };
 
 /** Runs every sweep. One that fails stops no other. */
 export async function runSweeps(ctx: Context, capabilities: Capability[]): Promise<void> {
@@ -59,6 +60,8 @@ export async function startWorkers(ctx: Context, capabilities: Capability[]): Pr
     run({
       ...shared,
       concurrency: WORKERS.polling,
+      // A new job wakes a worker by itself, so the idle ones need seldom look.
+      pollInterval: 10_000,
       taskList: tasksOf(ctx, capabilities, 'polling'),
       parsedCronItems: [],
     }),

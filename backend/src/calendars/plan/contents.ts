@@ -1,12 +1,10 @@
-import { shiftDay } from '@/contract/time';
-
 import type { Booking } from '../../database/schema/calendars';
 import { sortedByDay } from '../lists';
 import type { Contents, Entry } from '../reading';
 import { asCancelled, asListed, asUnlisted, noteCutShort } from './booking';
 import { matchEntries } from './identity';
 import { followRange, rangesWithin, turnoversWithin, withTurnovers } from './ranges';
-import { DAYS_OF_HINDSIGHT, type Setting } from './state';
+import { type Setting, startOfHindsight } from './state';
 
 /** One source's bookings, brought in line with what it holds now. Ranges that have fused into another are left out. */
 export function followContents(
@@ -16,7 +14,7 @@ export function followContents(
   setting: Setting,
 ): Booking[] {
   const { today } = setting;
-  const longAgo = shiftDay(today, -DAYS_OF_HINDSIGHT);
+  const longAgo = startOfHindsight(setting.now);
   const entries = contents.entries.filter(({ checkOut }) => checkOut >= longAgo);
   const matches = matchEntries(entries, stored, today);
   const accountedFor = new Set(matches.values());

@@ -1,10 +1,10 @@
 import type { Cleaning } from '@/contract/cleanings/state';
+import { localDay, shiftDay } from '@/contract/time';
 
 import type { Booking, QuestionRow, SourceRow, Turnover } from '../../database/schema/calendars';
 import type { PropertyRow } from '../../database/schema/properties';
 
-/** Bookings and cleanings that ended longer ago than this are history, and the planner does not see them. */
-export const DAYS_OF_HINDSIGHT = 35;
+const DAYS_OF_HINDSIGHT = 35;
 
 /** A property's calendars and what they hold. */
 export interface Calendars {
@@ -28,6 +28,11 @@ export interface Setting {
   /** At the property. */
   today: string;
   newId(): string;
+}
+
+/** Bookings and cleanings that ended before this day are history, and the planner does not see them. */
+export function startOfHindsight(now: Date): string {
+  return shiftDay(localDay(now, 'UTC'), -DAYS_OF_HINDSIGHT);
 }
 
 /** The organiser's word comes first. Without it, a stay needs a cleaning unless it only echoes another. */
