@@ -23,7 +23,7 @@ export function MyScheduleScreen({ navigation }: TabProps<'MySchedule'>): ReactE
   );
 
   const shortcuts = (
-    <ChipRow wrap>
+    <ChipRow>
       <Chip
         icon="sunny-outline"
         label={t('schedules.daysOff.title')}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAttention } from '@/api/schedules';
 import { MINUTE } from '@/contract/time';
@@ -14,20 +14,22 @@ import { size } from '../theme';
 import { Touchable } from '../touchable';
 import { CONCERN_LOOKS, ConcernRow } from './concern-row';
 
-const ROWS_SHOWN = 3;
+/** On a screen below this height, three rows would push the day's cleanings out of sight. */
+const ROOMY_HEIGHT = 700;
 const ICONS_SHOWN = 3;
 
 /** All that needs the organiser: a row for each kind, most urgent first. */
 export function AttentionBanner({ organisationId }: { organisationId: string }): ReactElement | null {
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(false);
+  const rowsShown = useWindowDimensions().height < ROOMY_HEIGHT ? 1 : 3;
   // A job becomes late by the clock alone, of which no event tells.
   const refetchInterval = useIsFocused() && MINUTE;
   const groups = useAttention({ params: { organisationId } }, { refetchInterval }).data?.groups ?? [];
   if (groups.length === 0) return null;
 
   // One more row takes no more room than the button that would hide it.
-  const folded = groups.length > ROWS_SHOWN + 1 ? groups.slice(ROWS_SHOWN) : [];
+  const folded = groups.length > rowsShown + 1 ? groups.slice(rowsShown) : [];
   const hidden = folded.reduce((total, { count }) => total + count, 0);
   return (
     <RowsCard>

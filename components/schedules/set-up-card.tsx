@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProperty, useSetPropertyCleaners } from '@/api/properties';
@@ -36,6 +36,17 @@ export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string })
   const [next] = left;
   const done = STEPS.length - left.length;
   const progress = t('schedules.setUp.progress', { done, total: STEPS.length });
+  const actions = {
+    property: (
+      <Button
+        icon="add"
+        label={t('shell.titles.addProperty')}
+        onPress={() => navigation.navigate('AddProperty')}
+      />
+    ),
+    cleanings: property && <CleaningsActions property={property} />,
+    cleaner: property && <CleanerActions propertyId={property.id} ownerId={ownerId} />,
+  };
 
   return (
     <Card>
@@ -55,17 +66,11 @@ export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string })
           </Text>
         </Stack>
         {STEPS.map((step) => (
-          <StepRow key={step} step={step} done={!left.includes(step)} isNext={step === next} />
+          <Fragment key={step}>
+            <StepRow step={step} done={!left.includes(step)} isNext={step === next} />
+            {step === next && actions[step]}
+          </Fragment>
         ))}
-        {!property && (
-          <Button
-            icon="add"
-            label={t('shell.titles.addProperty')}
-            onPress={() => navigation.navigate('AddProperty')}
-          />
-        )}
-        {property && next === 'cleanings' && <CleaningsActions property={property} />}
-        {property && next === 'cleaner' && <CleanerActions propertyId={property.id} ownerId={ownerId} />}
         {property && !property.positionExact && <PositionPrompt property={property} />}
       </Stack>
     </Card>

@@ -16,8 +16,8 @@ export default {
     howOften: 'Wie oft',
     every: {
       once: 'Einmalig',
-      week: 'Wöchentlich',
-      month: 'Monatlich',
+      week: 'Pro Woche',
+      month: 'Pro Monat',
     },
     date: 'Datum',
     from: 'Ab dem',

@@ -16,8 +16,8 @@ export default {
     howOften: 'Frequenza',
     every: {
       once: 'Una volta',
-      week: 'Settimanale',
-      month: 'Mensile',
+      week: 'Ogni settimana',
+      month: 'Ogni mese',
     },
     date: 'Data',
     from: 'A partire dal',
