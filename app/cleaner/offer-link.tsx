@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +21,7 @@ import { useSession } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
 
 /** What the link in an offer's message opens, with or without a session. */
-export function OfferLinkScreen({ route }: ScreenProps<'OfferLink'>): ReactElement {
+export function OfferLinkScreen({ route, navigation }: ScreenProps<'OfferLink'>): ReactElement {
   const { t } = useTranslation();
   const { token } = route.params;
   const signedOut = useSession(({ user }) => !user);
@@ -54,7 +53,12 @@ export function OfferLinkScreen({ route }: ScreenProps<'OfferLink'>): ReactEleme
     if (opened)
       return <OneOffer key={opened.id} token={token} cleaningId={opened.id} onAnswer={answerTo(opened)} />;
     if (offers.length === 0)
-      return <NothingLeft answered={answer.isSuccess || acceptAll.data?.skipped === 0} />;
+      return (
+        <NothingLeft
+          answered={answer.isSuccess || acceptAll.data?.skipped === 0}
+          onLeave={() => navigation.popToTop()}
+        />
+      );
     const clashing = clashingIds(offers);
     return (
       <Page
@@ -112,9 +116,8 @@ function OneOffer({
   );
 }
 
-function NothingLeft({ answered }: { answered: boolean }): ReactElement {
+function NothingLeft({ answered, onLeave }: { answered: boolean; onLeave: () => void }): ReactElement {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
   const state = answered ? 'answered' : 'ended';
   return (
     <Page>
@@ -122,7 +125,7 @@ function NothingLeft({ answered }: { answered: boolean }): ReactElement {
         picture={answered ? 'done' : 'inbox'}
         title={t(`delivery.link.${state}Title`)}
         message={t(`delivery.link.${state}Message`)}
-        action={{ label: t('delivery.link.openApp'), onPress: () => linkTo('/') }}
+        action={{ label: t('delivery.link.openApp'), onPress: onLeave }}
       />
     </Page>
   );

@@ -1,6 +1,6 @@
+import type { UserRole } from '../accounts/shapes';
 import { noticeKinds, type Target } from './kinds';
 import type { Notice } from './shapes';
-import type { UserRole } from '../accounts/shapes';
 
 interface Destination {
   /** The screen's address, with `:name` for a fact of the notice. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { id, instant } from '../shapes';
-import { noticeKind } from './kinds';
 import { usualSupply } from '../supplies/shapes';
+import { noticeKind } from './kinds';
 
 /** One thing that a notice is about: a job, a supply, a calendar. Facts only; the reader's side words them. */
 const subjectShape = z

@@ -1,12 +1,12 @@
 import * as calls from '@/contract/calls';
 
-import { composeMessages, composeOverdue } from './compose';
-import { acceptByLink, answerByLink, forgetExpiredLinks, readLink, readLinkedOffer } from './offer-links';
-import { sendMessage, sendOverdue } from './send';
 import { composeMessagesJob, sendMessageJob } from '../notices/jobs';
 import type { Capability } from '../platform/capability';
 import { handle } from '../platform/jobs';
 import { route } from '../platform/route';
+import { composeMessages, composeOverdue } from './compose';
+import { acceptByLink, answerByLink, forgetExpiredLinks, readLink, readLinkedOffer } from './offer-links';
+import { sendMessage, sendOverdue } from './send';
 
 export const deliveryCapability: Capability = {
   routes: [

@@ -3,9 +3,6 @@ import { and, inArray, lte, sql } from 'drizzle-orm';
 import { noticeKinds } from '@/contract/notices/kinds';
 import type { Channel } from '@/contract/notices/settings';
 
-import { noteInHistory } from './history';
-import { findWaits } from './quiet-hours';
-import { keepWhatIsStillTrue } from './still-true';
 import { type NoticeRow, notices } from '../database/schema/notices';
 import { composeMessagesJob } from '../notices/jobs';
 import { type NewMessage, queueMessages } from '../notices/outbox';
@@ -15,6 +12,9 @@ import { allowSms } from '../notices/sms-limit';
 import type { Context } from '../platform/context';
 import { enqueue } from '../platform/jobs';
 import { transact, type Transaction } from '../platform/transaction';
+import { noteInHistory } from './history';
+import { findWaits } from './quiet-hours';
+import { keepWhatIsStillTrue } from './still-true';
 
 const NOTICES_AT_ONCE = 1000;
 

@@ -1,9 +1,9 @@
 import { noticeKinds, type Premise } from '@/contract/notices/kinds';
 import type { Channel } from '@/contract/notices/settings';
 
-import type { CurrentNotice } from './still-true';
 import { recordDelivery } from '../cleanings/history';
 import type { Transaction } from '../platform/transaction';
+import type { CurrentNotice } from './still-true';
 
 const TO_THE_CLEANER: (Premise | undefined)[] = ['offered', 'theirs', 'lost'];
 

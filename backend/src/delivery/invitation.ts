@@ -3,10 +3,10 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { translatorFor } from '@/locales/translator';
 
-import { withPlainMarks } from './sms-text';
 import { users } from '../database/schema/accounts';
 import { memberships, organisations } from '../database/schema/teams';
 import type { Context } from '../platform/context';
+import { withPlainMarks } from './sms-text';
 
 const inviters = alias(users, 'inviters');
 

@@ -5,12 +5,12 @@ import { formatterFor } from '@/locales/format';
 import { type NoticeWords, wordNotice } from '@/locales/notice-words';
 import { translatorFor } from '@/locales/translator';
 
-import { makeOfferLink } from './offer-links';
-import type { CurrentNotice } from './still-true';
 import type { UserRow } from '../database/schema/accounts';
 import { mergeNotices } from '../notices/merge';
 import { presentNotices } from '../notices/present';
 import type { Context } from '../platform/context';
+import { makeOfferLink } from './offer-links';
+import type { CurrentNotice } from './still-true';
 
 /** What one message says, whichever channel carries it. */
 export interface Letter {

@@ -2,8 +2,8 @@ import { type Html, html } from '@/locales/html';
 import type { NoticeWords } from '@/locales/notice-words';
 import { translatorFor } from '@/locales/translator';
 
-import { type Letter, wordLetter } from './letter';
 import type { Mail } from '../platform/services';
+import { type Letter, wordLetter } from './letter';
 
 // Mail programs drop style sheets, so each element carries its own.
 const STYLE = {

@@ -13,7 +13,6 @@ import { noticeKinds } from '@/contract/notices/kinds';
 import type { Language } from '@/contract/shapes';
 import { after, DAY } from '@/contract/time';
 
-import type { CurrentNotice } from './still-true';
 import { acceptOffers, answerOffer } from '../cleanings/answers';
 import { loadCleaning } from '../cleanings/load';
 import { describeOffer } from '../cleanings/offer';
@@ -26,6 +25,7 @@ import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import { transact } from '../platform/transaction';
 import { hashToken, randomToken } from '../platform/vault';
+import type { CurrentNotice } from './still-true';
 
 // 120 bits, in 20 characters of an SMS.
 const TOKEN_BYTES = 15;

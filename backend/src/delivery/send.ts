@@ -2,18 +2,18 @@ import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 
 import { after, DAY, MINUTE } from '@/contract/time';
 
-import { noteInHistory } from './history';
-import { sendInvitationSms } from './invitation';
-import { writeLetter } from './letter';
-import { mailContent } from './mail-content';
-import { smsText } from './sms-text';
-import { type CurrentNotice, keepWhatIsStillTrue } from './still-true';
 import { loadUser } from '../accounts/profile';
 import { notices, outbox, type OutboxRow } from '../database/schema/notices';
 import { sendMessageJob } from '../notices/jobs';
 import type { Context } from '../platform/context';
 import { enqueue } from '../platform/jobs';
 import { transact } from '../platform/transaction';
+import { noteInHistory } from './history';
+import { sendInvitationSms } from './invitation';
+import { writeLetter } from './letter';
+import { mailContent } from './mail-content';
+import { smsText } from './sms-text';
+import { type CurrentNotice, keepWhatIsStillTrue } from './still-true';
 
 /** Longer than a transport takes to time out, so that only a dead process loses its lease. */
 const LEASE = 2 * MINUTE;

@@ -1,9 +1,9 @@
 import * as calls from '@/contract/calls';
 
-import { findUnread, forgetOldNotices, listNotices, markRead } from './inbox';
-import { changeSettings, loadSettings } from './settings';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';
+import { findUnread, forgetOldNotices, listNotices, markRead } from './inbox';
+import { changeSettings, loadSettings } from './settings';
 
 export const noticesCapability: Capability = {
   routes: [

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, isNotNull } from 'drizzle-orm';
 
-import { mergeNotices } from './merge';
-import { type Gathering, insertNotices } from './store';
 import { notices } from '../database/schema/notices';
 import type { Context } from '../platform/context';
 import { transact, type Transaction } from '../platform/transaction';
+import { mergeNotices } from './merge';
+import { type Gathering, insertNotices } from './store';
 
 /** Stores what was held back again, as if one transaction had caused it all. */
 async function release(tx: Transaction, gatheringId: string): Promise<void> {

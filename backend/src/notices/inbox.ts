@@ -4,9 +4,9 @@ import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import { after, DAY } from '@/contract/time';
 
-import { presentNotices } from './present';
 import { notices } from '../database/schema/notices';
 import type { Context } from '../platform/context';
+import { presentNotices } from './present';
 
 const PAGE_SIZE = 30;
 const MOST_COUNTED = 100;

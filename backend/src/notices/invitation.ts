@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 
-import { queueMessages } from './outbox';
-import { allowSms } from './sms-limit';
-import { storeNotices } from './store';
 import { users } from '../database/schema/accounts';
 import type { MembershipRow } from '../database/schema/teams';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
+import { queueMessages } from './outbox';
+import { allowSms } from './sms-limit';
+import { storeNotices } from './store';
 
 type Invitation = Pick<MembershipRow, 'id' | 'organisationId' | 'invitedPhone' | 'invitedBy'>;
 

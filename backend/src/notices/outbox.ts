@@ -1,7 +1,7 @@
-import { sendMessageJob } from './jobs';
 import { type OutboxRow, outbox } from '../database/schema/notices';
 import { enqueue } from '../platform/jobs';
 import type { Transaction } from '../platform/transaction';
+import { sendMessageJob } from './jobs';
 
 export type NewMessage = Pick<OutboxRow, 'channel'> &
   ({ invitationId: string } | { userId: string; noticeIds: string[] });

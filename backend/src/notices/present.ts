@@ -1,8 +1,8 @@
 import type { Notice, Subject } from '@/contract/notices/shapes';
 
-import { findPeople } from './people';
 import type { NoticeRow } from '../database/schema/notices';
 import type { Context } from '../platform/context';
+import { findPeople } from './people';
 
 const SUBJECTS_SHOWN = 5;
 

@@ -1,8 +1,8 @@
 import { DAY } from '@/contract/time';
 
-import { storeNotices } from './store';
 import { countUse } from '../platform/rate-limit';
 import type { Transaction } from '../platform/transaction';
+import { storeNotices } from './store';
 
 /** Counts one SMS against an organisation's day, and says whether it may go. The first refusal tells the owners. */
 export async function allowSms(tx: Transaction, organisationId: string): Promise<boolean> {

@@ -5,14 +5,14 @@ import { sql } from 'drizzle-orm';
 import { NOTICE_EVENT, type Subject } from '@/contract/notices/shapes';
 import { after, MINUTE, type Moment } from '@/contract/time';
 
+import { enqueue } from '../platform/jobs';
+import type { Transaction } from '../platform/transaction';
 import { address, type Addressed } from './addressing';
 import type { NoticeDraft } from './draft';
 import { composeMessagesJob } from './jobs';
 import { mergeNotices } from './merge';
 import { distinct } from './people';
 import { presentNotice, type StoredNotice } from './present';
-import { enqueue } from '../platform/jobs';
-import type { Transaction } from '../platform/transaction';
 
 /** After this long the notices go out anyway, since the process that held them may have died. */
 const LONGEST_GATHERING = 3 * MINUTE;
