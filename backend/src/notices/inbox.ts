@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, lte, not } from 'drizzle-orm';
+import { and, desc, eq, lt, lte, not, sql } from 'drizzle-orm';
 
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
@@ -68,4 +68,12 @@ export async function markRead(
 
 export async function forgetOldNotices(ctx: Context): Promise<void> {
   await ctx.db.delete(notices).where(lt(notices.createdAt, after(ctx.clock.now(), -KEPT_FOR)));
+}
+
+/** A thread that has been read needs no row in the inbox. */
+export async function dropChatNotices(ctx: Context, userId: string, threadId: string): Promise<void> {
+  const ofThread = sql`${notices.subjects} @> ${JSON.stringify([{ threadId }])}::jsonb`;
+  await ctx.db
+    .delete(notices)
+    .where(and(eq(notices.userId, userId), eq(notices.kind, 'chatMessage'), ofThread));
 }
