@@ -177,3 +177,36 @@ describe('declining', () => {
     await expect(readOffer(cleaner, cleaning.id)).rejects.toMatchObject({ code: 'cleanings.notYours' });
   });
 });
+
+test('a series is declined or accepted once, apart from a date that was moved', async () => {
+  const { owner, addCleaner, addProperty, setCleaners, organisationId } = await aHost(backend);
+  const [ines, marek, office] = [
+    await addCleaner(),
+    await addCleaner({ name: 'Marek' }),
+    await addProperty(),
+  ];
+  await setCleaners(office.id, ines.membershipId, [marek.membershipId]);
+  await owner.call(calls.createSeries, {
+    params: { propertyId: office.id },
+    body: { day: '2027-03-02', time: '18:00', recurrence: { every: 'week', interval: 1, weekdays: [2] } },
+  });
+  const query = { from: '2027-03-02', to: '2027-03-23' };
+  const dates = async () =>
+    (await owner.call(calls.listSchedule, { params: { organisationId }, query })).cleanings;
+  const [first, second, third] = await dates();
+  await owner.call(calls.rescheduleCleaning, {
+    params: { cleaningId: second.id },
+    body: { day: second.day, time: '19:00' },
+  });
+
+  await decline(ines, first.id);
+  await accept(marek, first.id);
+  await decline(marek, third.id);
+
+  expect((await dates()).map(({ status, cleaner }) => [status, cleaner?.name])).toEqual([
+    ['accepted', 'Marek'],
+    ['pending', 'Inês Carvalho'],
+    ['pending', undefined],
+    ['accepted', 'Marek'],
+  ]);
+});
