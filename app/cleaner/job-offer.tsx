@@ -6,9 +6,11 @@ import { useAnswerOffer, useJobOffer, useMarkOfferSeen } from '@/api/cleanings';
 import { isRefusal } from '@/api/errors';
 import { ActionMenu } from '@/components/action-menu';
 import { Button } from '@/components/button';
+import { useMessageAction } from '@/components/chat/use-message-action';
 import { OfferPage } from '@/components/cleanings/offer-page';
 import { EmptyState } from '@/components/empty-state';
 import { QueryState } from '@/components/query-state';
+import { useFromHome } from '@/components/recruiting/distances';
 import { Screen } from '@/components/screen';
 import { allows } from '@/contract/cleanings/commands';
 
@@ -21,6 +23,8 @@ export function JobOfferScreen({ route, navigation }: ScreenProps<'JobOffer'>): 
   const query = useJobOffer({ params });
   const answer = useAnswerOffer({ inline: true });
   const { mutate: markSeen } = useMarkOfferSeen({ inline: true });
+  const fromHome = useFromHome(query.data?.property.id);
+  const message = useMessageAction(query.data);
   const unseen = useIsFocused() && query.data && allows(query.data, 'see') && !query.data.seen;
 
   useEffect(() => {
@@ -44,7 +48,7 @@ export function JobOfferScreen({ route, navigation }: ScreenProps<'JobOffer'>): 
     <Screen
       title={t('shell.titles.jobOffer')}
       layout="fill"
-      action={<ActionMenu title={query.data?.property.name ?? ''} actions={[manage]} />}
+      action={<ActionMenu title={query.data?.property.name ?? ''} actions={[message, manage]} />}
     >
       {isRefusal(query.error, 'cleanings.notYours') ? (
         <EmptyState
@@ -58,6 +62,7 @@ export function JobOfferScreen({ route, navigation }: ScreenProps<'JobOffer'>): 
           {(offer) => (
             <OfferPage
               offer={offer}
+              fromHome={fromHome}
               onAnswer={(body) => answer.mutateAsync({ params, body })}
               onRefresh={query.refetch}
               next={(allows(offer, 'checkIn') || offer.checkInAt !== null) && openJob}

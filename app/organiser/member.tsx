@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { useMember, useRemoveMember, useResendInvitation } from '@/api/teams';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
+import { MessageButton } from '@/components/chat/message-button';
 import { InfoRow } from '@/components/info-row';
 import { Row, Stack } from '@/components/layout';
 import { Page } from '@/components/page';
@@ -101,6 +102,9 @@ function About({ member }: { member: MemberDetail }): ReactElement {
         }
       />
       <MemberRoleRows member={member} />
+      {member.status === 'active' && member.role !== 'owner' && !member.isReader && (
+        <MessageButton membershipId={member.id} />
+      )}
     </Section>
   );
 }

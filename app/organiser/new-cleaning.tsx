@@ -41,8 +41,9 @@ export function NewCleaningScreen({
 }
 
 /** The property's usual time, duration and cleaner, on the wished day or else the first that is still possible. */
-function suggestion(property: Property, { day: wished = '', recurring }: Wishes, now: Date): PlannedCleaning {
-  const { timeZone, checkoutTime: time, durationMin, defaultCleanerId: cleanerId } = property;
+function suggestion(property: Property, wishes: Wishes, now: Date): PlannedCleaning {
+  const { timeZone, checkoutTime: time, durationMin } = property;
+  const { day: wished = '', recurring, cleanerId = property.defaultCleanerId } = wishes;
   const today = localDay(now, timeZone);
   const soonest = localClockTime(now, timeZone) < time ? today : shiftDay(today, 1);
   const day = wished > soonest ? wished : soonest;

@@ -1,6 +1,8 @@
 CREATE TYPE "public"."task_frequency" AS ENUM('every', 'weekly', 'monthly', 'pet', 'baby');--> statement-breakpoint
 CREATE TYPE "public"."cleaning_status" AS ENUM('pending', 'accepted', 'proposed', 'in_progress', 'done', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."property_kind" AS ENUM('rental', 'home', 'office');--> statement-breakpoint
+CREATE TYPE "public"."recruit_reply_status" AS ENUM('interested', 'hired', 'declined');--> statement-breakpoint
+CREATE TYPE "public"."recruit_request_status" AS ENUM('open', 'filled', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'manager', 'cleaner');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
 CREATE TABLE "one_time_codes" (
@@ -112,6 +114,37 @@ CREATE TABLE "calendar_sources" (
 CREATE TABLE "host_leases" (
 	"host" text PRIMARY KEY NOT NULL,
 	"until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"thread_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"sender_id" uuid,
+	"text" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_messages_thread_id_sequence_pk" PRIMARY KEY("thread_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_reads" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	CONSTRAINT "thread_reads_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"organisation_id" uuid NOT NULL,
+	"cleaner_user_id" uuid,
+	"membership_id" uuid,
+	"manager_id" uuid,
+	"property_id" uuid,
+	"request_message" text DEFAULT '' NOT NULL,
+	"cleaner_left" boolean DEFAULT false NOT NULL,
+	"closed" boolean DEFAULT false NOT NULL,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"active_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "checklist_rooms" (
@@ -282,6 +315,35 @@ CREATE TABLE "late_work" (
 	CONSTRAINT "late_work_cleaning_id_sequence_pk" PRIMARY KEY("cleaning_id","sequence")
 );
 --> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"organisation_id" uuid NOT NULL,
+	"vendor" text NOT NULL,
+	"keys" text NOT NULL,
+	"poll_minute" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"next_read_at" timestamp (3) with time zone NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"lease_id" uuid,
+	"leased_until" timestamp (3) with time zone,
+	"last_sync_at" timestamp (3) with time zone NOT NULL,
+	"last_error" text
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"organisation_id" uuid NOT NULL,
+	"vendor" text NOT NULL,
+	"external_id" text NOT NULL,
+	"name" text NOT NULL,
+	"details" jsonb,
+	"gone" boolean DEFAULT false NOT NULL,
+	"source_id" uuid,
+	CONSTRAINT "listings_one_a_source" UNIQUE("source_id"),
+	CONSTRAINT "listings_each_once" UNIQUE("organisation_id","vendor","external_id")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"cleaning_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -406,6 +468,38 @@ CREATE TABLE "properties" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cleaner_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"town" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_km" integer NOT NULL,
+	"languages" text[] NOT NULL,
+	"experience" text,
+	"photo" jsonb,
+	"listed" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recruit_replies" (
+	"request_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"status" "recruit_reply_status" DEFAULT 'interested' NOT NULL,
+	CONSTRAINT "recruit_replies_request_id_user_id_pk" PRIMARY KEY("request_id","user_id"),
+	CONSTRAINT "recruit_replies_threadId_unique" UNIQUE("thread_id")
+);
+--> statement-breakpoint
+CREATE TABLE "recruit_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_km" integer NOT NULL,
+	"message" text NOT NULL,
+	"status" "recruit_request_status" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "series" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -476,6 +570,15 @@ ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_property_id_
 ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_source_id_calendar_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."calendar_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_questions" ADD CONSTRAINT "calendar_questions_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_sources" ADD CONSTRAINT "calendar_sources_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_cleaner_user_id_users_id_fk" FOREIGN KEY ("cleaner_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_manager_id_memberships_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_rooms" ADD CONSTRAINT "checklist_rooms_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_tasks" ADD CONSTRAINT "checklist_tasks_room_id_checklist_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."checklist_rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skipped_library_tasks" ADD CONSTRAINT "skipped_library_tasks_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -492,6 +595,9 @@ ALTER TABLE "issues" ADD CONSTRAINT "issues_property_id_properties_id_fk" FOREIG
 ALTER TABLE "job_actions" ADD CONSTRAINT "job_actions_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_runs" ADD CONSTRAINT "job_runs_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "late_work" ADD CONSTRAINT "late_work_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_source_id_calendar_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."calendar_sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_settings" ADD CONSTRAINT "notice_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -504,6 +610,11 @@ ALTER TABLE "manager_scopes" ADD CONSTRAINT "manager_scopes_membership_id_member
 ALTER TABLE "manager_scopes" ADD CONSTRAINT "manager_scopes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_default_cleaner_id_memberships_id_fk" FOREIGN KEY ("default_cleaner_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cleaner_profiles" ADD CONSTRAINT "cleaner_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recruit_replies" ADD CONSTRAINT "recruit_replies_request_id_recruit_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."recruit_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recruit_replies" ADD CONSTRAINT "recruit_replies_user_id_cleaner_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."cleaner_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recruit_replies" ADD CONSTRAINT "recruit_replies_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recruit_requests" ADD CONSTRAINT "recruit_requests_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "restocks" ADD CONSTRAINT "restocks_cleaning_id_cleanings_id_fk" FOREIGN KEY ("cleaning_id") REFERENCES "public"."cleanings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplies" ADD CONSTRAINT "supplies_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -523,6 +634,15 @@ CREATE INDEX "calendar_questions_booking_id_index" ON "calendar_questions" USING
 CREATE INDEX "calendar_sources_property_id_index" ON "calendar_sources" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "calendar_sources_next_poll_at_index" ON "calendar_sources" USING btree ("next_poll_at");--> statement-breakpoint
 CREATE INDEX "calendar_sources_failing" ON "calendar_sources" USING btree ("organisation_id","failing_since") WHERE failing_since is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_messages_once" ON "chat_messages" USING btree ("thread_id","id");--> statement-breakpoint
+CREATE INDEX "chat_messages_sender_id_index" ON "chat_messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "thread_reads_user_id_index" ON "thread_reads" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "threads_organisation_id_active_at_index" ON "threads" USING btree ("organisation_id","active_at");--> statement-breakpoint
+CREATE INDEX "threads_cleaner_user_id_index" ON "threads" USING btree ("cleaner_user_id");--> statement-breakpoint
+CREATE INDEX "threads_membership_id_index" ON "threads" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "threads_manager_id_index" ON "threads" USING btree ("manager_id");--> statement-breakpoint
+CREATE INDEX "threads_property_id_index" ON "threads" USING btree ("property_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_one_in_a_team" ON "threads" USING btree ("membership_id",coalesce(manager_id, organisation_id)) WHERE property_id is null;--> statement-breakpoint
 CREATE INDEX "checklist_rooms_property_id_index" ON "checklist_rooms" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "checklist_tasks_room_id_index" ON "checklist_tasks" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "cleanings_organisation_id_day_scheduled_start_id_index" ON "cleanings" USING btree ("organisation_id","day","scheduled_start","id");--> statement-breakpoint
@@ -537,6 +657,9 @@ CREATE INDEX "offer_links_expires_at_index" ON "offer_links" USING btree ("expir
 CREATE INDEX "code_log_membership_id_index" ON "code_log" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "issues_property_id_index" ON "issues" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "issues_organisation_id_reported_at_index" ON "issues" USING btree ("organisation_id","reported_at") WHERE resolved_at is null;--> statement-breakpoint
+CREATE INDEX "connections_organisation_id_index" ON "connections" USING btree ("organisation_id");--> statement-breakpoint
+CREATE INDEX "connections_next_read_at_index" ON "connections" USING btree ("next_read_at");--> statement-breakpoint
+CREATE INDEX "listings_connection_id_index" ON "listings" USING btree ("connection_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_serial_index" ON "notices" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","serial") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notices_due" ON "notices" USING btree ("user_id","due_at") WHERE due_at is not null;--> statement-breakpoint
@@ -548,6 +671,11 @@ CREATE INDEX "backup_cleaners_membership_id_index" ON "backup_cleaners" USING bt
 CREATE INDEX "manager_scopes_property_id_index" ON "manager_scopes" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "properties_organisation_id_sort_key_id_index" ON "properties" USING btree ("organisation_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "properties_default_cleaner_id_index" ON "properties" USING btree ("default_cleaner_id");--> statement-breakpoint
+CREATE INDEX "cleaner_profiles_listed" ON "cleaner_profiles" USING btree ("lat","lng","radius_km","user_id") WHERE listed;--> statement-breakpoint
+CREATE INDEX "recruit_replies_user_id_index" ON "recruit_replies" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "recruit_requests_property_id_created_at_index" ON "recruit_requests" USING btree ("property_id","created_at");--> statement-breakpoint
+CREATE INDEX "recruit_requests_open" ON "recruit_requests" USING btree ("lat","lng") WHERE status = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "recruit_requests_one_open" ON "recruit_requests" USING btree ("property_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "series_property_id_index" ON "series" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "series_planned_through_index" ON "series" USING btree ("planned_through");--> statement-breakpoint
 CREATE INDEX "supplies_property_id_index" ON "supplies" USING btree ("property_id");--> statement-breakpoint

@@ -9,6 +9,7 @@ import type { MenuAction } from '../action-menu';
 import { Avatar } from '../avatar';
 import { Button } from '../button';
 import { Callout } from '../callout';
+import { MessageButton } from '../chat/message-button';
 import { Columns, Row, Stack } from '../layout';
 import { Section } from '../section';
 import { Text } from '../text';
@@ -64,6 +65,7 @@ export function CleanerSection({ cleaning, change }: CleanerSectionProps): React
             label={t('cleanings.detail.call')}
             onPress={() => call(cleanerPhone)}
           />
+          {cleaner.status === 'active' && <MessageButton membershipId={cleaner.id} />}
         </Columns>
       )}
     </Section>

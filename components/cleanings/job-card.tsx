@@ -16,10 +16,12 @@ interface JobCardProps {
   showDay?: boolean;
   /** It overlaps another of the cleaner's jobs. */
   clash?: boolean;
+  /** "12 km from home". */
+  fromHome?: string;
   footer?: ReactNode;
 }
 
-export function JobCard({ job, showDay, clash, ...card }: JobCardProps): ReactElement {
+export function JobCard({ job, showDay, clash, fromHome, ...card }: JobCardProps): ReactElement {
   const { t } = useTranslation();
   const recurrenceText = useRecurrenceText();
   // Accepting a series agrees to all of its days, so its offer spells them out.
@@ -31,10 +33,14 @@ export function JobCard({ job, showDay, clash, ...card }: JobCardProps): ReactEl
         {job.ownClient ? (
           <Fact icon="person-outline" label={t('cleanings.ownClient')} />
         ) : (
-          <Fact icon="business-outline" label={dotted(job.organisation.name, job.property.town)} />
+          <Fact
+            icon="business-outline"
+            label={dotted(job.organisation.name, !fromHome && job.property.town)}
+          />
         )}
         <CardFlags cleaning={onOffer ? { ...job, recurrence: null } : job} />
       </Row>
+      {fromHome && <Fact icon="location-outline" label={dotted(job.property.town, fromHome)} />}
       {onOffer && <Fact icon="repeat" label={recurrenceText.full(onOffer)} />}
       {clash && <Fact icon="warning-outline" tone="red" label={t('cleanings.overlaps')} />}
     </Card>

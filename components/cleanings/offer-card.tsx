@@ -5,6 +5,7 @@ import { useAnswerOffer, useJobOffer } from '@/api/cleanings';
 import { allows } from '@/contract/cleanings/commands';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 
+import { useFromHome } from '../recruiting/distances';
 import { JobCard } from './job-card';
 import { ProposeSheet } from './propose-sheet';
 import { QuickAnswer } from './quick-answer';
@@ -26,11 +27,13 @@ export function OfferCard({
 }): ReactElement {
   const navigation = useNavigation();
   const { mutateAsync } = useAnswerOffer({ inline: true });
+  const fromHome = useFromHome(job.property.id);
   const params = { cleaningId: job.id };
   return (
     <JobCard
       job={job}
       clash={clash}
+      fromHome={fromHome}
       showDay={showDay}
       onPress={() => navigation.navigate('JobOffer', params)}
       footer={

@@ -19,7 +19,7 @@ import { OfferActions } from './offer-actions';
 import { DiaryNote, MarginNote } from './time-notes';
 import type { OnAnswer } from './use-answer';
 import { WhenSection } from './when-section';
-import { addressOf, dotted } from './words';
+import { addressOf, sizeOf } from './words';
 
 interface OfferPageProps {
   offer: JobOffer;
@@ -27,10 +27,12 @@ interface OfferPageProps {
   onRefresh?: () => unknown;
   /** The button that leads on to the work itself. */
   next?: ReactNode;
+  /** "12 km from home". */
+  fromHome?: string;
 }
 
 /** A job as its cleaner weighs and answers it. It needs no session, so the link in a message shows it too. */
-export function OfferPage({ offer, onAnswer, onRefresh, next }: OfferPageProps): ReactElement {
+export function OfferPage({ offer, onAnswer, onRefresh, next, fromHome }: OfferPageProps): ReactElement {
   const { t } = useTranslation();
   const open = allows(offer, 'decline');
   const answersToNobody = offer.ownClient && offer.status === 'accepted';
@@ -51,7 +53,7 @@ export function OfferPage({ offer, onAnswer, onRefresh, next }: OfferPageProps):
       >
         {open && <OfferNotes offer={offer} />}
       </WhenSection>
-      <OfferFacts offer={offer} />
+      <OfferFacts offer={offer} fromHome={fromHome} />
     </Page>
   );
 }
@@ -89,19 +91,16 @@ function OfferNotes({ offer }: { offer: JobOffer }): ReactElement {
   );
 }
 
-function OfferFacts({ offer }: { offer: JobOffer }): ReactElement {
+function OfferFacts({ offer, fromHome }: Pick<OfferPageProps, 'offer' | 'fromHome'>): ReactElement {
   const { t } = useTranslation();
-  const { bedrooms, bathrooms } = offer;
-  const size = dotted(
-    bedrooms > 0 &&
-      t(offer.property.kind === 'office' ? 'cleanings.offer.rooms' : 'cleanings.offer.bedrooms', {
-        count: bedrooms,
-      }),
-    bathrooms > 0 && t('cleanings.offer.bathrooms', { count: bathrooms }),
-  );
+  const size = sizeOf(t, offer.property.kind, offer);
   return (
     <Section>
-      <InfoRow icon="location-outline" caption={t('cleanings.address')} value={addressOf(offer)} />
+      <InfoRow
+        icon="location-outline"
+        caption={fromHome ?? t('cleanings.address')}
+        value={addressOf(offer)}
+      />
       {size ? <InfoRow icon="bed-outline" caption={t('cleanings.offer.size')} value={size} /> : null}
       <GuestRows cleaning={offer} />
       <ChecklistPreview offer={offer} />

@@ -24,6 +24,19 @@ export function partyOf(t: TFunction, { guests, guestsEstimated, pet, baby }: Pa
   );
 }
 
+/** "3 bedrooms · 2 bathrooms". */
+export function sizeOf(
+  t: TFunction,
+  kind: CleaningSummary['property']['kind'],
+  { bedrooms, bathrooms }: { bedrooms: number; bathrooms: number },
+): string {
+  return dotted(
+    bedrooms > 0 &&
+      t(kind === 'office' ? 'cleanings.offer.rooms' : 'cleanings.offer.bedrooms', { count: bedrooms }),
+    bathrooms > 0 && t('cleanings.offer.bathrooms', { count: bathrooms }),
+  );
+}
+
 /** Facts side by side, leaving out those that do not apply. */
 export function dotted(...facts: (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');

@@ -9,12 +9,13 @@ import { locateIfAllowed } from '@/device/location';
 import { mapLink } from '@/device/map-app';
 import { useFormat } from '@/utils/use-format';
 
+import type { MenuAction } from '../action-menu';
 import { GuestRows } from '../cleanings/guest-rows';
 import { NoteRows } from '../cleanings/note-rows';
 import { addressOf } from '../cleanings/words';
 import { IconButton } from '../icon-button';
 import { InfoRow } from '../info-row';
-import { Stack } from '../layout';
+import { Row, Stack } from '../layout';
 import { toast } from '../toast';
 
 function useMetresAway(cleaningId: string): number | undefined {
@@ -24,7 +25,7 @@ function useMetresAway(cleaningId: string): number | undefined {
 }
 
 /** Where a job is, whom to call, who left and who comes, and the organiser's notes. */
-export function JobFacts({ job }: { job: Job }): ReactElement {
+export function JobFacts({ job, message }: { job: Job; message?: MenuAction }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const metres = useMetresAway(job.id);
@@ -58,13 +59,16 @@ export function JobFacts({ job }: { job: Job }): ReactElement {
           caption={t('jobRuns.facts.organiser')}
           value={organiser.name ?? format.phone(organiser.phone)}
           action={
-            <IconButton
-              variant="filled"
-              tone="link"
-              icon="call-outline"
-              label={t('jobRuns.facts.call')}
-              onPress={() => open(`tel:${organiser.phone}`)}
-            />
+            <Row>
+              {message && <IconButton variant="filled" tone="link" {...message} />}
+              <IconButton
+                variant="filled"
+                tone="link"
+                icon="call-outline"
+                label={t('jobRuns.facts.call')}
+                onPress={() => open(`tel:${organiser.phone}`)}
+              />
+            </Row>
           }
         />
       )}

@@ -8,6 +8,7 @@ import type { Job } from '@/contract/job-runs/shapes';
 import { queueWork } from '@/store/job-queue/queue';
 
 import { ActionMenu } from '../action-menu';
+import { useMessageAction } from '../chat/use-message-action';
 import { WindowBar } from '../cleanings/window-bar';
 import { Sheet } from '../sheet';
 import { useEvidence } from './evidence';
@@ -17,6 +18,7 @@ export function JobMenu({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const media = useEvidence(job);
+  const message = useMessageAction(job);
   const [showsFacts, setShowsFacts] = useState(false);
   const title = job.property.name;
 
@@ -30,6 +32,7 @@ export function JobMenu({ job }: { job: Job }): ReactElement {
             label: t('jobRuns.menu.facts'),
             onPress: () => setShowsFacts(true),
           },
+          message,
           allows(job, 'undoCheckIn') &&
             nothingRecorded({ ...job, media }) && {
               icon: 'arrow-undo-outline',

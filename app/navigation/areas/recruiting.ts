@@ -1,3 +1,5 @@
+import { useUnreadMessages } from '@/api/chat';
+
 import { type Area, lazyScreen } from '../area';
 
 export type RecruitingParams = {
@@ -18,6 +20,7 @@ export const recruiting: Area<RecruitingParams, 'FindJobs' | 'Chat'> = {
       path: 'chat',
       title: 'shell.tabs.chat',
       icon: 'chatbubble',
+      useBadge: () => useUnreadMessages().data?.count,
       component: lazyScreen(async () => (await import('../../account/chat')).ChatScreen),
     },
   },

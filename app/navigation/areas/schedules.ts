@@ -5,7 +5,7 @@ import { askedDay } from '@/contract/schedules/shapes';
 import { type Area, lazyScreen } from '../area';
 
 export type SchedulesParams = {
-  NewCleaning: { propertyId?: string; recurring?: boolean; day?: string } | undefined;
+  NewCleaning: { propertyId?: string; recurring?: boolean; day?: string; cleanerId?: string } | undefined;
   EditSeries: { cleaningId: string };
   Attention: { kind: ConcernKind };
   DaysOff: undefined;

@@ -3,11 +3,11 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { Invitation, InvitationInput, Organisation } from '@/contract/teams/shapes';
 import { DAY } from '@/contract/time';
 
-import { announceRights, listMembers } from './members';
+import { announceRights, listMembers, lockTeam } from './members';
 import { listOrganisations } from './organisations';
 import { storeScope } from './scopes';
 import { requireOrganiser, requireOwner } from '../access/rights';
-import { users } from '../database/schema/accounts';
+import { type UserRow, users } from '../database/schema/accounts';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
 import { sendInvitation } from '../notices/invitation';
 import { storeNotices } from '../notices/store';
@@ -111,4 +111,27 @@ export async function acceptInvitation(
   if (joined) await announceJoining(tx, joined);
   const [organisation] = await listOrganisations(tx, viewer.userId, thisOne);
   return found(organisation);
+}
+
+/** Makes a cleaner of somebody who has asked to join. A place that they have, or are invited to, is kept. */
+export async function admitCleaner(tx: Transaction, organiser: Member, user: UserRow): Promise<string> {
+  await lockTeam(tx, organiser);
+  const [member] = await listMembers(tx, organiser, eq(users.id, user.id));
+  if (member) return member.id;
+
+  const { organisationId } = organiser;
+  const joining = { userId: user.id, status: 'active' } as const;
+  const [invited] = await tx.db
+    .update(memberships)
+    .set(joining)
+    .where(and(eq(memberships.organisationId, organisationId), waitingFor(user.phone)))
+    .returning();
+  const [joined] = invited
+    ? [invited]
+    : await tx.db
+        .insert(memberships)
+        .values({ ...joining, organisationId, role: 'cleaner', createdAt: tx.now })
+        .returning();
+  await announceRights(tx, found(joined));
+  return found(joined).id;
 }

@@ -1,0 +1,8 @@
+import type { Portrait } from '../database/schema/recruiting';
+import type { Context } from '../platform/context';
+import { signedPaths } from './tickets';
+
+/** A profile photo is served only as its thumbnail, which does not say where it was taken. */
+export function portraitPath(ctx: Context, photo: Portrait | null): string | null {
+  return photo && signedPaths(ctx, photo, null).thumbnailPath;
+}

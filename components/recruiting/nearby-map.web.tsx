@@ -1,0 +1,2 @@
+// react-native-maps has no browser build.
+export { NearbyPlot as NearbyMap } from './nearby-plot';
