@@ -7,7 +7,6 @@ import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { Avatar } from '../avatar';
 import { Button } from '../button';
 import { Card } from '../card';
-import { CheckMark } from '../check-mark';
 import { Row } from '../layout';
 import { Text } from '../text';
 import { space } from '../theme';
@@ -44,7 +43,6 @@ export function OrganiserCard({
       {!footer && (
         <Row justify="space-between" wrap>
           <Row style={styles.cleaner}>
-            {card.selected !== undefined && <CheckMark checked={card.selected} />}
             {cleaner && <Avatar name={cleaner.name} size={26} />}
             <Text variant="small" tone="secondary" numberOfLines={1}>
               {cleaner &&

@@ -69,6 +69,23 @@ test('an organiser finds the next day with work, filters it by client and assign
   expect(hers.map(({ property }) => property.name)).toEqual(['Attic', 'Barn']);
 });
 
+test('an organiser reads this week and the next without signal', async ({ backend, open }) => {
+  const { owner, property } = await aJob(backend);
+  await addCleaning(owner, property.id, { day: '2027-03-04', time: '15:00' });
+  const page = await open(owner, '/schedule', { serviceWorkers: 'allow' });
+  await expect(page.getByText('The next one is on Thursday 4 March.')).toBeVisible();
+  await readyForOffline(page);
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('offline-cache'))).toContain('2027-03-10');
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await page.getByRole('radio', { name: /^Thursday 4 March/ }).tap();
+  await expect(page.getByRole('button', { name: /15:00.*Pending/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Go to a date' }).tap();
+  await page.getByRole('radio', { name: 'Wednesday 10 March' }).tap();
+  await expect(page.getByRole('button', { name: /11:00.*Accepted/ })).toBeVisible();
+});
+
 test('Today joins two organisations, accepts all offers, and opens without signal on a later day', async ({
   backend,
   open,

@@ -4,6 +4,9 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { localDay } from '@/contract/time';
 
+import { asInstant } from '../database/as-instant';
+import type { Database } from '../database/connection';
+import { prepared } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
@@ -18,8 +21,7 @@ interface SummaryQuery {
   limit: number;
 }
 
-const iso = (column: string): string =>
-  `to_char(cleanings.${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const iso = (column: string): string => asInstant(`cleanings.${column}`);
 
 // PostgreSQL builds each card whole: a page of them costs the process one JSON.parse a row.
 const FIELDS: Record<Exclude<keyof CleaningSummary, 'cleaner' | 'sameDay'>, string> = {
@@ -61,21 +63,41 @@ const pairs = Object.entries(FIELDS).map(([field, value]) => `'${field}', ${valu
 const card = sql<Omit<CleaningSummary, 'sameDay'>>`
   json_build_object(${sql.raw(pairs.join())}, 'cleaner', ${colleague(cleanings.cleanerId)})`;
 
-export async function findSummaries(
-  ctx: Context,
+/** PostgreSQL keeps no statement whose name is empty. */
+function statementFor(
+  db: Database,
   { where, orderBy = [cleanings.scheduledStart, cleanings.id], limit }: SummaryQuery,
-): Promise<CleaningSummary[]> {
-  const rows = await ctx.db
+  name = '',
+): (values?: Record<string, unknown>) => Promise<CleaningSummary[]> {
+  const statement = db
     .select({ card })
     .from(cleanings)
     .innerJoin(properties, eq(properties.id, cleanings.propertyId))
     .where(where)
     .orderBy(...orderBy)
-    .limit(limit);
-  return rows.map((row) => {
-    const { nextArrival, day, property } = row.card;
-    return { ...row.card, sameDay: nextArrival !== null && localDay(nextArrival, property.timeZone) === day };
-  });
+    .limit(limit)
+    .prepare(name);
+  return async (values) =>
+    (await statement.execute(values)).map((row) => {
+      const { nextArrival, day, property } = row.card;
+      return {
+        ...row.card,
+        sameDay: nextArrival !== null && localDay(nextArrival, property.timeZone) === day,
+      };
+    });
+}
+
+export function findSummaries(ctx: Context, query: SummaryQuery): Promise<CleaningSummary[]> {
+  return statementFor(ctx.db, query)();
+}
+
+/** For a hot path. The query has placeholders, and each run gives their values. */
+export function preparedSummaries(
+  name: string,
+  query: SummaryQuery,
+): (ctx: Context, values: Record<string, unknown>) => Promise<CleaningSummary[]> {
+  const statement = prepared((db) => statementFor(db, query, name));
+  return (ctx, values) => statement(ctx.db)(values);
 }
 
 export async function loadSummary(ctx: Context, cleaningId: string): Promise<CleaningSummary> {

@@ -5,6 +5,7 @@ import type * as calls from '@/contract/calls';
 import type { ListedProperty } from '@/contract/properties/listed';
 
 import { matchingProperties } from './search';
+import { asInstant } from '../database/as-instant';
 import { calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
@@ -34,7 +35,7 @@ function nextCleaning(now: Date): SQL<ListedProperty['nextCleaning']> {
   const coming = and(eq(cleanings.propertyId, properties.id), stillToDo(now));
   return sql`(
     select json_build_object(
-      'scheduledStart', to_char(scheduled_start at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'scheduledStart', ${sql.raw(asInstant('scheduled_start'))},
       'status', status,
       'cleaner', ${colleague(cleanings.cleanerId)})
     from ${cleanings} where ${coming} order by scheduled_start limit 1)`;

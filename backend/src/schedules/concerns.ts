@@ -5,6 +5,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { ConcernKind } from '@/contract/schedules/attention';
 
 import { LONG_FAILURE } from '../calendars/failures';
+import { asInstant } from '../database/as-instant';
 import { calendarQuestions, calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
 import { issues } from '../database/schema/job-runs';
@@ -28,17 +29,13 @@ function stillMatters(now: SQL): SQL {
   return sql`scheduled_start > ${now} - interval '14 days' and window_end > ${now} - interval '1 day'`;
 }
 
-function asInstant(column: SQL): SQL {
-  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
 function cleaningsWhere(where: Source['where']): Source {
   return {
     table: cleanings,
     where,
     order: sql`scheduled_start`,
     fields: sql`
-      'start', ${asInstant(sql`scheduled_start`)}, 'proposedStart', ${asInstant(sql`proposed_start`)},
+      'start', ${sql.raw(asInstant('scheduled_start'))}, 'proposedStart', ${sql.raw(asInstant('proposed_start'))},
       'timeZone', place.time_zone, 'cleanerName', ${colleagueName(sql`item.cleaner_id`)}`,
   };
 }

@@ -1,4 +1,18 @@
-import { and, between, count, eq, gt, inArray, isNotNull, isNull, lt, ne, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type {
   CleaningsPage,
@@ -14,7 +28,8 @@ import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
 import { matchingProperties } from '../properties/search';
-import { findPage } from './pages';
+import { findPage, preparedFirstPage } from './pages';
+import { scopeOf, withinPreparedScope } from './prepared-scope';
 
 /** What went with a whole series, calendar or property would only bury the cleanings that stand. */
 const worthListing = or(
@@ -52,16 +67,25 @@ function filtered(
   );
 }
 
+/** What every open schedule reads again after every change. */
+const firstPageOfAll = preparedFirstPage(
+  'schedule_first_page',
+  and(
+    withinPreparedScope(cleanings),
+    worthListing,
+    between(cleanings.day, sql.placeholder('from'), sql.placeholder('to')),
+  ),
+);
+
 export function listSchedule(
   ctx: Context,
   organiser: Member,
-  query: ScheduleQuery & Cursor,
+  { from, to, ...narrowing }: ScheduleQuery & Cursor,
 ): Promise<CleaningsPage> {
-  const where = and(
-    filtered(ctx, organiser, query, worthListing),
-    between(cleanings.day, query.from, query.to),
-  );
-  return findPage(ctx, where, query);
+  if (!Object.values(narrowing).some(Boolean))
+    return firstPageOfAll(ctx, { ...scopeOf(organiser), from, to });
+  const where = and(filtered(ctx, organiser, narrowing, worthListing), between(cleanings.day, from, to));
+  return findPage(ctx, where, narrowing);
 }
 
 export async function countDays(ctx: Context, organiser: Member, query: ScheduleQuery): Promise<DayCounts> {

@@ -1,8 +1,9 @@
 import { and, asc, desc, type SQL, sql } from 'drizzle-orm';
 
+import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import type { CleaningsPage, Cursor } from '@/contract/schedules/shapes';
 
-import { findSummaries } from '../cleanings/summaries';
+import { findSummaries, preparedSummaries } from '../cleanings/summaries';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
@@ -26,6 +27,14 @@ function pastCursor({ afterDay, afterStart, afterId }: Cursor, beyond: SQL): SQL
     and ${ORDER} ${beyond} (${afterDay}, ${afterStart}, ${sortKey}, ${afterId})`;
 }
 
+function pageOf(found: CleaningSummary[]): CleaningsPage {
+  const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
+  return {
+    cleanings: found.slice(0, PAGE_SIZE),
+    next: last ? { afterDay: last.day, afterStart: last.scheduledStart, afterId: last.id } : null,
+  };
+}
+
 export async function findPage(
   ctx: Context,
   where: SQL | undefined,
@@ -33,14 +42,20 @@ export async function findPage(
   direction: keyof typeof DIRECTIONS = 'forwards',
 ): Promise<CleaningsPage> {
   const { sort, beyond } = DIRECTIONS[direction];
-  const found = await findSummaries(ctx, {
-    where: and(where, pastCursor(cursor, beyond)),
-    orderBy: ORDER.map((column) => sort(column)),
-    limit: PAGE_SIZE + 1,
-  });
-  const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
-  return {
-    cleanings: found.slice(0, PAGE_SIZE),
-    next: last ? { afterDay: last.day, afterStart: last.scheduledStart, afterId: last.id } : null,
-  };
+  const orderBy = ORDER.map((column) => sort(column));
+  return pageOf(
+    await findSummaries(ctx, {
+      where: and(where, pastCursor(cursor, beyond)),
+      orderBy,
+      limit: PAGE_SIZE + 1,
+    }),
+  );
+}
+
+export function preparedFirstPage(
+  name: string,
+  where: SQL | undefined,
+): (ctx: Context, values: Record<string, unknown>) => Promise<CleaningsPage> {
+  const find = preparedSummaries(name, { where, orderBy: ORDER, limit: PAGE_SIZE + 1 });
+  return async (ctx, values) => pageOf(await find(ctx, values));
 }
