@@ -11,7 +11,7 @@ import { pollHostJob } from './jobs';
 import { pollResults } from './poll-results';
 
 const FEEDS_A_ROUND = 2000;
-/** A round starts no fetch after this long, so it ends well within its lease and never holds up a shutdown. */
+/** A round starts no fetch after this long, so it ends well within its lease. */
 const ROUND_MS = 30_000;
 const LEASE = 2 * MINUTE;
 /** However high the bound for a host is set, each feed under way holds its text in memory. */

@@ -59,9 +59,13 @@ export async function storeQuestions(
   await tx.db
     .insert(calendarQuestions)
     .values(asked.map((each) => ({ ...each, organisationId, propertyId })));
+  // A question goes with its turnover when a range splits or fuses, and is no news then.
+  const news = asked.filter(
+    ({ kind, day }) => !stored.questions.some((old) => old.kind === kind && old.day === day),
+  );
   await storeNotices(
     tx,
-    asked.map(({ kind, sourceId }) => ({
+    news.map(({ kind, sourceId }) => ({
       kind: NOTICES[kind],
       to: 'organisers',
       propertyId,

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { and, type Column, gte, inArray, type SQL, sql } from 'drizzle-orm';
 
+import type { Database } from '../database/connection';
 import { prepared } from '../database/prepared';
 import { givenRows, givenValues } from '../database/recordset';
 import { bookings, calendarQuestions, calendarSources } from '../database/schema/calendars';
@@ -64,7 +65,9 @@ const insertBookings = prepared((db) =>
     .prepare('insert_bookings'),
 );
 
-const updater = (table: typeof bookings | typeof calendarSources, name: string) =>
+type Statement = (db: Database) => { execute(values: Record<string, unknown>): Promise<unknown> };
+
+const updater = (table: typeof bookings | typeof calendarSources, name: string): Statement =>
   prepared((db) =>
     db
       .update(table)

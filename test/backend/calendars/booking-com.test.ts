@@ -168,6 +168,11 @@ describe('hidden turnovers', () => {
   test('a range that splits hands its turnovers on, and today’s stays whoever cancels', async () => {
     const rental = await rentalWith({ booking: [closed(2, 5), closed(5, 8), closed(8, 11), closed(11, 14)] });
     await rental.sync({ booking: [closed(2, 14)] });
+    await rental.news(rental.owner);
+    await rental.sync({ booking: [closed(2, 5), closed(8, 14)] });
+    expect([await rental.days(), await rental.news(rental.owner)]).toEqual([[5, 11, 14], []]);
+
+    await rental.sync({ booking: [closed(2, 14)] });
     rental.at(5);
     await rental.sync({ booking: [closed(8, 14)] });
     expect(await rental.days()).toEqual([5, 11, 14]);

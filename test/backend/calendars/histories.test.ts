@@ -51,7 +51,7 @@ async function play(history: History) {
 
 test('random booking histories keep the promise, in whatever order the feeds are read', async () => {
   await fc.assert(fc.asyncProperty(histories, play), {
-    seed: Number(process.env.SEED ?? 2027),
-    numRuns: Number(process.env.RUNS ?? 15),
+    seed: 2027,
+    numRuns: 15,
   });
-}, 580_000);
+}, 180_000);

@@ -22,10 +22,13 @@ interface Reader extends Place {
   spentOnRecurrence: number;
 }
 
+function isCancelled(event: Component): boolean {
+  return /^CANCELL?ED$/i.test(textOf(event, 'STATUS'));
+}
+
 function kindOf(event: Component, dates: StayDates, { fromBooking }: Reader): Entry['kind'] | 'marker' {
-  const status = textOf(event, 'STATUS').toUpperCase();
-  if (status === 'CANCELLED' || status === 'CANCELED') return 'cancelled';
-  if (status === 'TENTATIVE') return 'tentative';
+  if (isCancelled(event)) return 'cancelled';
+  if (textOf(event, 'STATUS').toUpperCase() === 'TENTATIVE') return 'tentative';
   if (fromBooking) return 'range';
   const meaning = meaningOf(textOf(event, 'SUMMARY'));
   return meaning === 'marker' && daysBetween(dates.checkIn, dates.checkOut) > 1 ? 'stay' : meaning;
@@ -76,7 +79,7 @@ function readEvents(events: Component[], reader: Reader): Required<Omit<Contents
     const others = namesakes.filter((event) => !isException(event));
     for (const event of [...(uid ? withoutOldRevisions(others) : others), ...exceptions]) {
       const dates = datesOf(event, exceptions, reader);
-      if (!dates) unreadableUids.push(hashed(uid));
+      if (!dates && !isCancelled(event)) unreadableUids.push(hashed(uid));
       // Of two copies with the same UID and arrival, the later is the newer.
       for (const entry of dates?.flatMap((each) => entryOf(event, each, reader)) ?? [])
         entries.set(entry.uid + entry.checkIn, entry);
