@@ -12,6 +12,7 @@ import { useNow } from '@/utils/use-now';
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Card } from '../card';
+import { useMessageAction } from '../chat/use-message-action';
 import { WhenSection } from '../cleanings/when-section';
 import { Page } from '../page';
 import { Section } from '../section';
@@ -63,6 +64,7 @@ function NextAction({ job }: { job: Job }): ReactElement {
 /** A job that has not started: when and where it is, how to get in, and what there is to do. */
 export function JobBrief({ job, onRefresh }: { job: Job; onRefresh: () => unknown }): ReactElement {
   const { t } = useTranslation();
+  const message = useMessageAction(job);
   const cancelled = job.status === 'cancelled';
 
   return (
@@ -87,7 +89,7 @@ export function JobBrief({ job, onRefresh }: { job: Job; onRefresh: () => unknow
         )}
       </WhenSection>
       <Section>
-        <JobFacts job={job} />
+        <JobFacts job={job} message={message} />
       </Section>
       {!cancelled && <DueTasks tasks={job.checklist.tasks} />}
     </Page>

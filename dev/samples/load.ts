@@ -5,6 +5,7 @@ import { breakCalendar, connectCalendars } from './bookings';
 import { tailorChecklist } from './checklists';
 import { type Company, foundCompany } from './company';
 import { finishPastJobs, startTodaysJob } from './jobs';
+import { recruitAndChat } from './recruiting';
 import { fillOwnSchedule } from './schedules';
 import { setStage } from './stage';
 import { countSupplies } from './supplies';
@@ -23,6 +24,7 @@ export async function loadSamples(backend: StagedBackend, feeds: FeedServer): Pr
   await acceptFirstOffers(company);
   await fillOwnSchedule(company);
   await finishPastJobs(company);
+  await recruitAndChat(company);
 
   await startTodaysJob(company);
   await leaveQuestionsOpen(company);
