@@ -39,6 +39,7 @@ function queueFinish(job: Job, score: number, evidence: readonly Evidence[]): vo
 export function FinishButton({ job, evidence, onJump }: FinishButtonProps): ReactElement {
   const { t } = useTranslation();
   const [blocked, setBlocked] = useState(false);
+  const [finished, setFinished] = useState(false);
   const { score, checklist } = job;
   const lacking = stillNeedPhoto(checklist.tasks, evidence);
 
@@ -55,8 +56,9 @@ export function FinishButton({ job, evidence, onJump }: FinishButtonProps): Reac
   async function finish(): Promise<void> {
     if (score === null || lacking.length > 0) return setBlocked(true);
     const left = unticked(checklist.tasks, job);
-    if (left.length === 0 || (await confirmUnticked(left))) queueFinish(job, score, evidence);
-    else onJump(left[0]);
+    if (left.length > 0 && !(await confirmUnticked(left))) return onJump(left[0]);
+    setFinished(true);
+    queueFinish(job, score, evidence);
   }
 
   function jump(task?: JobTask): void {
@@ -66,7 +68,7 @@ export function FinishButton({ job, evidence, onJump }: FinishButtonProps): Reac
 
   return (
     <>
-      <Button icon="checkmark-done" label={t('jobRuns.finish.action')} onPress={finish} />
+      <Button icon="checkmark-done" label={t('jobRuns.finish.action')} loading={finished} onPress={finish} />
       <Sheet
         visible={blocked}
         title={t('jobRuns.finish.blocked')}

@@ -1,9 +1,6 @@
 import { useEffect } from 'react';
 
-import { refreshTopics } from '@/api/cache';
 import { useJobsAhead } from '@/api/job-runs';
-import { useLiveEvent } from '@/api/socket';
-import { NOTICE_EVENT, noticeShape } from '@/contract/notices/shapes';
 import { eraseStaleCopies, keepCopiesFor } from '@/store/entry-code-copies';
 import { recoverCapture } from '@/store/job-queue/capture';
 import { openQueue } from '@/store/job-queue/queue';
@@ -40,10 +37,6 @@ export function JobUpkeep(): null {
     () => void (jobs ? keepCopiesFor(userId, jobs) : eraseStaleCopies()),
     [userId, jobs, dataUpdatedAt, now],
   );
-
-  useLiveEvent(NOTICE_EVENT, noticeShape, ({ kind }) => {
-    if (kind === 'entryCodeChanged') void refreshTopics(['entry-codes']);
-  });
 
   return null;
 }

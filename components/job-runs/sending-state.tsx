@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOnline } from '@/api/online';
 import { useJobQueue } from '@/store/job-queue/queue';
 
 import { Fact } from '../fact';
@@ -9,15 +8,11 @@ import { Row } from '../layout';
 import { Strip } from '../strip';
 import { useWaitingSentence } from './unsent-line';
 
-/** Says that work is safe without signal, or warns that it is not. */
-export function SafetyStrip(): ReactElement | null {
+/** Warns that the phone could not store unsent work. */
+export function UnsavedStrip(): ReactElement | null {
   const { t } = useTranslation();
-  const online = useOnline();
   const unsaved = useJobQueue((queue) => queue.unsaved);
-  if (unsaved) return <Strip tone="red" icon="warning-outline" label={t('jobRuns.unsent.notSaved')} />;
-  return online ? null : (
-    <Strip tone="slate" icon="cloud-offline-outline" label={t('jobRuns.unsent.noSignal')} />
-  );
+  return unsaved ? <Strip tone="red" icon="warning-outline" label={t('jobRuns.unsent.notSaved')} /> : null;
 }
 
 /** What of a job is waiting to be sent. It keeps its line when nothing is, so that a tick moves nothing. */

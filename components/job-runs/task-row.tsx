@@ -1,6 +1,6 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import { memo, type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { JobTask } from '@/contract/job-runs/shapes';
 import { taskTitle } from '@/locales/checklist-words';
@@ -52,6 +52,13 @@ function PhotoButton({
   );
 }
 
+/** Follows `done`, but can be set ahead of it. */
+function useTick(done: boolean): [boolean, (ticked: boolean) => void] {
+  const [tick, setTick] = useState({ done, shown: done });
+  if (tick.done !== done) setTick({ done, shown: done });
+  return [tick.shown, (shown) => setTick({ done, shown })];
+}
+
 /** One task with its photos. A tick draws only its own row again, which a long list on a slow phone needs. */
 export const TaskRow = memo(function TaskRow({
   cleaningId,
@@ -64,19 +71,25 @@ export const TaskRow = memo(function TaskRow({
 }: TaskRowProps): ReactElement {
   const { t } = useTranslation();
   const { id: taskId, frequency, oneOff, photoRequired } = task;
+  const [ticked, showTick] = useTick(done);
   const own = evidence.filter((item) => item.taskId === taskId);
-  const prompts = photoRequired && own.length === 0 && (done || Boolean(pointer));
+  const prompts = photoRequired && own.length === 0 && (ticked || pointer !== undefined);
   const occasion = frequency === 'every' ? null : t(`checklists.frequency.${frequency}`);
 
+  function tick(value: boolean): void {
+    showTick(value);
+    queueWork(cleaningId, { type: 'tick', taskId, done: value });
+  }
+
   return (
-    <View ref={pointer}>
+    <View ref={pointer} style={styles.row}>
       {!first && <Divider />}
       <CheckRow
         kind="task"
         label={taskTitle(t, task.title)}
         hint={oneOff ? t('jobRuns.tasks.oneOff') : occasion}
-        checked={done}
-        onChange={(ticked) => queueWork(cleaningId, { type: 'tick', taskId, done: ticked })}
+        checked={ticked}
+        onChange={tick}
         action={photoRequired && <PhotoButton cleaningId={cleaningId} task={task} evidence={own} />}
       />
       {(prompts || own.length > 0) && (
@@ -90,6 +103,11 @@ export const TaskRow = memo(function TaskRow({
 });
 
 const styles = StyleSheet.create({
+  // A browser then leaves rows that are out of sight alone when another changes.
+  row: Platform.select<object>({
+    web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 53px' },
+    default: {},
+  }),
   // In line with the task's words.
   below: { paddingLeft: 36, paddingBottom: space.md },
 });

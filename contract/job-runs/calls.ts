@@ -65,7 +65,7 @@ export const getJobProgress = defineCall({
   summary: 'Read what the cleaner has recorded so far, and work that arrived late, as an organiser',
   params,
   response: jobProgressShape,
-  topics: ['cleanings', 'reports'],
+  topics: ['cleanings', 'job-progress'],
 });
 
 export const closeJob = defineCall({

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CleaningStatus } from '@/contract/cleanings/state';
@@ -24,8 +24,10 @@ export function useWaitingActions(matches: (action: QueuedAction) => boolean): Q
 /** The server's job with what has not been sent yet. There is none until the queue has been read. */
 export function useWithUnsent(job: Job | undefined): Job | undefined {
   const ready = useJobQueue(({ userId }) => userId !== null);
-  const actions = useWaitingActions(({ cleaningId }) => cleaningId === job?.id);
-  return useMemo(() => (job && ready ? withDeeds(job, actions) : undefined), [job, ready, actions]);
+  const waiting = useWaitingActions(({ cleaningId }) => cleaningId === job?.id);
+  // Deferred, so that on a slow phone a tap is answered before the whole screen catches up with it.
+  const actions = useDeferredValue(ready && job ? waiting : undefined);
+  return useMemo(() => job && actions && withDeeds(job, actions), [job, actions]);
 }
 
 /** A list of jobs, with the statuses that unsent check-ins and finishes give them. */

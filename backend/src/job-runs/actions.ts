@@ -57,7 +57,9 @@ async function record(tx: Transaction, sender: Sender, { id, work, ...dating }: 
 
 /** Records a deed in the job, or else in an addendum. Every refusal comes before anything is written. */
 async function takeIn(tx: Transaction, sender: Sender, deed: Deed): Promise<{ late: boolean }> {
-  const { status } = sender.cleaning;
+  const { status, incomplete } = sender.cleaning;
+  const finishedAlready = sender.hasJob && status === 'done' && !incomplete;
+  if (finishedAlready && deed.work.type === 'finish') return { late: false };
   if (sender.hasJob && status !== 'done' && status !== 'cancelled') {
     try {
       await record(tx, sender, deed);

@@ -147,6 +147,15 @@ describe('finishing', () => {
     expect(await noticesOf(owner, 'finished')).toHaveLength(1);
   });
 
+  test('a second check-in or finish, as from another phone, changes nothing', async () => {
+    const { job, progress } = await aJobToday(backend);
+    await job.checkIn(AT_THE_DOOR);
+    await job.checkIn(null);
+    await finish(job, { score: 3 });
+    await finish(job, { score: 5 });
+    expect(await progress()).toMatchObject({ checkIn: { place: 'on_site' }, score: 3, addenda: [] });
+  });
+
   test('a job given to oneself adds nothing to the completed count', async () => {
     const { owner, params } = await aJobToday(backend);
     await owner.call(calls.changeCleaner, { params, body: { cleanerId: owner.membershipId } });
