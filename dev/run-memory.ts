@@ -1,9 +1,11 @@
+import { runningClock } from '@/backend/src/services/clock';
+
 import { startExpo } from './expo';
 import { freePort } from './loopback';
 import { sampleWorld } from './memory/samples';
 import { buildMemoryServer } from './memory/server';
 
-const world = sampleWorld({ now: () => new Date() });
+const world = sampleWorld(runningClock());
 const server = await buildMemoryServer(world, (phone, code) =>
   console.log(`Sign-in code for ${phone}: ${code}`),
 );

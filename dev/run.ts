@@ -16,8 +16,10 @@ import { startInbox } from './inbox';
 import { freePort, LOOPBACK } from './loopback';
 import { loadSamples } from './samples/load';
 import { SAMPLE_PEOPLE } from './samples/people';
+import { sampleAccounts } from './samples/vendor-accounts';
 import { startStagedBackend } from './staged-backend';
 import { serveStandInsPage } from './stand-ins-server';
+import { startVendorServer } from './vendors/server';
 
 const DATA_DIR = 'dev/.data';
 const FEEDS_FILE = `${DATA_DIR}/feeds.json`;
@@ -45,7 +47,7 @@ async function loadSamplesOnce(feeds: FeedServer): Promise<void> {
   await staged.close();
 }
 
-/** The production backend, except that it may fetch calendars from this machine. Resolves to its port. */
+/** The production backend, except that calendars and management software are on this machine. Resolves to its port. */
 async function startBackend(appUrl: string, smtpUrl: string): Promise<number> {
   const settings = readSettings({
     ...localEnvironment({ ...STORAGE, smtpUrl, port: await freePort(USUAL_PORTS.api) }),
@@ -54,9 +56,12 @@ async function startBackend(appUrl: string, smtpUrl: string): Promise<number> {
     PUBLIC_URL: appUrl,
     BILLING_PRICE: '4.50',
   });
+  const vendors = await startVendorServer(() => new Date());
+  vendors.accounts.push(...sampleAccounts(new Date()));
   const backend = await buildBackend(settings, {
     ...(await productionServices(settings)),
     outbound: publicOnlyClient([LOOPBACK]),
+    vendorUrls: vendors.urls,
   });
   await backend.work();
   return backend.listen();

@@ -12,6 +12,7 @@ import { type Caller, callerAt, type Person, type Profile, signInAt } from './ap
 import { localEnvironment } from './environment';
 import { freePort, LOOPBACK } from './loopback';
 import { type SetClock, setClock } from './set-clock';
+import { startVendorServer, type VendorServer } from './vendors/server';
 
 export interface StageOptions {
   /** Where the clock stands until it is moved. */
@@ -27,6 +28,8 @@ export interface StagedBackend extends Omit<Backend, 'listen'> {
   /** All that it has sent, oldest first. */
   sms: Sms[];
   mail: Mail[];
+  /** The management software that it talks to, on the same clock. */
+  vendors: VendorServer;
   /** Calls without a session. */
   call: Caller;
   signIn(profile: Profile): Promise<Person>;
@@ -47,11 +50,13 @@ export async function startStagedBackend(
   const clock = setClock(options.now ?? new Date());
   const sms: Sms[] = [];
   const mail: Mail[] = [];
+  const vendors = await startVendorServer(clock.now);
   const backend = await buildBackend(settings, {
     clock,
     sms: { send: async (message) => void sms.push(message) },
     mail: { send: async (message) => void mail.push(message) },
     outbound: publicOnlyClient([LOOPBACK]),
+    vendorUrls: vendors.urls,
     mediaStore: mediaFolder(settings.MEDIA_DIR),
     ...options.services,
   });
@@ -72,6 +77,7 @@ export async function startStagedBackend(
     clock,
     sms,
     mail,
+    vendors,
     work: backend.work,
     call: callerAt(url),
     signIn: (profile) => signInAt(url, profile, (phone) => sms.findLast(({ to }) => to === phone)?.text),
@@ -80,6 +86,6 @@ export async function startStagedBackend(
       await runSweeps(ctx, capabilities);
       await runOnce(queue);
     },
-    close: backend.close,
+    close: () => backend.close().finally(vendors.close),
   };
 }

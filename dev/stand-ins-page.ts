@@ -1,9 +1,11 @@
+import { VENDOR_NAMES } from '@/contract/management/shapes';
 import { localDay, shiftDay } from '@/contract/time';
 import { type Html, html } from '@/locales/html';
 
 import type { FeedServer, SampleFeed, SampleStay } from './feed-server';
 import type { InboxMessage } from './inbox';
 import { SAMPLE_PEOPLE } from './samples/people';
+import { SAMPLE_ACCOUNTS } from './samples/vendor-accounts';
 
 function page(body: Html): Html {
   return html`<!doctype html>
@@ -116,6 +118,14 @@ export function standInsPage({ feeds, linkTo }: FeedServer): Html {
         <iframe src="/inbox" title="Inbox"></iframe>
       </section>
       <section>
+        <h2>Management software</h2>
+        <p>Connect one under Settings, Management software. The values are in the order of its fields.</p>
+        <article>
+          ${SAMPLE_ACCOUNTS.map(
+            ({ vendor, key, secret }) =>
+              html`<div>${VENDOR_NAMES[vendor]}: <code>${key}</code> &ensp; <code>${secret}</code></div>`,
+          )}
+        </article>
         <h2>Calendars</h2>
         <p>
           After a change, refresh the Schedule in the app to sync at once. The spare calendar is free to

@@ -626,7 +626,6 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "bookings_source_id_check_out_index" ON "bookings" USING btree ("source_id","check_out");--> statement-breakpoint
 CREATE INDEX "bookings_cleaning_id_index" ON "bookings" USING btree ("cleaning_id");--> statement-breakpoint
-CREATE INDEX "bookings_check_out_index" ON "bookings" USING btree ("check_out");--> statement-breakpoint
 CREATE INDEX "calendar_questions_organisation_id_day_index" ON "calendar_questions" USING btree ("organisation_id","day");--> statement-breakpoint
 CREATE INDEX "calendar_questions_property_id_index" ON "calendar_questions" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "calendar_questions_source_id_index" ON "calendar_questions" USING btree ("source_id");--> statement-breakpoint

@@ -1,1 +1,102 @@
-export default {};
+export default {
+  intro: {
+    title: 'Software einmal verbinden',
+    message: 'Aus den Inseraten werden Ihre Objekte, und aus jeder Abreise wird eine Reinigung.',
+  },
+  addAnother: 'Weiteres Konto verbinden',
+  connectTo: '{{name}} verbinden',
+  otherSoftware: 'Andere Software? Fügen Sie deren iCal-Link bei jedem Objekt unter Kalender hinzu.',
+  linkedOf_one: '{{linked}} von {{count}} Inserat verknüpft',
+  linkedOf_other: '{{linked}} von {{count}} Inseraten verknüpft',
+  notSyncing: 'Wird nicht synchronisiert',
+  keys: {
+    where: 'So finden Sie Ihren Schlüssel',
+    hint: 'Wird verschlüsselt gespeichert und nur zum Lesen von Inseraten und Buchungen verwendet.',
+    submit: 'Verbinden',
+    replace: 'Schlüssel ersetzen',
+    replaceHint: 'Verknüpfungen und Reinigungen bleiben bestehen.',
+    replaced: 'Schlüssel ersetzt',
+    accountId: 'Konto-ID',
+    apiKey: 'API-Schlüssel',
+    apiSecret: 'API-Secret',
+    tokenOrCode: 'Long-Life-Token oder Einladungscode',
+  },
+  steps: {
+    hostaway: {
+      first: 'Öffnen Sie in Hostaway „Settings“ und dann „Hostaway API“.',
+      second: 'Wählen Sie „Create“ und als Partner „Hostaway Public API“.',
+      third: 'Kopieren Sie Konto-ID und API-Schlüssel und fügen Sie beide unten ein.',
+    },
+    beds24: {
+      first: 'Öffnen Sie in Beds24 die API-Einstellungen.',
+      second:
+        'Erzeugen Sie ein Long-Life-Token oder einen Einladungscode mit Leserecht für „bookings“ und „properties“.',
+      third: 'Kopieren Sie das Ergebnis und fügen Sie es unten ein.',
+    },
+    smoobu: {
+      first: 'Öffnen Sie in Smoobu die Einstellungen für Entwickler.',
+      second: 'Erstellen Sie einen API-Schlüssel samt Secret.',
+      third: 'Kopieren Sie beide und fügen Sie sie unten ein.',
+    },
+  },
+  listings: {
+    toImport: 'Nicht verknüpft',
+    linked: 'Verknüpft',
+    selectAll: 'Alle wählen',
+    selectNone: 'Alle abwählen',
+    newProperty: 'Neues Objekt',
+    newPropertyHint: 'Mit Adresse, Größe und Zeiten des Inserats',
+    linksTo: 'Mit {{property}} verknüpfen',
+    change: 'Ändern',
+    changeFor: 'Objekt für {{listing}} ändern',
+    whichProperty: 'Welches Objekt ist das?',
+    fetching: 'Buchungen werden abgerufen …',
+    archived: 'Archiviert, daher nicht synchronisiert',
+    none: 'Keine Inserate',
+    noneMessage: 'Inserate, die Sie in {{name}} anlegen, erscheinen hier.',
+  },
+  import: {
+    action_one: '{{count}} Inserat importieren',
+    action_other: '{{count}} Inserate importieren',
+    creates_one: '{{count}} neues Objekt',
+    creates_other: '{{count}} neue Objekte',
+    createsHint: 'Mit fertiger Checkliste. Größen, die {{name}} nicht angibt, werden geschätzt.',
+    links_one: '{{count}} Inserat für ein vorhandenes Objekt',
+    links_other: '{{count}} Inserate für vorhandene Objekte',
+    linksHint: 'Abreisen, die schon eine Reinigung haben, erhalten keine zweite.',
+    cleaner: 'Feste Reinigungskraft für neue Objekte',
+    cleanerHint: 'Sie erhält eine einzige Nachricht für alle neuen Aufträge.',
+    later: 'Später wählen',
+    submit: 'Importieren',
+    done_one: '{{count}} Inserat importiert',
+    done_other: '{{count}} Inserate importiert',
+    unplaced:
+      'Mangels Adresse nicht importiert: {{listings}}. Legen Sie das Objekt selbst an und verknüpfen Sie es dann hier.',
+  },
+  disconnect: {
+    action: 'Verbindung trennen',
+    title: 'Verbindung zu {{name}} trennen?',
+    hint: 'Ihre Objekte bleiben, der Schlüssel wird gelöscht.',
+    done: 'Verbindung zu {{name}} getrennt',
+  },
+  refusals: {
+    notAKey: 'Das enthält Zeichen, die in keinem Schlüssel vorkommen. Kopieren Sie ihn noch einmal ganz.',
+    notAnAccountId: 'Die Konto-ID besteht nur aus Ziffern. Sie steht neben dem API-Schlüssel.',
+    noSecret: 'Füllen Sie auch dieses Feld aus.',
+    keyRefused:
+      '{{name}} akzeptiert diese Angaben nicht. Prüfen Sie, ob Sie alles kopiert haben, oder erstellen Sie einen neuen Schlüssel.',
+    missingScope:
+      'Dieser Schlüssel darf nicht sowohl „bookings“ als auch „properties“ lesen. Erzeugen Sie einen neuen mit beiden Häkchen.',
+    noListings:
+      '{{name}} zeigt für diesen Schlüssel keine Inserate. Prüfen Sie, ob das Konto welche hat und der Schlüssel sie sehen darf.',
+    busy: '{{name}} erhält gerade zu viele Anfragen. Versuchen Sie es in ein paar Minuten erneut.',
+    noAnswer: '{{name}} antwortet nicht richtig. Versuchen Sie es in ein paar Minuten erneut.',
+    alreadyConnected: 'Dieses {{name}}-Konto ist bereits verbunden.',
+    otherAccount: 'Dieser Schlüssel gehört zu einem anderen {{name}}-Konto. Verbinden Sie es separat.',
+    alreadyLinked: '{{listing}} ist bereits mit einem Objekt verknüpft.',
+    tooManyAtOnce: 'Sie können bis zu 500 Inserate auf einmal importieren.',
+    tooManyAccounts: 'Sie können bis zu {{limit}} Konten verbinden. Trennen Sie zuerst eines.',
+    tooManyTries:
+      'Sie können bis zu {{limit}} Schlüssel pro Stunde ausprobieren. Versuchen Sie es in {{minutes}} Min. erneut.',
+  },
+};

@@ -22,7 +22,8 @@ export async function startBackendProcess(
 ) {
   const { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir, PUBLIC_URL } = beside.ctx.settings;
   const clockOffset = beside.clock.now().getTime() - Date.now();
-  const child = fork(join(import.meta.dirname, 'backend-child.ts'), [JSON.stringify({ clockOffset, work })], {
+  const given = { clockOffset, work, vendorUrls: beside.vendors.urls };
+  const child = fork(join(import.meta.dirname, 'backend-child.ts'), [JSON.stringify(given)], {
     execArgv: ['--import', 'tsx'],
     env: {
       ...process.env,
@@ -44,6 +45,7 @@ export async function startBackendProcess(
       child.send('memory');
       return (await once(child, 'message'))[0];
     },
+    hasCrashed: () => child.exitCode !== null || child.signalCode === 'SIGABRT',
     /** Ends it without warning. */
     async kill() {
       child.kill('SIGKILL');

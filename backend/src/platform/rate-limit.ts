@@ -49,6 +49,32 @@ export async function enforceRate(
   throw new Refusal(429, refusal, { limit: rate.limit, minutes });
 }
 
+/** How fast something may be done: `burst` times at once, and from then on once every `spacing` milliseconds. */
+export interface Pace {
+  name: string;
+  burst: number;
+  spacing: number;
+}
+
+/** Takes the next turn of `subject`, in one queue across all processes, and waits until it has come. */
+export async function awaitTurn(
+  ctx: Context,
+  { name, burst, spacing }: Pace,
+  subject: string,
+): Promise<void> {
+  const [queue] = await ctx.db
+    .insert(rateCounters)
+    .values({ key: ctx.vault.sign(`${name}:${subject}`), used: 1, resetsAt: after(ctx.clock.now(), spacing) })
+    .onConflictDoUpdate({
+      target: rateCounters.key,
+      set: {
+        resetsAt: sql`greatest(excluded.resets_at, ${rateCounters.resetsAt} + ${spacing} * interval '1 millisecond')`,
+      },
+    })
+    .returning();
+  await ctx.clock.waitUntil(after(found(queue).resetsAt, -burst * spacing));
+}
+
 export async function forgetOldCounts(ctx: Context): Promise<void> {
   await ctx.db.delete(rateCounters).where(lte(rateCounters.resetsAt, ctx.clock.now()));
 }

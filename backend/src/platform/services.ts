@@ -2,8 +2,11 @@ import type { Readable } from 'node:stream';
 
 import type { AxiosInstance } from 'axios';
 
+import type { Vendor } from '@/contract/management/shapes';
+
 export interface Clock {
   now(): Date;
+  waitUntil(moment: Date): Promise<void>;
 }
 
 export interface Sms {
@@ -46,5 +49,7 @@ export interface Services {
   mail: MailSender;
   /** For calendar feeds and management software. In production it reaches public addresses only. */
   outbound: AxiosInstance;
+  /** The base address of each management software's API. */
+  vendorUrls: Record<Vendor, string>;
   mediaStore: MediaStore;
 }

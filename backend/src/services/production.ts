@@ -2,6 +2,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 
 import type { Services } from '../platform/services';
 import { type Settings, SetupError } from '../platform/settings';
+import { runningClock } from './clock';
 import { smtpSender } from './mail';
 import { mediaFolder } from './media-folder';
 import { publicOnlyClient } from './outbound';
@@ -17,10 +18,15 @@ export async function productionServices(settings: Settings): Promise<Services> 
 
   const mail = smtpSender(settings.SMTP_URL, settings.MAIL_FROM);
   return {
-    clock: { now: () => new Date() },
+    clock: runningClock(),
     mail,
     sms: SMS_GATEWAY_URL ? smsByGateway(SMS_GATEWAY_URL) : smsByMail(mail, SMS_EMAIL_PATTERN),
     outbound: publicOnlyClient(),
+    vendorUrls: {
+      hostaway: 'https://api.hostaway.com/v1',
+      beds24: 'https://api.beds24.com/v2',
+      smoobu: 'https://login.smoobu.com',
+    },
     mediaStore: mediaFolder(MEDIA_DIR),
   };
 }
