@@ -11,10 +11,12 @@ interface InfoRowProps {
   value: string;
   onPress?: () => unknown;
   action?: ReactNode;
+  /** Notes under the value. */
+  children?: ReactNode;
 }
 
 /** One fact of a detail screen: a grey caption over its value. */
-export function InfoRow({ icon, caption, value, onPress, action }: InfoRowProps): ReactElement {
+export function InfoRow({ icon, caption, value, onPress, action, children }: InfoRowProps): ReactElement {
   return (
     <RowFrame onPress={onPress} action={action} tight>
       <Icon name={icon} />
@@ -23,6 +25,7 @@ export function InfoRow({ icon, caption, value, onPress, action }: InfoRowProps)
           {caption}
         </Text>
         <Text>{value}</Text>
+        {children}
       </Stack>
       {onPress && <Icon name="chevron-forward" size={18} />}
     </RowFrame>

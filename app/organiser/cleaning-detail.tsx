@@ -16,6 +16,7 @@ import { useCleaningActions } from '@/components/cleanings/use-cleaning-actions'
 import { WhenSection } from '@/components/cleanings/when-section';
 import { JobProgress } from '@/components/job-runs/job-progress';
 import { QueryState } from '@/components/query-state';
+import { ReportSummary } from '@/components/reports/report-summary';
 import { Screen } from '@/components/screen';
 import { SeriesSection } from '@/components/series/series-section';
 import { allows } from '@/contract/cleanings/commands';
@@ -77,6 +78,7 @@ function Detail({
       </WhenSection>
       <CleanerSection cleaning={cleaning} change={assign} />
       <JobProgress cleaningId={cleaning.id} />
+      {cleaning.status === 'done' && <ReportSummary cleaningId={cleaning.id} />}
       <DetailsSection cleaning={cleaning} edit={edit} />
       <ExtraTasksSection cleaning={cleaning} />
       <SeriesSection cleaning={cleaning} />

@@ -1,1 +1,48 @@
-export default {};
+export default {
+  export: 'Als PDF exportieren',
+  exportFailed:
+    'Dieses Gerät konnte das PDF nicht erstellen. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+  empty: {
+    title: 'Noch keine Berichte',
+    message: 'Zu jeder beendeten Reinigung finden Sie hier einen Bericht mit Zeiten, Fotos und Aufgaben.',
+    action: 'Reinigung hinzufügen',
+  },
+  incomplete: 'Unvollständig',
+  closed: 'Vom Organisator geschlossen',
+  arrived: 'Check-in der Reinigungskraft',
+  finished: 'Beendet',
+  cleaner: 'Reinigungskraft',
+  checkout: 'Abreise der Gäste',
+  reservation: 'Buchungscode',
+  place: {
+    on_site: 'Vor Ort',
+    off_site: 'Nicht vor Ort',
+    no_location: 'Ohne Standort',
+    unconfirmed: 'Position unbestätigt',
+  },
+  fromProperty: '{{distance}} vom Objekt entfernt',
+  fromTown: '{{distance}} von der Ortsmitte entfernt',
+  unconfirmedWhy:
+    'Vom Objekt war nur der Ort bekannt. Dieser Check-in ließ sich daher nicht mit seiner genauen Lage vergleichen.',
+  adopt: 'Als Position des Objekts übernehmen',
+  adopted: 'Gespeichert. Künftige Check-ins werden von hier aus gemessen.',
+  offline: 'Offline erfasst. Eingegangen: {{time}}',
+  noMedia: 'Keine Fotos oder Videos.',
+  awaited_one: '{{count}} Aufnahme ist noch nicht vom Telefon der Reinigungskraft eingegangen.',
+  awaited_other: '{{count}} Aufnahmen sind noch nicht vom Telefon der Reinigungskraft eingegangen.',
+  openIssues_one: '{{count}} offenes Problem',
+  openIssues_other: '{{count}} offene Probleme',
+  notDone: 'Nicht erledigte Aufgaben',
+  pdf: {
+    title: 'Reinigungsbericht',
+    zone: 'Zeitzone',
+    condition: 'Zustand bei Ankunft',
+    scale: 'Von der Reinigungskraft bewertet, von 1 (sehr schmutzig) bis 5 (makellos).',
+    photo: 'Foto {{number}}',
+    video: 'Video {{number}}',
+    unreadable: 'Dieses Bild liegt nicht mehr auf dem Server.',
+    method:
+      'Jede der folgenden Zeiten hat der Server beim Eingang der Datei gesetzt, nicht das Telefon. Fotos sind verkleinert, Videos nur aufgelistet. Der SHA-256-Wert gehört zur Originaldatei, die der Server aufbewahrt: Jede Änderung der Datei ergibt einen anderen Wert.',
+    exported: 'Aus Stayswept exportiert am {{time}}. Ein abgeschlossener Bericht lässt sich nicht ändern.',
+  },
+};

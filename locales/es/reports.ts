@@ -1,1 +1,48 @@
-export default {};
+export default {
+  export: 'Exportar PDF',
+  exportFailed:
+    'Este dispositivo no ha podido crear el PDF. Comprueba que tiene espacio libre e inténtalo de nuevo.',
+  empty: {
+    title: 'Aún no hay informes',
+    message: 'Cada limpieza terminada deja aquí un informe con sus horas, fotos y tareas.',
+    action: 'Añadir una limpieza',
+  },
+  incomplete: 'Incompleta',
+  closed: 'Cerrada por el organizador',
+  arrived: 'Llegada del profesional',
+  finished: 'Fin',
+  cleaner: 'Profesional de limpieza',
+  checkout: 'Salida de los huéspedes',
+  reservation: 'Código de reserva',
+  place: {
+    on_site: 'En el lugar',
+    off_site: 'Fuera del lugar',
+    no_location: 'Sin ubicación',
+    unconfirmed: 'Posición sin confirmar',
+  },
+  fromProperty: 'a {{distance}} de la propiedad',
+  fromTown: 'a {{distance}} del centro de la localidad',
+  unconfirmedWhy:
+    'Solo se conocía la localidad de la propiedad, así que esta llegada no se pudo comparar con su puerta.',
+  adopt: 'Usar como posición de la propiedad',
+  adopted: 'Guardado. Las próximas llegadas se medirán desde aquí.',
+  offline: 'Registrado sin conexión. Recibido: {{time}}',
+  noMedia: 'No hay fotos ni vídeos.',
+  awaited_one: 'Aún falta por llegar {{count}} foto o vídeo del teléfono del profesional.',
+  awaited_other: 'Aún faltan por llegar {{count}} fotos o vídeos del teléfono del profesional.',
+  openIssues_one: '{{count}} incidencia abierta',
+  openIssues_other: '{{count}} incidencias abiertas',
+  notDone: 'Tareas sin hacer',
+  pdf: {
+    title: 'Informe de limpieza',
+    zone: 'Zona horaria',
+    condition: 'Estado al llegar',
+    scale: 'Valorado por el profesional, de 1 (muy sucio) a 5 (impecable).',
+    photo: 'Foto {{number}}',
+    video: 'Vídeo {{number}}',
+    unreadable: 'El servidor ya no tiene esta imagen.',
+    method:
+      'Cada hora indicada la fijó el servidor al recibir el archivo, no el teléfono. Las fotos se muestran reducidas y los vídeos solo se enumeran. El SHA-256 es el del archivo original, que el servidor conserva: cualquier cambio en el archivo da otro valor.',
+    exported: 'Exportado de Stayswept el {{time}}. Un informe terminado no se puede modificar.',
+  },
+};

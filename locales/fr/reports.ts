@@ -1,1 +1,48 @@
-export default {};
+export default {
+  export: 'Exporter en PDF',
+  exportFailed:
+    'Cet appareil n’a pas pu créer le PDF. Vérifiez qu’il reste de l’espace libre, puis réessayez.',
+  empty: {
+    title: 'Pas encore de rapport',
+    message: 'Chaque ménage terminé laisse ici un rapport, avec ses horaires, ses photos et ses tâches.',
+    action: 'Ajouter un ménage',
+  },
+  incomplete: 'Inachevé',
+  closed: 'Clôturé par l’organisateur',
+  arrived: 'Arrivée de l’agent',
+  finished: 'Fin',
+  cleaner: 'Agent d’entretien',
+  checkout: 'Départ des voyageurs',
+  reservation: 'Code de réservation',
+  place: {
+    on_site: 'Sur place',
+    off_site: 'Hors site',
+    no_location: 'Sans position',
+    unconfirmed: 'Position non confirmée',
+  },
+  fromProperty: 'à {{distance}} du logement',
+  fromTown: 'à {{distance}} du centre de la commune',
+  unconfirmedWhy:
+    'Seule la commune du logement était connue : cette arrivée n’a pas pu être comparée à son adresse exacte.',
+  adopt: 'Utiliser comme position du logement',
+  adopted: 'Enregistré. Les prochaines arrivées seront mesurées depuis ce point.',
+  offline: 'Enregistré hors ligne. Réception : {{time}}',
+  noMedia: 'Aucune photo ni vidéo.',
+  awaited_one: '{{count}} photo ou vidéo n’est pas encore arrivée du téléphone de l’agent.',
+  awaited_other: '{{count}} photos ou vidéos ne sont pas encore arrivées du téléphone de l’agent.',
+  openIssues_one: '{{count}} problème à régler',
+  openIssues_other: '{{count}} problèmes à régler',
+  notDone: 'Tâches non faites',
+  pdf: {
+    title: 'Rapport de ménage',
+    zone: 'Fuseau horaire',
+    condition: 'État à l’arrivée',
+    scale: 'Noté par l’agent, de 1 (très sale) à 5 (impeccable).',
+    photo: 'Photo {{number}}',
+    video: 'Vidéo {{number}}',
+    unreadable: 'Le serveur n’a plus cette image.',
+    method:
+      'Chaque heure ci-dessous a été fixée par le serveur à la réception du fichier, et non par le téléphone. Les photos sont réduites et les vidéos seulement listées. Le SHA-256 est celui du fichier original, conservé par le serveur : toute modification du fichier donne une autre valeur.',
+    exported: 'Exporté de Stayswept le {{time}}. Un rapport terminé ne peut pas être modifié.',
+  },
+};

@@ -1,1 +1,48 @@
-export default {};
+export default {
+  export: 'Esporta PDF',
+  exportFailed:
+    'Questo dispositivo non è riuscito a creare il PDF. Controlla che ci sia spazio libero e riprova.',
+  empty: {
+    title: 'Ancora nessun rapporto',
+    message: 'Ogni pulizia conclusa lascia qui un rapporto con orari, foto e attività.',
+    action: 'Aggiungi una pulizia',
+  },
+  incomplete: 'Incompleta',
+  closed: 'Chiusa dall’organizzatore',
+  arrived: 'Arrivo dell’addetto',
+  finished: 'Fine',
+  cleaner: 'Addetto',
+  checkout: 'Partenza degli ospiti',
+  reservation: 'Codice di prenotazione',
+  place: {
+    on_site: 'Sul posto',
+    off_site: 'Fuori sede',
+    no_location: 'Senza posizione',
+    unconfirmed: 'Posizione non confermata',
+  },
+  fromProperty: 'a {{distance}} dall’immobile',
+  fromTown: 'a {{distance}} dal centro della località',
+  unconfirmedWhy:
+    'Dell’immobile era nota solo la località, quindi non è stato possibile confrontare questo arrivo con la sua porta.',
+  adopt: 'Usa come posizione dell’immobile',
+  adopted: 'Salvato. I prossimi arrivi saranno misurati da qui.',
+  offline: 'Registrato offline. Ricevuto: {{time}}',
+  noMedia: 'Nessuna foto e nessun video.',
+  awaited_one: 'Manca ancora {{count}} foto o video dal telefono dell’addetto.',
+  awaited_other: 'Mancano ancora {{count}} foto o video dal telefono dell’addetto.',
+  openIssues_one: '{{count}} problema aperto',
+  openIssues_other: '{{count}} problemi aperti',
+  notDone: 'Attività non svolte',
+  pdf: {
+    title: 'Rapporto di pulizia',
+    zone: 'Fuso orario',
+    condition: 'Condizioni all’arrivo',
+    scale: 'Voto dell’addetto, da 1 (molto sporco) a 5 (impeccabile).',
+    photo: 'Foto {{number}}',
+    video: 'Video {{number}}',
+    unreadable: 'Il server non ha più questa immagine.',
+    method:
+      'Ogni orario qui sotto è stato fissato dal server alla ricezione del file, non dal telefono. Le foto sono ridotte e i video solo elencati. Lo SHA-256 è quello del file originale, conservato dal server: qualsiasi modifica al file dà un altro valore.',
+    exported: 'Esportato da Stayswept in data {{time}}. Un rapporto concluso non può essere modificato.',
+  },
+};

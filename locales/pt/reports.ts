@@ -1,1 +1,48 @@
-export default {};
+export default {
+  export: 'Exportar PDF',
+  exportFailed:
+    'Este dispositivo não conseguiu criar o PDF. Verifique se tem espaço livre e tente novamente.',
+  empty: {
+    title: 'Ainda não há relatórios',
+    message: 'Cada limpeza concluída deixa aqui um relatório com as horas, fotografias e tarefas.',
+    action: 'Adicionar uma limpeza',
+  },
+  incomplete: 'Incompleta',
+  closed: 'Encerrada pelo organizador',
+  arrived: 'Chegada do profissional',
+  finished: 'Fim',
+  cleaner: 'Profissional de limpeza',
+  checkout: 'Saída dos hóspedes',
+  reservation: 'Código da reserva',
+  place: {
+    on_site: 'No local',
+    off_site: 'Fora do local',
+    no_location: 'Sem localização',
+    unconfirmed: 'Posição por confirmar',
+  },
+  fromProperty: 'a {{distance}} da propriedade',
+  fromTown: 'a {{distance}} do centro da localidade',
+  unconfirmedWhy:
+    'Só se conhecia a localidade da propriedade, pelo que não foi possível comparar esta chegada com a sua porta.',
+  adopt: 'Usar como posição da propriedade',
+  adopted: 'Guardado. As próximas chegadas serão medidas a partir daqui.',
+  offline: 'Registado sem ligação. Recebido: {{time}}',
+  noMedia: 'Sem fotografias nem vídeos.',
+  awaited_one: 'Ainda falta chegar {{count}} fotografia ou vídeo do telemóvel do profissional.',
+  awaited_other: 'Ainda falta chegarem {{count}} fotografias ou vídeos do telemóvel do profissional.',
+  openIssues_one: '{{count}} problema por resolver',
+  openIssues_other: '{{count}} problemas por resolver',
+  notDone: 'Tarefas por fazer',
+  pdf: {
+    title: 'Relatório de limpeza',
+    zone: 'Fuso horário',
+    condition: 'Estado à chegada',
+    scale: 'Avaliado pelo profissional, de 1 (muito sujo) a 5 (impecável).',
+    photo: 'Fotografia {{number}}',
+    video: 'Vídeo {{number}}',
+    unreadable: 'O servidor já não tem esta imagem.',
+    method:
+      'Cada hora abaixo foi fixada pelo servidor ao receber o ficheiro, e não pelo telemóvel. As fotografias são reduzidas e os vídeos apenas listados. O SHA-256 é o do ficheiro original, que o servidor conserva: qualquer alteração ao ficheiro dá outro valor.',
+    exported: 'Exportado do Stayswept em {{time}}. Um relatório concluído não pode ser alterado.',
+  },
+};
