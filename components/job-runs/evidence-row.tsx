@@ -59,7 +59,7 @@ function SentRow({ media, timeZone }: { media: Media; timeZone: string }): React
 function UploadState({ upload }: { upload: QueuedUpload }): ReactElement {
   const { t } = useTranslation();
   const share = useUploadProgress((shares) => shares[upload.id]);
-  if (upload.refusal) return <RefusedEntry entry={upload} />;
+  if (upload.refusal) return <Pill tone="red" icon="alert-circle-outline" label={t('media.failed')} />;
   if (share === undefined) return <Pill tone="amber" icon="time-outline" label={t('media.awaiting')} />;
 
   const label = t('media.sending', { percent: Math.round(share * 100) });
@@ -79,12 +79,15 @@ export function UnsentRow({ upload }: { upload: QueuedUpload }): ReactElement {
   const [uri, setUri] = useState<string>();
   useEffect(() => void keptFileUri(file.name).then(setUri), [file.name]);
   return (
-    <Frame
-      item={{ key: file.name, kind, uri, thumbnailUri: kind === 'photo' ? uri : undefined }}
-      caption={t('media.awaiting')}
-    >
-      <UploadState upload={upload} />
-    </Frame>
+    <Stack gap="xs">
+      <Frame
+        item={{ key: file.name, kind, uri, thumbnailUri: kind === 'photo' ? uri : undefined }}
+        caption={t('media.awaiting')}
+      >
+        <UploadState upload={upload} />
+      </Frame>
+      {upload.refusal && <RefusedEntry entry={upload} />}
+    </Stack>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { givesEntryCode, restockCounters } from '@/contract/job-runs/rules';
-import { BEST_SCORE, type Job } from '@/contract/job-runs/shapes';
+import type { Job } from '@/contract/job-runs/shapes';
 import { useWaitingActions } from '@/store/job-queue/hooks';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
@@ -14,29 +14,17 @@ import { Card } from '../card';
 import { Fact } from '../fact';
 import { Illustration } from '../illustrations/illustration';
 import { PICTURES } from '../illustrations/pictures';
-import { Columns, Divider, Stack } from '../layout';
+import { Divider, Stack } from '../layout';
 import { Page } from '../page';
 import { Text } from '../text';
 import { EntryCode } from './entry-code';
 import { isSent, useEvidence } from './evidence';
 import { JobExtras } from './job-extras';
+import { JobFigures } from './job-figures';
 import { RefusedWork } from './refused-work';
 import { RestockLines } from './restock-lines';
 import { SendingLine } from './sending-state';
-import { CheckInFact, useTimeSpent } from './task-progress';
-
-function Figure({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <Stack gap="none">
-      <Text variant="lead" weight="bold" center>
-        {value}
-      </Text>
-      <Text variant="caption" tone="muted" center>
-        {label}
-      </Text>
-    </Stack>
-  );
-}
+import { CheckInFact } from './task-progress';
 
 function Outcome({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +50,6 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const now = useNow();
-  const spent = useTimeSpent(job);
   const evidence = useEvidence(job).filter((item) => isSent(item) || !item.refusal);
   const { timeZone } = job.property;
   const restocks = restockCounters(job).filter(({ recorded }) => recorded);
@@ -79,16 +66,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
         </Callout>
       )}
       <Card>
-        <Columns>
-          <Figure value={spent} label={t('jobRuns.summary.duration')} />
-          <Figure
-            value={`${job.doneTaskIds.length}/${job.checklist.tasks.length}`}
-            label={t('jobRuns.summary.tasks')}
-          />
-          {job.score !== null && (
-            <Figure value={`${job.score}/${BEST_SCORE}`} label={t('jobRuns.asFound.step')} />
-          )}
-        </Columns>
+        <JobFigures job={job} total={job.checklist.tasks.length} />
         <Divider />
         <CheckInFact job={job} timeZone={timeZone} />
         {job.finishedAt && (

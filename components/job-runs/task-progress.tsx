@@ -11,6 +11,8 @@ import { Row } from '../layout';
 import { ProgressBar } from '../progress-bar';
 import { Text } from '../text';
 
+const PLACE_WORDS = { on_site: 'onSite', off_site: 'offSite', no_location: 'noLocation' } as const;
+
 /** From check-in to the finish, or to now. */
 export function useTimeSpent({ checkIn, finishedAt }: JobRecord): string {
   const now = useNow();
@@ -57,5 +59,3 @@ export function CheckInFact({
     />
   );
 }
-
-const PLACE_WORDS = { on_site: 'onSite', off_site: 'offSite', no_location: 'noLocation' } as const;

@@ -47,12 +47,12 @@ export function nothingRecorded({ doneTaskIds, restocks, issues, media, score }:
   return score === null && [doneTaskIds, restocks, issues, media].every(({ length }) => length === 0);
 }
 
-export function isJobDay({ day, property }: Job, now: Date): boolean {
-  return day === localDay(now, property.timeZone);
-}
-
 export function givesEntryCode(job: Job, now: Date): boolean {
-  return job.entryCodeSetAt !== null && job.status !== 'cancelled' && isJobDay(job, now);
+  return (
+    job.entryCodeSetAt !== null &&
+    job.status !== 'cancelled' &&
+    job.day === localDay(now, job.property.timeZone)
+  );
 }
 
 /** A counter for each supply: at what has been recorded, or else at what the guests need. */

@@ -14,7 +14,7 @@ export const BEST_SCORE = 5;
 export const conditionScore = z.int().min(1).max(BEST_SCORE);
 
 /** `oneOff`: added for this cleaning alone. */
-export const jobTaskShape = dueTaskShape.extend({ oneOff: z.boolean() });
+const jobTaskShape = dueTaskShape.extend({ oneOff: z.boolean() });
 export type JobTask = z.infer<typeof jobTaskShape>;
 
 /** The seal proves that the server made this list, so a check-in without signal can fix the list that it saw. */
@@ -22,14 +22,13 @@ export const sealedChecklistShape = z.object({ tasks: z.array(jobTaskShape), sea
 export type SealedChecklist = z.infer<typeof sealedChecklistShape>;
 
 export const restockedShape = z.object({ supplyId: id, quantity: supplyAmount });
-export type Restocked = z.infer<typeof restockedShape>;
 
 export const issueKind = z.enum(['low', 'broken']);
 export type IssueKind = z.infer<typeof issueKind>;
 
 export const issueInput = z.object({ kind: issueKind, note: text(500).min(1) });
 
-export const issueShape = z.object({
+const issueShape = z.object({
   id,
   kind: issueKind,
   note: z.string(),
@@ -87,7 +86,7 @@ export const jobShape = cleaningSummaryShape.extend({
 export type Job = z.infer<typeof jobShape>;
 
 /** One person's work that arrived after the job was cancelled, reassigned or closed, or they were removed. */
-export const addendumShape = z.object({
+const addendumShape = z.object({
   cleaner: colleagueShape,
   /** When the last of it arrived. */
   receivedAt: instant,

@@ -8,7 +8,7 @@ export default {
     score: 'Zustandsbewertung',
     restock: 'Auffüllen',
     issue: 'Problem',
-    finish: 'Abschluss',
+    finish: 'Ende',
     viewCode: 'Zugangscode',
   },
   brief: {

@@ -12,6 +12,7 @@ export default {
     photo: 'Foto öffnen',
     video: 'Video öffnen',
   },
+  failed: 'Nicht gesendet',
   awaiting: 'Wartet auf Zeitstempel',
   sending: 'Wird gesendet … {{percent}} %',
   serverTime: 'Serverzeit {{time}}',

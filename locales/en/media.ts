@@ -12,6 +12,7 @@ export default {
     photo: 'Open the photo',
     video: 'Open the video',
   },
+  failed: 'Failed to send',
   awaiting: 'Awaiting timestamp',
   sending: 'Sending… {{percent}}%',
   serverTime: 'Server time {{time}}',

@@ -12,6 +12,7 @@ export default {
     photo: 'Abrir la foto',
     video: 'Abrir el vídeo',
   },
+  failed: 'Error al enviar',
   awaiting: 'Esperando sello de hora',
   sending: 'Enviando… {{percent}} %',
   serverTime: 'Hora del servidor: {{time}}',

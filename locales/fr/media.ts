@@ -12,6 +12,7 @@ export default {
     photo: 'Ouvrir la photo',
     video: 'Ouvrir la vidéo',
   },
+  failed: 'Échec de l’envoi',
   awaiting: 'En attente d’horodatage',
   sending: 'Envoi… {{percent}} %',
   serverTime: 'Heure du serveur : {{time}}',

@@ -12,6 +12,7 @@ export default {
     photo: 'Apri la foto',
     video: 'Apri il video',
   },
+  failed: 'Invio non riuscito',
   awaiting: 'In attesa di marca temporale',
   sending: 'Invio… {{percent}}%',
   serverTime: 'Ora del server: {{time}}',

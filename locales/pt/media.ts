@@ -12,6 +12,7 @@ export default {
     photo: 'Abrir a foto',
     video: 'Abrir o vídeo',
   },
+  failed: 'Falha no envio',
   awaiting: 'A aguardar registo de hora',
   sending: 'A enviar… {{percent}}%',
   serverTime: 'Hora do servidor: {{time}}',
