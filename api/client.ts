@@ -22,7 +22,7 @@ interface Connection {
   /** A call or the socket got through, or did not. */
   onContact(reached: boolean): void;
   /** A write failed, and its caller does not show why. */
-  onFailedWrite(error: unknown): void;
+  onFailedWrite(error: unknown, retry?: () => void): void;
 }
 
 interface UploadOptions {

@@ -17,6 +17,7 @@ import { queryClient, refreshTopics } from './cache';
 import { connection, request } from './client';
 import { isUnreachable } from './errors';
 import { OFFLINE_LIFE } from './offline-cache';
+import { write } from './write';
 
 interface ReadOptions {
   /** Keeps the reply on the device for use without signal. Never for a secret. */
@@ -121,19 +122,21 @@ export function pagedHook<C extends Call, Item>(
 /** A write, which refreshes the reads that share a topic with it. */
 export function writeHook<C extends Call>(call: C, defaults: WriteOptions<C> = {}): WriteHook<C> {
   return function useWrite({ inline = defaults.inline, onSuccess } = {}) {
-    return useMutation({
-      mutationFn: (input: Input<C>) => request(call, input as AnyInput | undefined),
+    const mutation: ReturnType<WriteHook<C>> = useMutation({
+      mutationFn: (input: Input<C>) => write(call, input as AnyInput | undefined),
       async onSuccess(response, input) {
         await defaults.onSuccess?.(response, input);
         await onSuccess?.(response, input);
       },
-      onError(error) {
-        if (!inline) connection().onFailedWrite(error);
+      onError(error, input) {
+        const retry = isUnreachable(error) ? () => mutation.mutate(input) : undefined;
+        if (!inline) connection().onFailedWrite(error, retry);
       },
       onSettled(_response, error) {
         // A refusal often means that the screen is out of date.
         if (!isUnreachable(error)) void refreshTopics(call.topics);
       },
     });
+    return mutation;
   };
 }

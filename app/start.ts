@@ -9,6 +9,8 @@ import { checkConnectivity, watchConnectivity } from '@/device/connectivity';
 import { deviceLanguage, i18n, showLanguage } from '@/store/language';
 import { endSession, restoreSession, useSession } from '@/store/session';
 
+import { tabs, tabsOfRole } from './navigation/routes';
+
 function followDevice(apiAddress: string): void {
   onlineManager.setEventListener((setOnline) => watchConnectivity(apiAddress, setOnline));
   focusManager.setEventListener((setFocused) => {
@@ -29,9 +31,14 @@ export async function start(apiAddress: string): Promise<void> {
       void endSession();
     },
     onContact: (reached) => (reached ? onlineManager.setOnline(true) : checkConnectivity()),
-    onFailedWrite: (error) => toast(errorSentence(i18n.t, error), { error: true }),
+    onFailedWrite: (error, retry) => toast(errorSentence(i18n.t, error), { error: true, retry }),
   });
   followDevice(apiAddress);
   await restoreSession();
-  await showLanguage(useSession.getState().user?.language ?? (await deviceLanguage()));
+
+  const { user } = useSession.getState();
+  await Promise.allSettled([
+    user?.role && tabs[tabsOfRole[user.role][0]].component.preload(),
+    showLanguage(user?.language ?? (await deviceLanguage())),
+  ]);
 }

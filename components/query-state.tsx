@@ -3,13 +3,12 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { errorSentence, hasStatus, isUnreachable } from '@/api/errors';
+import { SLOW_AFTER_MS } from '@/api/write';
 
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { Spinner } from './spinner';
 import { Text } from './text';
-
-const SLOW_AFTER_MS = 10_000;
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: unknown; fetchStatus: FetchStatus; refetch: () => unknown };

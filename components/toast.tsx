@@ -14,6 +14,7 @@ import { Touchable } from './touchable';
 
 interface ToastOptions {
   undo?: () => unknown;
+  retry?: () => unknown;
   /** Says that something failed. */
   error?: boolean;
 }
@@ -48,9 +49,10 @@ export function ToastHost(): ReactElement | null {
   }, [shown]);
 
   if (!shown) return null;
-  const undo = (): void => {
+  const action = shown.undo ?? shown.retry;
+  const act = (): void => {
     dismiss();
-    shown.undo?.();
+    action?.();
   };
   return (
     <View style={[styles.place, { bottom: bottom + LIFT }]}>
@@ -61,10 +63,10 @@ export function ToastHost(): ReactElement | null {
             {shown.message}
           </Text>
         </Row>
-        {shown.undo && (
-          <Touchable onPress={undo} style={styles.undo}>
+        {action && (
+          <Touchable onPress={act} style={styles.action}>
             <Text variant="small" weight="bold" tone="onSolid">
-              {t('common.undo')}
+              {t(shown.undo ? 'common.undo' : 'common.retry')}
             </Text>
           </Touchable>
         )}
@@ -91,6 +93,11 @@ const useStyles = themed(({ color, tones }) =>
     },
     error: { backgroundColor: tones.red.solid },
     words: { flexShrink: 1, maxWidth: size.column, paddingVertical: space.md, pointerEvents: 'none' },
-    undo: { minHeight: size.target, minWidth: size.target, paddingLeft: space.sm, justifyContent: 'center' },
+    action: {
+      minHeight: size.target,
+      minWidth: size.target,
+      paddingLeft: space.sm,
+      justifyContent: 'center',
+    },
   }),
 );

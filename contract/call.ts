@@ -12,6 +12,8 @@ export interface Call {
   open?: true;
   /** The body is a multipart upload, which the route reads as a stream. */
   multipart?: true;
+  /** It waits for another service or does much work, so the app gives it longer than usual. */
+  slow?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -41,6 +43,9 @@ export interface AnyInput {
 }
 
 export const API_PREFIX = '/api';
+
+/** Holds a random key that is the same for each try of one write. */
+export const RETRY_HEADER = 'idempotency-key';
 
 export function defineCall<const C extends Call>(call: C): C {
   return call;

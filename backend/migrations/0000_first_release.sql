@@ -427,6 +427,12 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "write_receipts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"reply" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "backup_cleaners" (
 	"property_id" uuid NOT NULL,
 	"membership_id" uuid NOT NULL,

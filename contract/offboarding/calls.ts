@@ -39,6 +39,7 @@ export const closeOrganisation = defineCall({
   method: 'DELETE',
   path: '/organisations/:organisationId',
   summary: 'As its last owner, delete an organisation with its properties, cleanings, reports and media',
+  slow: true,
   params: ofOrganisation,
   response: nothing,
   topics,
@@ -62,6 +63,7 @@ export const deleteAccount = defineCall({
   method: 'POST',
   path: '/account/deletion',
   summary: 'Delete the caller’s profile, photo and memberships. Reports stay, by a "former member"',
+  slow: true,
   body: z.object({
     /** For each organisation of `listHandovers`, the member who takes it over. Null closes it. */
     handovers: z

@@ -2,6 +2,7 @@ import * as calls from '@/contract/calls';
 
 import type { Capability } from '../platform/capability';
 import { forgetOldCounts } from '../platform/rate-limit';
+import { forgetOldReceipts } from '../platform/receipts';
 import { route } from '../platform/route';
 import { transact } from '../platform/transaction';
 import { forgetExpiredCodes } from './codes';
@@ -25,6 +26,6 @@ export function accountsCapability(newcomer: NewcomerSteps): Capability {
       route(calls.verifyEmail, ({ ctx, viewer, body }) => verifyEmail(ctx, viewer, body.email, body.code)),
       route(calls.removeEmail, ({ ctx, viewer }) => removeEmail(ctx, viewer)),
     ],
-    sweeps: [forgetExpiredCodes, endExpiredSessions, forgetOldCounts],
+    sweeps: [forgetExpiredCodes, endExpiredSessions, forgetOldCounts, forgetOldReceipts],
   };
 }

@@ -12,6 +12,7 @@ import { MINUTE } from '@/contract/time';
 
 import type { Context } from './context';
 import { asRefusal, MAX_BODY_MEGABYTES } from './http-errors';
+import { answerOnce } from './receipts';
 import { Refusal } from './refusal';
 import type { Route } from './route';
 import type { FindViewer, Viewer } from './viewer';
@@ -61,8 +62,11 @@ function addRoute(
       if (!viewer) throw new Refusal(401, 'server.signedOut');
       request.setDecorator('viewer', viewer);
     },
-    handler: (request, reply) =>
-      answer({ ctx, request, reply }, request.getDecorator<Viewer | null>('viewer')),
+    handler(request, reply) {
+      const run = (): Promise<unknown> =>
+        answer({ ctx, request, reply }, request.getDecorator<Viewer | null>('viewer'));
+      return call.open ? run() : answerOnce(ctx, request, run);
+    },
   });
 }
 

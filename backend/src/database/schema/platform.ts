@@ -8,6 +8,13 @@ export const rateCounters = pgTable('rate_counters', {
   resetsAt: moment().notNull(),
 });
 
+export const writeReceipts = pgTable('write_receipts', {
+  key: text().primaryKey(),
+  /** Encrypted. Null while the write runs. */
+  reply: text(),
+  expiresAt: moment().notNull(),
+});
+
 const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** Where socket.io's PostgreSQL adapter parks an event that is too large for NOTIFY. */
