@@ -136,7 +136,8 @@ function DetailsForm({ property }: { property: Property }): ReactElement {
             control={control}
             name="cleanerNotes"
             label={t('properties.fields.notes')}
-            hint={t('properties.fields.notesHint')}
+            placeholder={t('properties.fields.notesExample')}
+            hint={t('cleanings.detail.noteHint')}
             multiline
           />
         </Section>

@@ -62,7 +62,7 @@ function OfferNotes({ offer }: { offer: JobOffer }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const recurrenceText = useRecurrenceText();
-  const { rejection, proposalNote, recurrence } = offer;
+  const { rejection, proposalNote, recurrence, laterClashes } = offer;
   const slot = slotInQuestion(offer);
   return (
     <>
@@ -87,6 +87,11 @@ function OfferNotes({ offer }: { offer: JobOffer }): ReactElement {
       )}
       <MarginNote cleaning={offer} slot={slot} onlyIfLate />
       <DiaryNote cleaning={offer} slot={slot} diary={offer} onlyIfBusy={offer.status !== 'pending'} />
+      {laterClashes.length > 0 && (
+        <Callout role="alert" tone="amber" icon="warning" title={t('cleanings.offer.laterClashes')}>
+          {format.list(laterClashes.map((day) => format.dayMonth(day)))}
+        </Callout>
+      )}
     </>
   );
 }

@@ -125,7 +125,13 @@ export function CleaningForm({
         hint={isOneOffer ? t('series.form.offeredOnce') : undefined}
         options={cleaners}
       />
-      <TextField control={control} name="note" label={t('series.form.note')} multiline />
+      <TextField
+        control={control}
+        name="note"
+        label={t('series.form.note')}
+        hint={t('cleanings.detail.noteHint')}
+        multiline
+      />
     </Page>
   );
 }

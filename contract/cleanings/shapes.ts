@@ -135,6 +135,8 @@ export const jobOfferShape = particularsShape.extend({
   /** The cleaner's other jobs and days off around this one. */
   otherJobs: z.array(busyTimeShape.extend({ propertyName: z.string().nullable() })),
   daysOff: z.array(day),
+  /** The other dates of a series on offer that overlap another of the cleaner's jobs. */
+  laterClashes: z.array(day),
 });
 export type JobOffer = z.infer<typeof jobOfferShape>;
 

@@ -46,6 +46,7 @@ export function viewOf(world: World, cleaning: Cleaning): View {
     rejection: null,
     hasAddendum: false,
     otherJobs: [],
+    laterClashes: [],
     daysOff: [],
     history: [],
   };

@@ -76,6 +76,7 @@ export default {
     firstTimeStands: 'Können Sie zur ursprünglichen Zeit?',
     wholeSeries:
       'Ihre Antwort gilt für alle Termine. Einzelne können Sie später verschieben oder zurückgeben.',
+    laterClashes: 'Spätere Termine überschneiden sich mit anderen Aufträgen',
     manage: 'Ändern oder absagen',
     goneTitle: 'Dieser Auftrag liegt nicht mehr bei Ihnen',
     goneMessage: 'Der Organisator weiß Bescheid. Sie müssen nichts weiter tun.',
@@ -142,7 +143,7 @@ export default {
     stay: 'Aufenthalt',
     property: 'Objekt',
     note: 'Notiz für die Reinigungskraft',
-    noteHint: 'Steht im Angebot: Bitte keine Zugangscodes eintragen.',
+    noteHint: 'Zugangscodes gehören in den Tab „Zugang“ des Objekts, nicht hierher.',
     editDetails: 'Gäste und Notiz bearbeiten',
     changeTime: 'Termin ändern',
     askedAgain: '{{name}} wird gebeten, die neue Zeit anzunehmen.',

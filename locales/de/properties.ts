@@ -56,8 +56,7 @@ export default {
     timeThere: 'Dort ist es jetzt {{time}} Uhr.',
     duration: 'Dauer',
     notes: 'Hinweise für Reinigungskräfte',
-    notesHint:
-      'Parken, Müll, wo die Wäsche liegt. Bitte ohne Zugangscode: Diese Hinweise stehen in jedem Angebot.',
+    notesExample: 'Parken, Müll, wo die Wäsche liegt',
   },
   wizard: {
     questions: {

@@ -56,8 +56,7 @@ export default {
     timeThere: 'It is {{time}} there now.',
     duration: 'A cleaning takes',
     notes: 'Notes for cleaners',
-    notesHint:
-      'Parking, bins, where the linen is. Leave out the entry code: these notes show on every offer.',
+    notesExample: 'Parking, bins, where the linen is',
   },
   wizard: {
     questions: {

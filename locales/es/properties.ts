@@ -56,8 +56,7 @@ export default {
     timeThere: 'Hora actual allí: {{time}}.',
     duration: 'Duración',
     notes: 'Notas para los profesionales',
-    notesHint:
-      'Aparcamiento, basura, dónde está la ropa de cama. No pongas el código de acceso: estas notas salen en cada oferta.',
+    notesExample: 'Aparcamiento, basura, dónde está la ropa de cama',
   },
   wizard: {
     questions: {

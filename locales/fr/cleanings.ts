@@ -76,6 +76,7 @@ export default {
     firstTimeStands: 'Pouvez-vous venir à l’horaire prévu ?',
     wholeSeries:
       'Votre réponse vaut pour toutes les dates. Vous pourrez ensuite en déplacer ou en rendre une.',
+    laterClashes: 'D’autres dates chevauchent vos missions',
     manage: 'Modifier ou annuler',
     goneTitle: 'Cette mission ne vous est plus attribuée',
     goneMessage: 'L’organisateur est au courant. Vous n’avez rien d’autre à faire.',
@@ -142,7 +143,7 @@ export default {
     stay: 'Séjour',
     property: 'Logement',
     note: 'Note pour l’agent',
-    noteHint: 'Elle figure dans l’offre : n’y mettez pas de code d’accès.',
+    noteHint: 'Les codes d’accès vont dans l’onglet Accès du logement, pas ici.',
     editDetails: 'Modifier voyageurs et note',
     changeTime: 'Changer la date ou l’heure',
     askedAgain: 'Nous demanderons à {{name}} d’accepter le nouvel horaire.',

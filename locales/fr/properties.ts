@@ -56,8 +56,7 @@ export default {
     timeThere: 'Il y est actuellement {{time}}.',
     duration: 'Durée d’un ménage',
     notes: 'Notes pour les agents',
-    notesHint:
-      'Stationnement, poubelles, rangement du linge. N’indiquez pas le code d’accès : ces notes figurent sur chaque offre.',
+    notesExample: 'Stationnement, poubelles, rangement du linge',
   },
   wizard: {
     questions: {

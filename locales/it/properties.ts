@@ -56,8 +56,7 @@ export default {
     timeThere: 'Ora attuale sul posto: {{time}}.',
     duration: 'Durata',
     notes: 'Note per gli addetti',
-    notesHint:
-      'Parcheggio, rifiuti, dov’è la biancheria. Non scrivere il codice di accesso: queste note compaiono in ogni offerta.',
+    notesExample: 'Parcheggio, rifiuti, dov’è la biancheria',
   },
   wizard: {
     questions: {

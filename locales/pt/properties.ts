@@ -56,8 +56,7 @@ export default {
     timeThere: 'Hora atual no local: {{time}}.',
     duration: 'Duração',
     notes: 'Notas para os profissionais',
-    notesHint:
-      'Estacionamento, lixo, onde está a roupa de cama. Não escreva o código de acesso: estas notas aparecem em todas as ofertas.',
+    notesExample: 'Estacionamento, lixo, onde está a roupa de cama',
   },
   wizard: {
     questions: {

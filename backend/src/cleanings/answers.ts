@@ -10,6 +10,7 @@ import { formatterFor } from '@/locales/format';
 
 import { cleanings } from '../database/schema/cleanings';
 import { distinct } from '../notices/people';
+import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { applyCommands, tally, unlessRefused } from './apply';
@@ -17,13 +18,13 @@ import { findCleanings, loadCleaning } from './load';
 import { lockProperties } from './lock';
 
 /** A series is answered once: these are the other dates that the answers to `jobs` stand for. */
-async function restOfSeries(tx: Transaction, cleanerId: string, jobs: Cleaning[]): Promise<string[]> {
+export async function restOfSeries(ctx: Context, cleanerId: string, jobs: Cleaning[]): Promise<Cleaning[]> {
   const standing = jobs.filter(
     (job) => job.seriesOffer && job.status === 'pending' && job.cleanerId === cleanerId,
   );
   if (standing.length === 0) return [];
-  const dates = await tx.db
-    .select({ id: cleanings.id })
+  const dates = await ctx.db
+    .select()
     .from(cleanings)
     .where(
       and(
@@ -32,8 +33,9 @@ async function restOfSeries(tx: Transaction, cleanerId: string, jobs: Cleaning[]
         eq(cleanings.status, 'pending'),
         eq(cleanings.cleanerId, cleanerId),
       ),
-    );
-  return dates.map(({ id }) => id).filter((id) => !jobs.some((job) => job.id === id));
+    )
+    .orderBy(cleanings.day);
+  return dates.filter(({ id }) => !jobs.some((job) => job.id === id));
 }
 
 /** Answers for a cleaner, who may be signed in or have followed a link. */
@@ -50,7 +52,7 @@ export async function answerOffer(
   const others = forSeries ? await restOfSeries(tx, cleanerId, [job]) : [];
   const commands = [
     { ...commandFor(answer, cleaningId, timeZone), version: answer.version },
-    ...others.map((id) => commandFor(answer, id, timeZone)),
+    ...others.map(({ id }) => commandFor(answer, id, timeZone)),
   ];
   const [outcome] = await applyCommands(tx, commands, cleanerId);
   if (outcome?.refusal === 'moved' && job.movedFrom) {
@@ -74,8 +76,8 @@ export async function acceptOffers(
   for (const cleanerId of new Set(cleanerIds)) {
     const theirs = jobs.filter((job) => job.cleanerId === cleanerId);
     const asSeen = theirs.filter(({ id, version }) => version === seen.get(id));
-    const ids = new Set([...theirs.map(({ id }) => id), ...(await restOfSeries(tx, cleanerId, asSeen))]);
-    const commands = [...ids].map((id): Command => ({
+    const dates = [...theirs, ...(await restOfSeries(tx, cleanerId, asSeen))];
+    const commands = distinct(dates.map(({ id }) => id)).map((id): Command => ({
       type: 'accept',
       cleaningId: id,
       version: seen.get(id),

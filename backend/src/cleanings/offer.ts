@@ -2,12 +2,14 @@ import { and, desc, eq, inArray } from 'drizzle-orm';
 
 import type { JobOffer } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
+import { overlap } from '@/contract/cleanings/timing';
 import { localDay, shiftDay } from '@/contract/time';
 
 import { dueTasksFor } from '../checklists/due';
 import { cleaningHistory } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import { loadProperty } from '../properties/load';
+import { restOfSeries } from './answers';
 import { findCommitments, findDaysOff } from './availability';
 import { loadParticulars } from './detail';
 
@@ -38,6 +40,15 @@ async function standingRejection(ctx: Context, job: Cleaning): Promise<JobOffer[
   return latest?.kind === 'rejected' && start ? { start, note } : null;
 }
 
+async function findLaterClashes(ctx: Context, job: Cleaning): Promise<string[]> {
+  if (!job.cleanerId || !job.seriesOffer) return [];
+  const dates = await restOfSeries(ctx, job.cleanerId, [job]);
+  const days = dates.flatMap(({ day }) => [shiftDay(day, -1), day, shiftDay(day, 1)]);
+  const ownIds = [job, ...dates].map(({ id }) => id);
+  const others = await findCommitments(ctx, [job.cleanerId], days, ownIds);
+  return dates.filter((date) => others.some((other) => overlap(date, other))).map(({ day }) => day);
+}
+
 /** A job as its cleaner sees it, beside the rest of their diary. */
 export async function describeOffer(ctx: Context, job: Cleaning): Promise<JobOffer> {
   const property = await loadProperty(ctx, job.propertyId);
@@ -48,12 +59,13 @@ export async function describeOffer(ctx: Context, job: Cleaning): Promise<JobOff
   const days = Array.from({ length: 2 * DAYS_AROUND + 1 }, (_, index) =>
     shiftDay(middle, index - DAYS_AROUND),
   );
-  const [particulars, tasks, rejection, otherJobs, daysOff] = await Promise.all([
+  const [particulars, tasks, rejection, otherJobs, daysOff, laterClashes] = await Promise.all([
     loadParticulars(ctx, job, property),
     dueTasksFor(ctx, [job]),
     standingRejection(ctx, job),
     findCommitments(ctx, cleanerIds, days, [job.id]),
     findDaysOff(ctx, cleanerIds, days),
+    findLaterClashes(ctx, job),
   ]);
   return {
     ...particulars,
@@ -62,6 +74,7 @@ export async function describeOffer(ctx: Context, job: Cleaning): Promise<JobOff
     cleanerNotes,
     rejection,
     otherJobs,
+    laterClashes,
     tasks: tasks.get(job.id) ?? [],
     seen: job.seenAt !== null,
     daysOff: daysOff.map(({ day }) => day),

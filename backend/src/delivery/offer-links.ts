@@ -107,8 +107,9 @@ export async function readLinkedOffer(ctx: Context, token: string, cleaningId: s
     .from(cleanings)
     .where(and(eq(cleanings.id, cleaningId), standingOffers(link, ctx.clock.now())));
   const offer = await describeOffer(ctx, found(cleaning));
-  // A link can be passed on, so it shows when its reader is busy, but not where.
-  return { ...offer, otherJobs: offer.otherJobs.map((job) => ({ ...job, propertyName: null })) };
+  const otherJobs = offer.otherJobs.map((job) => ({ ...job, propertyName: null }));
+  // A link can be passed on. So it names no other job, and has no notes, where a host may have typed a door code.
+  return { ...offer, otherJobs, note: '', cleanerNotes: '' };
 }
 
 /** An answer must name the version that the message offered. The cleaning then refuses it if that is past. */

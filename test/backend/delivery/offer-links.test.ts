@@ -37,12 +37,17 @@ describe('the link in an offer’s message', () => {
     expect(JSON.stringify(await backend.ctx.db.select().from(offerLinks))).not.toContain(token);
   });
 
-  it('never shows the entry code, even on the day of the job', async () => {
-    const { owner, property, list, open, texts } = await anOfferByLink();
+  it('never shows the entry code, even on the day of the job or when typed in a note', async () => {
+    const { owner, property, job, list, open, texts } = await anOfferByLink();
     await owner.call(calls.setEntryCode, {
       params: { propertyId: property.id },
       body: { code: 'KEYBOX#4817' },
     });
+    await owner.call(calls.editProperty, {
+      params: { propertyId: property.id },
+      body: { cleanerNotes: 'KEYBOX#4817' },
+    });
+    await owner.call(calls.editCleaning, { params: { cleaningId: job.id }, body: { note: 'KEYBOX#4817' } });
     backend.clock.set('2027-03-10T09:00:00Z');
     await backend.sweep();
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import * as calls from '@/contract/calls';
-import { accept, readOffer } from '@/test/support/cleanings';
+import { accept, addCleaning, readOffer } from '@/test/support/cleanings';
 import { weekly } from '@/test/support/schedules';
 import { backendForFile } from '@/test/support/shared-backend';
 
@@ -99,5 +99,31 @@ describe('cancelling this and all following dates', () => {
 
     await aWeekPasses();
     expect(await days()).toEqual(['2027-03-03', '2027-03-10']);
+  });
+});
+
+describe('the offer of a series', () => {
+  it('names the later dates that clash with the cleaner’s other jobs', async () => {
+    const { owner, cleaner, addProperty, on } = await anOffice(backend);
+    const flat = await addProperty({ defaultCleanerId: cleaner.membershipId });
+    await addCleaning(owner, flat.id, { day: '2027-04-07', time: '11:00' });
+    await addCleaning(owner, flat.id, { day: '2027-04-14', time: '17:00' });
+
+    expect((await readOffer(cleaner, (await on('2027-03-03')).id)).laterClashes).toEqual(['2027-04-14']);
+  });
+
+  it('is made again, once, when its archived property is restored', async () => {
+    const { owner, cleaner, property, on, days } = await anAgreedSeries();
+    const params = { propertyId: property.id };
+    await owner.call(calls.cancelCleaning, { params: { cleaningId: (await on('2027-03-24')).id } });
+    await owner.call(calls.archiveProperty, { params });
+    backend.clock.set('2027-03-15T09:00Z');
+    await backend.sweep();
+    expect(await days()).toEqual([]);
+
+    await owner.call(calls.restoreProperty, { params });
+    const restored = await days();
+    expect([...restored.slice(0, 2), restored.at(-1)]).toEqual(['2027-03-17', '2027-03-31', '2027-06-09']);
+    expect((await cleaner.call(calls.getAgenda)).offers).toMatchObject([{ day: '2027-03-17' }]);
   });
 });
