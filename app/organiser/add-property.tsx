@@ -48,6 +48,8 @@ export function AddPropertyScreen({ route, navigation }: ScreenProps<'AddPropert
   const [step, setStep] = useState(0);
   const [guestsAsked, setGuestsAsked] = useState(false);
   const { topic, fields } = QUESTIONS[step] ?? QUESTIONS[0];
+  // A host with one place has no clients.
+  const askClient = ownClient || Boolean(organisation?.propertyCount);
   const last = step === QUESTIONS.length - 1;
 
   function open({ id: propertyId, organisationId }: Property): void {
@@ -105,7 +107,7 @@ export function AddPropertyScreen({ route, navigation }: ScreenProps<'AddPropert
         hint={topic === 'pets' ? undefined : t(`properties.wizard.hints.${topic}`)}
         footer={footer}
       >
-        {topic === 'name' && <NameQuestion ownClient={ownClient} onDone={next} />}
+        {topic === 'name' && <NameQuestion askClient={askClient} onDone={next} />}
         {topic === 'address' && <AddressFields />}
         {topic === 'rooms' && <RoomsQuestion />}
         {topic === 'guests' && <GuestsField />}

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAssignCleanings, useCandidates, useChangeCleaner } from '@/api/cleanings';
 import type { Candidate, CleaningSummary } from '@/contract/cleanings/shapes';
+import { clashingIds } from '@/contract/schedules/clashes';
 import { matchesSearch } from '@/utils/matches-search';
 
 import { Button } from '../button';
+import { Callout } from '../callout';
 import { ErrorNote } from '../error-note';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';
@@ -92,6 +94,11 @@ export function ChangeCleanerSheet(props: ChangeCleanerSheetProps): ReactElement
         </>
       }
     >
+      {clashingIds(cleanings).size > 0 && (
+        <Callout tone="amber" icon="warning">
+          {t('schedules.today.clashTitle')}
+        </Callout>
+      )}
       <QueryState query={query}>
         {(candidates) => (
           <Stack gap="none">
@@ -109,7 +116,9 @@ export function ChangeCleanerSheet(props: ChangeCleanerSheetProps): ReactElement
             <ListRow
               icon="person-add-outline"
               title={t('cleanings.assign.invite')}
-              onPress={leaveFor(() => navigation.navigate('Invite'))}
+              onPress={leaveFor(() =>
+                navigation.navigate('Invite', only && { propertyId: only.property.id }),
+              )}
             />
             {only && (
               <ListRow

@@ -12,6 +12,7 @@ import { Screen } from '../screen';
 import { Strip } from '../strip';
 import { toast } from '../toast';
 import { DuplicateSheet } from './duplicate-sheet';
+import { NextStep } from './next-step';
 
 function PropertyMenu({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation();
@@ -88,8 +89,10 @@ export function PropertyFrame({ propertyId, children }: PropertyFrameProps): Rea
       subtitle={property?.clientName}
       action={property && <PropertyMenu property={property} />}
       strip={
-        property?.archived && (
+        property?.archived ? (
           <Strip tone="neutral" icon="archive-outline" label={t('properties.archive.strip')} />
+        ) : (
+          property && <NextStep property={property} />
         )
       }
     >

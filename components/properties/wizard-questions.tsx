@@ -14,10 +14,10 @@ import { KindField } from './kind-field';
 import { RoomFields } from './size-fields';
 
 export function NameQuestion({
-  ownClient,
+  askClient,
   onDone,
 }: {
-  ownClient: boolean;
+  askClient: boolean;
   onDone: () => unknown;
 }): ReactElement {
   const { t } = useTranslation();
@@ -35,9 +35,9 @@ export function NameQuestion({
         autoCapitalize="words"
         enterKeyHint="next"
         onChangeText={() => clearErrors('name')}
-        onSubmitEditing={ownClient ? undefined : onDone}
+        onSubmitEditing={askClient ? undefined : onDone}
       />
-      {ownClient && (
+      {askClient && (
         <TextField
           control={control}
           name="clientName"

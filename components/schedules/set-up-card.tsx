@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProperty, useSetPropertyCleaners } from '@/api/properties';
+import { useSetPropertyCleaners } from '@/api/properties';
 import type { SetUp } from '@/contract/schedules/shapes';
 
 import { Button } from '../button';
@@ -15,7 +15,7 @@ import { Row, Stack } from '../layout';
 import { ProgressBar } from '../progress-bar';
 import { Text } from '../text';
 
-const STEPS = ['property', 'cleanings', 'cleaner'] as const;
+export const STEPS = ['property', 'cleanings', 'cleaner'] as const;
 type Step = (typeof STEPS)[number];
 
 const ICONS = { property: 'home-outline', cleanings: 'calendar-outline', cleaner: 'person-outline' } as const;
@@ -124,8 +124,6 @@ function CleanerActions({ propertyId, ownerId }: { propertyId: string; ownerId: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setCleaners = useSetPropertyCleaners();
-  const backupCleanerIds =
-    useProperty(propertyId).data?.backupCleanerIds.filter((id) => id !== ownerId) ?? [];
   return (
     <Stack gap="xs">
       <Button
@@ -135,12 +133,12 @@ function CleanerActions({ propertyId, ownerId }: { propertyId: string; ownerId: 
       />
       <Button
         variant="link"
-        label={t('schedules.setUp.myself')}
+        label={t('properties.team.myself')}
         loading={setCleaners.isPending}
         onPress={() =>
           setCleaners.mutate({
             params: { propertyId },
-            body: { defaultCleanerId: ownerId, backupCleanerIds },
+            body: { defaultCleanerId: ownerId },
           })
         }
       />

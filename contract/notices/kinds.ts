@@ -70,6 +70,7 @@ const kinds = {
   stayCutShort: { group: 'calendars', opens: 'calendars', reminder: true },
   managerTookJob: { group: 'team', opens: 'cleaning' },
   memberJoined: { group: 'team', opens: 'member' },
+  invitationDeclined: { group: 'team', opens: 'team' },
   memberLeft: { group: 'team', opens: 'team' },
   codesSeen: { group: 'alerts', opens: 'access' },
   madeOwner: { group: 'team', opens: 'team' },

@@ -55,6 +55,7 @@ export default {
     managerTookJob_one: '{{person}} hat einen Auftrag übernommen und wird den Zugangscode sehen',
     managerTookJob_other: '{{person}} hat {{count}} Aufträge übernommen und wird die Zugangscodes sehen',
     memberJoined: '{{person}} ist {{organisation}} beigetreten',
+    invitationDeclined: '{{person}} hat die Einladung abgelehnt',
     memberLeft: '{{person}} hat {{organisation}} verlassen',
     codesSeen_one: '{{person}} ist nicht mehr im Team und kennt diesen Zugangscode',
     codesSeen_other: '{{person}} ist nicht mehr im Team und kennt {{count}} Zugangscodes',

@@ -96,7 +96,6 @@ export default {
       hint: 'Ihre Reinigungskraft erhält jedes Angebot und antwortet mit einem Tipp.',
     },
     invite: 'Reinigungskraft einladen',
-    myself: 'Ich reinige selbst',
     position:
       'Von {{name}} kennen wir nur den Ort. Mit der genauen Position belegen Berichte, dass die Reinigungskraft vor Ort war.',
     setPosition: 'Genaue Position festlegen',

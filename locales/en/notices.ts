@@ -55,6 +55,7 @@ export default {
     managerTookJob_one: '{{person}} took a job, and will see its entry code',
     managerTookJob_other: '{{person}} took {{count}} jobs, and will see their entry codes',
     memberJoined: '{{person}} joined {{organisation}}',
+    invitationDeclined: '{{person}} declined the invitation',
     memberLeft: '{{person}} left {{organisation}}',
     codesSeen_one: '{{person}} has left the team and has seen this entry code',
     codesSeen_other: '{{person}} has left the team and has seen {{count}} entry codes',

@@ -96,7 +96,6 @@ export default {
       hint: 'Your cleaner is offered each cleaning, and answers in a tap.',
     },
     invite: 'Invite a cleaner',
-    myself: 'I clean myself',
     position:
       'We know only the town of {{name}}. With its exact position, reports can show that the cleaner was on site.',
     setPosition: 'Set the exact position',

@@ -55,6 +55,7 @@ export default {
     managerTookJob_one: '{{person}} asumió un trabajo y verá su código de acceso',
     managerTookJob_other: '{{person}} asumió {{count}} trabajos y verá sus códigos de acceso',
     memberJoined: '{{person}} se unió a {{organisation}}',
+    invitationDeclined: '{{person}} ha rechazado la invitación',
     memberLeft: '{{person}} dejó {{organisation}}',
     codesSeen_one: '{{person}} ya no está en el equipo y vio este código de acceso',
     codesSeen_other: '{{person}} ya no está en el equipo y vio {{count}} códigos de acceso',

@@ -55,6 +55,7 @@ export default {
     managerTookJob_one: '{{person}} a pris une mission et verra son code d’accès',
     managerTookJob_other: '{{person}} a pris {{count}} missions et verra leurs codes d’accès',
     memberJoined: '{{person}} a rejoint {{organisation}}',
+    invitationDeclined: '{{person}} a refusé l’invitation',
     memberLeft: '{{person}} a quitté {{organisation}}',
     codesSeen_one: '{{person}} a quitté l’équipe et a vu ce code d’accès',
     codesSeen_other: '{{person}} a quitté l’équipe et a vu {{count}} codes d’accès',

@@ -96,7 +96,6 @@ export default {
       hint: 'Votre agent reçoit chaque offre et répond d’un geste.',
     },
     invite: 'Inviter un agent',
-    myself: 'Je fais le ménage moi-même',
     position:
       'Nous ne connaissons que la ville de {{name}}. Avec sa position exacte, les rapports attestent la présence de l’agent.',
     setPosition: 'Indiquer la position exacte',

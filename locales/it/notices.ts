@@ -55,6 +55,7 @@ export default {
     managerTookJob_one: '{{person}} ha preso un lavoro e ne vedrà il codice di accesso',
     managerTookJob_other: '{{person}} ha preso {{count}} lavori e ne vedrà i codici di accesso',
     memberJoined: '{{person}} ora fa parte di {{organisation}}',
+    invitationDeclined: '{{person}} ha rifiutato l’invito',
     memberLeft: '{{person}} ha lasciato {{organisation}}',
     codesSeen_one: '{{person}} non è più nel team e ha visto questo codice di accesso',
     codesSeen_other: '{{person}} non è più nel team e ha visto {{count}} codici di accesso',

@@ -96,7 +96,6 @@ export default {
       hint: 'Il tuo addetto riceve ogni offerta e risponde con un tocco.',
     },
     invite: 'Invita un addetto',
-    myself: 'Pulisco io',
     position:
       'Di {{name}} conosciamo solo la città. Con la posizione esatta, i rapporti mostrano che l’addetto era sul posto.',
     setPosition: 'Indica la posizione esatta',

@@ -55,6 +55,7 @@ export default {
     managerTookJob_one: '{{person}} assumiu um serviço e verá o código de acesso',
     managerTookJob_other: '{{person}} assumiu {{count}} serviços e verá os códigos de acesso',
     memberJoined: '{{person}} juntou-se a {{organisation}}',
+    invitationDeclined: '{{person}} recusou o convite',
     memberLeft: '{{person}} saiu de {{organisation}}',
     codesSeen_one: '{{person}} saiu da equipa e viu este código de acesso',
     codesSeen_other: '{{person}} saiu da equipa e viu {{count}} códigos de acesso',

@@ -96,7 +96,6 @@ export default {
       hint: 'O seu profissional recebe cada oferta e responde com um toque.',
     },
     invite: 'Convidar um profissional',
-    myself: 'Limpo eu',
     position:
       'Só conhecemos a localidade de {{name}}. Com a posição exata, os relatórios mostram que o profissional esteve no local.',
     setPosition: 'Indicar a posição exata',

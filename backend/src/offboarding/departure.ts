@@ -8,7 +8,7 @@ import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
 import { clearPlacesOf } from '../properties/store';
-import { waitingFor } from '../teams/invitations';
+import { tellInviter, waitingFor } from '../teams/invitations';
 import { loadMember, lockTeam } from '../teams/members';
 import { listOrganisations } from '../teams/organisations';
 import { mayRemove } from '../teams/removable';
@@ -56,7 +56,7 @@ export async function declineInvitation(
     .from(memberships)
     .where(and(eq(memberships.id, membershipId), waitingFor(viewer.phone)))
     .for('no key update');
-  await depart(tx, found(invitation).id, membershipId);
+  await tellInviter(tx, 'invitationDeclined', await depart(tx, found(invitation).id, membershipId));
 }
 
 export async function isLastOwner(tx: Transaction, viewer: Viewer, member: Member): Promise<boolean> {

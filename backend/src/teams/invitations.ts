@@ -1,5 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
+import type { NoticeKind } from '@/contract/notices/kinds';
 import type { Invitation, InvitationInput, Organisation } from '@/contract/teams/shapes';
 import { DAY } from '@/contract/time';
 
@@ -86,14 +87,19 @@ export async function resendInvitation(
   await deliver(tx, viewer, invited);
 }
 
-/** Tells the inviter who joined, in case the number was wrong. If the inviter has left, the owners are told. */
-export async function announceJoining(tx: Transaction, joined: MembershipRow): Promise<void> {
-  const { id, organisationId, invitedBy } = joined;
+/** If the inviter has left, the owners are told. */
+export async function tellInviter(tx: Transaction, kind: NoticeKind, invited: MembershipRow): Promise<void> {
+  const { id, organisationId, invitedBy } = invited;
   const [inviter] = invitedBy
     ? await listOrganisations(tx, invitedBy, eq(organisations.id, organisationId))
     : [];
   const to = inviter && inviter.role !== 'cleaner' ? { membershipId: inviter.membershipId } : 'owners';
-  await storeNotices(tx, [{ kind: 'memberJoined', to, organisationId, actorId: id }]);
+  await storeNotices(tx, [{ kind, to, organisationId, actorId: id }]);
+}
+
+/** Tells the inviter who joined, in case the number was wrong. */
+export async function announceJoining(tx: Transaction, joined: MembershipRow): Promise<void> {
+  await tellInviter(tx, 'memberJoined', joined);
   await announceRights(tx, joined);
 }
 

@@ -87,7 +87,7 @@ describe('inviting a registered number', () => {
     expect(await inboxOf(host.owner)).toMatchObject([{ kind: 'memberJoined', personName: 'Inês Carvalho' }]);
   });
 
-  it('frees their jobs when they decline, without naming them', async () => {
+  it('frees their jobs when they decline, and tells the inviter without naming them', async () => {
     const host = await aHost(backend);
     const loft = await host.addProperty();
     const ines = await backend.signIn({ name: 'Inês Carvalho' });
@@ -98,6 +98,7 @@ describe('inviting a registered number', () => {
 
     const cleaning = await readCleaning(host.owner, id);
     expect(cleaning.cleaner).toBeNull();
+    expect((await inboxOf(host.owner)).map(({ kind }) => kind)).toContain('invitationDeclined');
     expect(JSON.stringify([cleaning, await inboxOf(host.owner)])).not.toContain('Inês');
   });
 });
