@@ -30,7 +30,7 @@ export function FindJobsScreen({ navigation }: TabProps<'FindJobs'>): ReactEleme
         profile && (
           <IconButton
             variant="filled"
-            icon="id-card-outline"
+            icon="person-outline"
             label={t('shell.titles.cleanerProfile')}
             onPress={edit}
           />

@@ -18,7 +18,7 @@ import { MAX_RADIUS_KM } from '@/contract/recruiting/shapes';
 
 import type { ScreenProps } from '../navigation/routes';
 
-const USUAL_RADIUS_KM = 10;
+const USUAL_RADIUS_KM = 20;
 
 export function RecruitScreen({ route }: ScreenProps<'Recruit'>): ReactElement {
   const { t } = useTranslation();

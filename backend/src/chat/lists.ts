@@ -63,6 +63,7 @@ async function findThreads(
     return {
       ...facts,
       id: thread.id,
+      managerName: viewer.memberships.some(({ id }) => id === thread.managerId) ? null : facts.managerName,
       side: cleans ? 'cleaner' : 'organiser',
       name: cleans ? organisationName : cleanerName,
       photoPath: cleans ? null : portraitPath(ctx, photo),
