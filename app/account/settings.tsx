@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
 import { useUpdateAccount } from '@/api/accounts';
+import { backendUrl } from '@/api/client';
+import { useCleanerProfile } from '@/api/recruiting';
 import { useOrganisations } from '@/api/teams';
 import { Avatar } from '@/components/avatar';
 import { RowsCard } from '@/components/card';
@@ -88,6 +90,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const user = useUser();
+  const photoPath = useCleanerProfile().data?.profile?.photoPath;
   const signOut = useSignOut();
   const update = useUpdateAccount({ onSuccess: updateUser });
   const [sheet, setSheet] = useState<'name' | 'language' | null>(null);
@@ -102,7 +105,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactEleme
     <TabScreen title={t('shell.tabs.settings')} subtitle={t('settings.subtitle')}>
       <RowsCard>
         <ListRow
-          leading={<Avatar name={user.name} size={52} />}
+          leading={<Avatar name={user.name} photoUrl={photoPath && backendUrl(photoPath)} size={52} />}
           title={user.name ?? ''}
           subtitle={format.phone(user.phone)}
           action={

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { id, instant, text } from '../shapes';
 
-export const MAX_MESSAGE_LENGTH = 2_000;
+const MAX_MESSAGE_LENGTH = 2_000;
 
 /** The phone makes the id, so that a message sent twice is stored once. */
 export const messageInput = z.object({ id, threadId: id, text: text(MAX_MESSAGE_LENGTH).min(1) });

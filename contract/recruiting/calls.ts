@@ -84,6 +84,7 @@ export const sendRecruitRequest = defineCall({
   summary: 'Send a request to every cleaner whom the search finds. A property has one open at a time',
   params: property,
   body: requestInput,
+  slow: true,
   response: z.object({ id, reached: z.int() }),
   topics: ['recruiting'],
 });
