@@ -10,7 +10,9 @@ const LANGUAGES = ['en', 'fr', 'es', 'de', 'it', 'pt'];
 const permissionTexts = (language: string): string => `./locales/${language}/permissions.json`;
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  const { API_URL, GOOGLE_MAPS_API_KEY, SENTRY_DSN, SENTRY_ORG, SENTRY_PROJECT } = process.env;
+  const apiUrl = process.env.API_URL;
+  const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+  const sentryOrganisation = process.env.SENTRY_ORG;
   const english: Record<string, string> = JSON.parse(
     readFileSync(path.join(projectRoot, permissionTexts('en')), 'utf8'),
   ).ios;
@@ -42,14 +44,14 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         motionUsagePermission: false,
       },
     ],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
   ];
   // The plugin uploads source maps, and fails a build that has nowhere to send them.
-  if (SENTRY_ORG)
-    plugins.push(['@sentry/react-native/expo', { organization: SENTRY_ORG, project: SENTRY_PROJECT }]);
+  if (sentryOrganisation)
+    plugins.push([
+      '@sentry/react-native/expo',
+      { organization: sentryOrganisation, project: process.env.SENTRY_PROJECT },
+    ]);
 
   return {
     name: 'Stayswept',
@@ -73,9 +75,9 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     web: { output: 'single', favicon: './assets/favicon.png' },
     plugins,
     extra: {
-      apiAddress: API_URL ? new URL(API_URL).origin : undefined,
-      sentryDsn: SENTRY_DSN || undefined,
-      hasMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
+      apiAddress: apiUrl ? new URL(apiUrl).origin : undefined,
+      sentryDsn: process.env.SENTRY_DSN || undefined,
+      hasMapsKey: Boolean(mapsKey),
     },
   };
 }

@@ -5,13 +5,14 @@ import type { TabLook } from '@/components/shell/tab-bar';
 import { Spinner } from '@/components/spinner';
 
 type AnyScreen = ComponentType<Record<string, unknown>>;
+type LazyScreen = AnyScreen & { preload(): Promise<unknown> };
 
 export interface ScreenRoute {
   /** The web address and deep link, with `:name` for a parameter. Other parameters go in the query. */
   path: string;
   /** Names the browser's tab. */
   title: ParseKeys;
-  component: AnyScreen;
+  component: LazyScreen;
   /** Reads the parameters that are not text back from an address. */
   parse?: Record<string, (value: string) => unknown>;
   /** The paths of the screen's own tabs, below its path. */
@@ -34,26 +35,25 @@ export interface Area<Params, Tab extends string = never> {
  * A screen whose code is loaded when it is first opened. Its navigator gives it its props.
  * React's own `lazy` would hold each screen back for 300 ms, even where its code is already on the device.
  */
-export function lazyScreen<Props>(load: () => Promise<ComponentType<Props>>): AnyScreen {
+export function lazyScreen<Props>(load: () => Promise<ComponentType<Props>>): LazyScreen {
   let Loaded: AnyScreen | undefined;
+  const preload = async (): Promise<AnyScreen> => (Loaded = (await load()) as AnyScreen);
 
-  return function LazyScreen(props): ReactElement {
+  function Loader(props: Record<string, unknown>): ReactElement {
     const [{ Screen, error }, setOutcome] = useState<{ Screen?: AnyScreen; error?: unknown }>({
       Screen: Loaded,
     });
 
     useEffect(() => {
       if (Screen) return;
-      load().then(
-        (component) => {
-          Loaded = component as AnyScreen;
-          setOutcome({ Screen: Loaded });
-        },
-        (error: unknown) => setOutcome({ error }),
+      preload().then(
+        (component) => setOutcome({ Screen: component }),
+        (reason: unknown) => setOutcome({ error: reason }),
       );
     }, [Screen]);
 
     if (error) throw error;
     return Screen ? createElement(Screen, props) : createElement(Spinner);
-  };
+  }
+  return Object.assign(Loader, { preload });
 }

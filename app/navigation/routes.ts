@@ -38,10 +38,10 @@ export const screens = areas.flatMap((area) => Object.entries(area.screens)) as 
 
 export const tabs = { ...account.tabs, ...properties.tabs, ...recruiting.tabs, ...schedules.tabs };
 
-export const tabsOfRole: Record<UserRole, (keyof TabParams)[]> = {
+export const tabsOfRole = {
   organiser: ['Schedule', 'Properties', 'Team', 'Chat', 'Settings'],
   cleaner: ['Today', 'MySchedule', 'FindJobs', 'Chat', 'Settings'],
-};
+} as const satisfies Record<UserRole, (keyof TabParams)[]>;
 
 export type TabParams = Record<keyof typeof tabs, undefined>;
 
@@ -72,7 +72,6 @@ export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` from here.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface can be merged.
     interface RootParamList extends RootParams {}
