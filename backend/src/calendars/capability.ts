@@ -39,12 +39,16 @@ export const calendarsCapability: Capability = {
       loadMonth(ctx, await organisedProperty(ctx, viewer, params.propertyId), query.month),
     ),
 
-    route(calls.addCalendar, async ({ ctx, viewer, params, body }) =>
-      importLink(ctx, await ownedProperty(ctx, viewer, params.propertyId), body.link),
-    ),
+    route(calls.addCalendar, async ({ ctx, viewer, params, body }) => {
+      const property = await loadProperty(ctx, params.propertyId);
+      const owner = requireOwner(viewer, property.organisationId);
+      return importLink(ctx, property, body.link, { adderId: owner.id });
+    }),
     route(calls.replaceCalendarLink, async ({ ctx, viewer, params, body }) => {
       const source = await loadSource(ctx, params.calendarId);
-      return importLink(ctx, await ownedProperty(ctx, viewer, source.propertyId), body.link, source);
+      return importLink(ctx, await ownedProperty(ctx, viewer, source.propertyId), body.link, {
+        replaced: source,
+      });
     }),
     route(calls.previewCalendarRemoval, async ({ ctx, viewer, params }) => {
       const source = await loadSource(ctx, params.calendarId);
@@ -81,5 +85,5 @@ export const calendarsCapability: Capability = {
     }),
   ],
   jobs: [handle(pollHostJob, pollHost)],
-  sweeps: [queuePolls, tellOfFailures, forgetOldEntries],
+  sweeps: [forgetOldEntries, queuePolls, tellOfFailures],
 };

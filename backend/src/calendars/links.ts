@@ -3,13 +3,14 @@
 import { and, eq } from 'drizzle-orm';
 
 import { type CalendarFindings, FEED_LIMITS } from '@/contract/calendars/shapes';
+import { isCreation } from '@/contract/cleanings/commands';
 
 import { calendarSources, EACH_SOURCE_ONCE, type SourceRow } from '../database/schema/calendars';
 import { properties, type PropertyRow } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import { transact, violates } from '../platform/transaction';
-import { replan } from './apply';
+import { applyPlans, makePlan } from './apply';
 import { ownProperty } from './due';
 import { fetchFeed } from './feed/fetch';
 import { platformName } from './feed/platforms';
@@ -78,14 +79,16 @@ export async function importLink(
   ctx: Context,
   property: PropertyRow,
   link: string,
-  replaced?: SourceRow,
+  { replaced, adderId }: { replaced?: SourceRow; adderId?: string } = {},
 ): Promise<CalendarFindings> {
   if (replaced?.kind === 'pms') throw new Refusal(409, 'calendars.hasNoLink');
   const opened = await openLink(ctx, link, property.timeZone);
   try {
     return await transact(ctx, async (tx) => {
       const source = replaced ?? (await addSource(tx, property.id, { ...opened.stored, kind: 'ical' }));
-      const tally = await replan(tx, property.id, withLink(source.id, opened));
+      const plan = await makePlan(tx, property.id, withLink(source.id, opened));
+      // Whoever adds a link is shown what it created, and needs a notice only if it changes other cleanings too.
+      const tally = await applyPlans(tx, [plan], plan.commands.every(isCreation) ? adderId : undefined);
       const calendars = await listCalendars(tx, property, { withLinkHints: true });
       return { ...tally, calendar: found(calendars.find(({ id }) => id === source.id)) };
     });
