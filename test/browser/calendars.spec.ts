@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { aRental, blocked, booked, closed, type FeedHost, startFeedHost } from '../support/calendars';
 import { expect, test } from './support/fixtures';
+import { button } from './support/taps';
 
 let feedHost: FeedHost;
 test.beforeAll(async () => void (feedHost = await startFeedHost()));
 test.afterAll(() => feedHost.close());
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 test('acceptance 1: a synced calendar creates a pending cleaning at checkout', async ({ backend, open }) => {
   const rental = await aRental(backend, feedHost);

@@ -8,6 +8,7 @@ import { QuestionCard } from '@/components/calendars/question-card';
 import { SourceCard } from '@/components/calendars/source-card';
 import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
+import { useNextStep } from '@/components/properties/next-step';
 import { QueryState } from '@/components/query-state';
 import { PropertySeries } from '@/components/series/property-series';
 
@@ -18,6 +19,7 @@ export function PropertyCalendarsScreen({ propertyId, navigation }: PropertyTabP
   const input = { params: { propertyId } };
   const query = useCalendars(input);
   const sync = useSyncProperty();
+  const nextStep = useNextStep(propertyId);
   const add = {
     label: t('calendars.add'),
     icon: 'add',
@@ -38,7 +40,7 @@ export function PropertyCalendarsScreen({ propertyId, navigation }: PropertyTabP
             <PropertySeries propertyId={propertyId} />
           </Page>
         ) : (
-          <Page onRefresh={() => sync.mutateAsync(input)}>
+          <Page footer={nextStep} onRefresh={() => sync.mutateAsync(input)}>
             {questions.map((question) => (
               <QuestionCard key={question.id} question={question} />
             ))}

@@ -1,4 +1,4 @@
-import { eq, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, lte } from 'drizzle-orm';
 
 import type { EntryChanges } from '@/contract/calendars/shapes';
 import type { Command } from '@/contract/cleanings/commands';
@@ -50,7 +50,12 @@ export async function changeEntry(
   await applyPlans(tx, [{ ...planned, commands }], organiser.id);
 }
 
-export async function forgetOldEntries(ctx: Context): Promise<void> {
-  const longAgo = shiftDay(localDay(ctx.clock.now(), 'UTC'), -DAYS_KEPT);
-  await ctx.db.delete(bookings).where(lt(bookings.checkOut, longAgo));
+/** Looks only at the sources whose poll is due, so that each sweep has few to go through. */
+export async function forgetOldEntries({ db, clock }: Context): Promise<void> {
+  const longAgo = shiftDay(localDay(clock.now(), 'UTC'), -DAYS_KEPT);
+  const due = db
+    .select({ id: calendarSources.id })
+    .from(calendarSources)
+    .where(lte(calendarSources.nextPollAt, clock.now()));
+  await db.delete(bookings).where(and(inArray(bookings.sourceId, due), lt(bookings.checkOut, longAgo)));
 }

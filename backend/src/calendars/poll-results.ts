@@ -10,10 +10,11 @@ import { applyFeedReadings, type Feed, type FeedReading, readingOf } from './fee
 import { nextPollAt } from './poll-times';
 
 /** Leaves most of the database's connections to people's requests. */
-const amongWriters = pLimit(2);
+const amongWriters = pLimit(3);
 
 /** A changed feed waits this long for others to share its transaction. */
-const LINGER_MS = 30;
+const LINGER_MS = 15;
+const FEEDS_A_TRANSACTION = 8;
 
 interface Unchanged {
   id: string;
@@ -58,7 +59,7 @@ interface PollResults {
   flush(): Promise<void>;
 }
 
-/** A changed feed is applied as soon as a writer is free, along with all others that have come in by then. */
+/** A changed feed is applied as soon as a writer is free, along with others that have come in by then. */
 export function pollResults(ctx: Context): PollResults {
   const unchanged: Unchanged[] = [];
   const changed: FeedReading[] = [];
@@ -75,7 +76,7 @@ export function pollResults(ctx: Context): PollResults {
       } else {
         changed.push(readingOf(feed, fetched));
         await wait(LINGER_MS);
-        await amongWriters(() => applyTogether(ctx, changed.splice(0)));
+        await amongWriters(() => applyTogether(ctx, changed.splice(0, FEEDS_A_TRANSACTION)));
       }
     },
     flush: () => recordUnchanged(ctx, unchanged.splice(0)),

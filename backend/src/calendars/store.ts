@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { and, type Column, gte, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
 import { prepared } from '../database/prepared';
 import { givenRows, givenValues } from '../database/recordset';
 import { bookings, calendarQuestions, calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
+import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
 import { groupBy } from './lists';
@@ -34,21 +35,36 @@ const selectBookings = prepared((db) =>
     .prepare('bookings_of_sources'),
 );
 
-const selectCleanings = prepared((db) =>
-  db
+// Asked for many properties in one condition, PostgreSQL scans the whole table until it has statistics of it.
+const selectCleanings = prepared((db) => {
+  const { id, propertyId, status, day, cancelReason, checkoutDay, createdAt } = cleanings;
+  const own = db
     .select({
-      id: cleanings.id,
-      propertyId: cleanings.propertyId,
-      status: cleanings.status,
-      day: cleanings.day,
-      cancelReason: cleanings.cancelReason,
-      checkoutDay: sql<string>`${cleanings.checkoutDay}`,
+      id,
+      propertyId,
+      status,
+      day,
+      cancelReason,
+      checkoutDay: sql<string>`${checkoutDay}`.as('checkout_day'),
     })
     .from(cleanings)
-    .where(and(amongIds(cleanings.propertyId), gte(cleanings.checkoutDay, since)))
-    .orderBy(cleanings.checkoutDay, cleanings.createdAt)
-    .prepare('checkout_cleanings'),
-);
+    .where(and(eq(propertyId, properties.id), gte(checkoutDay, since)))
+    .orderBy(checkoutDay, createdAt)
+    .as('own');
+  return db
+    .select({
+      id: own.id,
+      propertyId: own.propertyId,
+      status: own.status,
+      day: own.day,
+      cancelReason: own.cancelReason,
+      checkoutDay: own.checkoutDay,
+    })
+    .from(properties)
+    .crossJoinLateral(own)
+    .where(amongIds(properties.id))
+    .prepare('checkout_cleanings');
+});
 
 const selectQuestions = prepared((db) =>
   db

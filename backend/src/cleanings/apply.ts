@@ -58,12 +58,12 @@ function decide(commands: Command[], { stored, scenes }: Batch): Outcome[] {
 
 function draftsOf({ told }: Outcome, cleaning: Cleaning, actorId: string | null): NoticeDraft[] {
   return told.map((telling) => ({
-    ...telling,
     actorId,
     propertyId: cleaning.propertyId,
     cleaningId: cleaning.id,
     seriesId: cleaning.seriesOffer ? cleaning.seriesId : null,
     start: cleaning.scheduledStart,
+    ...telling,
   }));
 }
 
@@ -79,7 +79,7 @@ async function write(
   await storeHistory(
     tx,
     changes.flatMap(({ cleaning, events }) =>
-      events.map((event) => ({ ...event, cleaningId: cleaning.id, actorId })),
+      events.map((event) => ({ cleaningId: cleaning.id, actorId, ...event })),
     ),
   );
   const drafts = changes.flatMap((outcome) =>

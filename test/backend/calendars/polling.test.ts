@@ -3,7 +3,7 @@ import type { ServerResponse } from 'node:http';
 import { beforeEach, expect, test } from 'vitest';
 
 import { pollHost } from '@/backend/src/calendars/polling';
-import { calendarSources } from '@/backend/src/database/schema/calendars';
+import { bookings, calendarSources } from '@/backend/src/database/schema/calendars';
 import * as calls from '@/contract/calls';
 import { MINUTE } from '@/contract/time';
 import { calendarText } from '@/dev/feed-server';
@@ -162,4 +162,15 @@ test('an archived property is not polled, and gets its cleanings back when it is
   await rental.owner.call(calls.restoreProperty, { params: rental.params });
   await backend.runJobs();
   expect(await rental.days()).toEqual([10, 15]);
+});
+
+test('a stay is forgotten some time after a year, and its cleaning is not', async () => {
+  const rental = await rentalWith({ airbnb: [booked('a', 5, 10)] });
+  const bookingsOn = async (day: number) => {
+    rental.at(day);
+    await backend.sweep();
+    return backend.ctx.db.$count(bookings);
+  };
+  expect([await bookingsOn(376), await bookingsOn(420)]).toEqual([1, 0]);
+  expect(await rental.days()).toEqual([10]);
 });

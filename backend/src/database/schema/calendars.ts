@@ -123,7 +123,6 @@ export const bookings = pgTable(
   (table) => [
     index().on(table.sourceId, table.checkOut),
     index().on(table.cleaningId),
-    index().on(table.checkOut),
     check('bookings_end_after_start', sql`check_out >= check_in`),
   ],
 );
