@@ -67,7 +67,7 @@ export const calendarQuestionShape = z.object({
 });
 export type CalendarQuestion = z.infer<typeof calendarQuestionShape>;
 
-export const calendarEntryShape = z.object({
+const calendarEntryShape = z.object({
   id,
   calendarId: id,
   /** An echo is a Booking.com range that repeats the stays of other calendars. */
