@@ -16,7 +16,7 @@ test('acceptance 5: Finish is blocked without a required photo, and names the ta
 }) => {
   const { cleaner, cleaning, progress, stockSoap, soapInStock } = await aJobToday(backend, {
     Kitchen: ['Wipe the worktops'],
-    Bathroom: [TOWELS],
+    Bathroom: [...Array.from({ length: 20 }, (_, tile) => `Polish tile ${tile + 1}`), TOWELS],
   });
   await stockSoap(10);
   const page = await open(cleaner, `/jobs/${cleaning.id}`, { geolocation });
@@ -30,6 +30,7 @@ test('acceptance 5: Finish is blocked without a required photo, and names the ta
   await expect(missing.getByRole('button', { name: 'Condition score' })).toBeVisible();
   await missing.getByRole('button', { name: 'Hang fresh towels' }).click();
   expect((await progress()).status).toBe('in_progress');
+  await expect(task(page, 'Hang fresh towels')).toBeInViewport();
 
   await task(page, 'Hang fresh towels').click();
   await takePhoto(button(page, 'Photo: Hang fresh towels'));
