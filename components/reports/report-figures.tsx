@@ -23,7 +23,8 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
 /** What a finished job came to: its duration, its tasks out of `total`, and its score. */
 export function ReportFigures({ job, total }: { job: JobRecord; total: number }): ReactElement {
   const { t } = useTranslation();
-  const spent = useTimeSpent(job);
+  // A narrow column breaks between the hours and the minutes, and not before a unit.
+  const spent = useTimeSpent(job).replace(/(\d) /g, '$1\u00A0');
   return (
     <Columns>
       <Figure value={spent} label={t('jobRuns.summary.duration')} />

@@ -3,7 +3,7 @@ import { File as NodeFile } from 'node:buffer';
 /** The part of expo-file-system that the app uses, over files in memory. */
 export const files = new Map<string, string>();
 
-export const Paths = { document: 'file:///documents' };
+export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
 
 export class Directory {
   create() {}

@@ -21,6 +21,8 @@ export const STYLES = html`<style>
       sans-serif;
     color: #111827;
     overflow-wrap: anywhere;
+    orphans: 1;
+    widows: 1;
   }
   header {
     padding-bottom: 10pt;
@@ -38,6 +40,9 @@ export const STYLES = html`<style>
     margin: 18pt 0 4pt;
     font-size: 13pt;
     break-after: avoid;
+  }
+  figcaption b {
+    margin-right: 4pt;
   }
   figcaption {
     font-size: 9pt;
@@ -96,7 +101,7 @@ export const STYLES = html`<style>
     display: block;
     box-sizing: border-box;
     width: 100%;
-    height: 56mm;
+    height: 60mm;
     margin-bottom: 3pt;
     border: 0.5pt solid #d1d5db;
     object-fit: contain;
