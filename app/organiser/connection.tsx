@@ -27,7 +27,7 @@ export function ConnectionScreen({ route }: ScreenProps<'Connection'>): ReactNod
   const format = useFormat();
   const { connectionId, propertyId } = route.params;
   const query = useConnection({ params: { connectionId } });
-  const cameFrom = useProperty(propertyId ? { params: { propertyId } } : undefined).data;
+  const cameFrom = useProperty(propertyId).data;
   const listings = query.data?.listings ?? [];
   const name = query.data ? VENDOR_NAMES[query.data.vendor] : t('shell.titles.connections');
   const choices = useListingChoices(listings, cameFrom);

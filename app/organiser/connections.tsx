@@ -20,7 +20,7 @@ export function ConnectionsScreen({ route, navigation }: ScreenProps<'Connection
   const { t } = useTranslation();
   const propertyId = route.params?.propertyId;
   const origin = propertyId ? { propertyId } : undefined;
-  const property = useProperty(origin && { params: origin });
+  const property = useProperty(propertyId);
   const chosen = useChosenOrganisation();
   const organisationId = origin ? property.data?.organisationId : chosen.organisation?.id;
   const query = useConnections(organisationId ? { params: { organisationId } } : undefined);

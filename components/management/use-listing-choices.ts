@@ -16,16 +16,21 @@ export interface ListingChoices {
   aim(listing: Listing, target: Target): void;
 }
 
-/** Which listings are ticked, and where each goes. `cameFrom` is a property that the owner wants a listing for. */
+/**
+ * Which listings are ticked, and where each goes. A first import starts with all of them, unless the owner
+ * `cameFrom` a property and wants a listing for that one.
+ */
 export function useListingChoices(listings: Listing[], cameFrom?: Target): ListingChoices {
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [targets, setTargets] = useState<Record<string, Target>>({});
 
+  const startsTicked =
+    !cameFrom && listings.length <= MAX_LISTINGS_AT_ONCE && !listings.some(({ link }) => link);
   const targetOf = ({ id, match }: Listing): Target => (id in targets ? (targets[id] ?? null) : match);
   const isForOrigin = (listing: Listing): boolean =>
     Boolean(cameFrom) && (listing.link?.propertyId ?? targetOf(listing)?.id) === cameFrom?.id;
   const isChosen = (listing: Listing): boolean =>
-    !listing.link && (ticks[listing.id] ?? isForOrigin(listing));
+    !listing.link && (ticks[listing.id] ?? (startsTicked || isForOrigin(listing)));
   const chosen = listings.filter(isChosen);
 
   function tick(some: Listing[], ticked: boolean): void {

@@ -64,7 +64,7 @@ export default {
     links_one: '{{count}} annonce pour un logement existant',
     links_other: '{{count}} annonces pour des logements existants',
     linksHint: 'Les départs qui ont déjà un ménage n’en reçoivent pas un second.',
-    cleaner: 'Agent par défaut des nouveaux logements',
+    cleaner: 'Agent habituel des nouveaux logements',
     cleanerHint: 'Cette personne reçoit un seul message pour toutes les nouvelles missions.',
     later: 'Choisir plus tard',
     submit: 'Importer',

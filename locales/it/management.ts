@@ -65,7 +65,7 @@ export default {
     links_one: '{{count}} annuncio per un immobile che hai già',
     links_other: '{{count}} annunci per immobili che hai già',
     linksHint: 'Le partenze che hanno già una pulizia non ne ricevono una seconda.',
-    cleaner: 'Addetto predefinito dei nuovi immobili',
+    cleaner: 'Addetto abituale dei nuovi immobili',
     cleanerHint: 'Riceve un solo messaggio per tutti i nuovi lavori.',
     later: 'Scegli più tardi',
     submit: 'Importa',

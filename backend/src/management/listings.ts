@@ -56,7 +56,8 @@ export async function readListings(session: Session, known: ListingRow[] = []): 
     known.filter((row) => row.sourceId ?? row.details?.position).map((row) => row.externalId),
   );
   const wanted = listed.filter(({ externalId }) => !settled.has(externalId)).slice(0, DESCRIBED_A_READ);
-  const described = await describeListings(session, wanted);
+  // Bookings never wait on details. An import asks again for those that it needs, and says if that fails.
+  const described = await describeListings(session, wanted).catch(() => []);
   return [...new Map([...listed, ...described].map((each) => [each.externalId, each])).values()];
 }
 

@@ -1,57 +1,31 @@
 import { and, eq, exists, lte, or } from 'drizzle-orm';
 
-import type { AccountError } from '@/contract/management/shapes';
 import { after, DAY } from '@/contract/time';
 
 import { applyReadings } from '../calendars/apply';
 import { isDue, ownProperty } from '../calendars/due';
 import { pollAccountsJob } from '../calendars/jobs';
 import { groupBy } from '../calendars/lists';
-import type { Contents, Failure } from '../calendars/reading';
 import { calendarSources } from '../database/schema/calendars';
 import { type ConnectionRow, connections, listings } from '../database/schema/management';
 import { properties } from '../database/schema/properties';
 import { gatherMessages } from '../notices/gathering';
 import type { Context } from '../platform/context';
 import { enqueue } from '../platform/jobs';
-import { type Link, linksOf, readListings, replaceListings, storedListings } from './listings';
-import { readBookings } from './read-account';
+import { linksOf, replaceListings } from './listings';
+import { type AccountRead, readAccount } from './read-account';
 import { type Lease, NO_LEASE, takeLease } from './sessions';
-import { VendorError, type VendorListing } from './vendors/adapter';
 
 /** Beds24 ends a key that lies idle for a month, so even an account with nothing linked is read now and then. */
 export function nextIdleRead(now: Date): Date {
   return after(now, DAY);
 }
 
-interface AccountRead {
-  error: AccountError | null;
-  listings?: VendorListing[];
-  resultFor(link: Link): Contents | Failure;
-}
-
-async function readAccount({ connection, session }: Lease, links: Link[]): Promise<AccountRead> {
-  try {
-    const contents = await readBookings(session, connection.id, links);
-    // Listings come last. If one went during the read and took its bookings along, that is no cancellation.
-    const all = await readListings(session, await storedListings(session.ctx, connection.id));
-    const present = new Set(all.map(({ externalId }) => externalId));
-    return {
-      error: null,
-      listings: all,
-      resultFor: (link) => (present.has(link.externalId) && contents.get(link)) || { error: 'listingGone' },
-    };
-  } catch (error) {
-    if (!(error instanceof VendorError)) throw error;
-    return { error: error.code, resultFor: () => ({ error: error.code }) };
-  }
-}
-
 /** Each property has its own transaction, so that its trouble is no other's. People get one message for all. */
-function applyAll(ctx: Context, links: Link[], read: AccountRead, fetchedAt: Date): Promise<void> {
+function applyAll(ctx: Context, { results }: AccountRead, fetchedAt: Date): Promise<void> {
   return gatherMessages(ctx, async (gathering) => {
-    for (const [propertyId, own] of groupBy(links, (link) => link.propertyId)) {
-      const readings = own.map((link) => ({ ...link, ...read.resultFor(link), fetchedAt }));
+    for (const [propertyId, own] of groupBy(results, (result) => result.propertyId)) {
+      const readings = own.map((result) => ({ ...result, fetchedAt }));
       await applyReadings(gathering, propertyId, readings).catch((err: unknown) =>
         ctx.log.error({ err }, 'listing not applied'),
       );
@@ -65,7 +39,7 @@ async function poll(ctx: Context, lease: Lease): Promise<void> {
   // Set first, so that a wish for another read that comes during this one stands.
   await lease.update({ nextReadAt: nextIdleRead(fetchedAt) });
   const links = (await linksOf(ctx, connection.id)).filter(({ archivedAt }) => !archivedAt);
-  const read = await readAccount(lease, links);
+  const read = await readAccount(session, connection.id, links);
 
   const stillWanted = await lease.update({
     lastError: read.error,
@@ -75,7 +49,7 @@ async function poll(ctx: Context, lease: Lease): Promise<void> {
   });
   if (!stillWanted) return;
   if (read.listings) await replaceListings(ctx, connection, read.listings);
-  await applyAll(ctx, links, read, fetchedAt);
+  await applyAll(ctx, read, fetchedAt);
   ctx.live.refresh({ organisationIds: [connection.organisationId] }, ['calendars']);
 }
 

@@ -2,16 +2,17 @@
 
 import { and, eq, gte, ne } from 'drizzle-orm';
 
+import type { AccountError } from '@/contract/management/shapes';
 import { after, localDay, MINUTE, shiftDay } from '@/contract/time';
 
 import { groupBy } from '../calendars/lists';
-import type { Contents, Entry } from '../calendars/reading';
+import type { Contents, Entry, Failure } from '../calendars/reading';
 import { type Booking, bookings } from '../database/schema/calendars';
 import { listings } from '../database/schema/management';
 import type { Context } from '../platform/context';
-import type { Link } from './listings';
+import { type Link, readListings, storedListings } from './listings';
 import { ADAPTERS } from './sessions';
-import type { Session, VendorBooking } from './vendors/adapter';
+import { type Session, type VendorBooking, VendorError, type VendorListing } from './vendors/adapter';
 
 /** Yesterday in any time zone, and a day more, since a vendor's filter may leave out its boundary. */
 const DAYS_BACK = 3;
@@ -71,45 +72,82 @@ function contentsOf(link: Link, seen: VendorBooking[], stored: Booking[], today:
   };
 }
 
-export async function readBookings(
+function isMissing(stored: Booking, listed: Map<string, VendorBooking>, today: string): boolean {
+  return stored.state === 'listed' && stored.checkOut >= today && !listed.has(stored.externalUid);
+}
+
+/** Makes a function that gives what one listing holds, having looked up the bookings that the list lacks. */
+function listingReader(
+  session: Session,
+  all: VendorBooking[],
+): (link: Link, stored: Booking[]) => Promise<Contents> {
+  const { clock } = session.ctx;
+  const lookUpUntil = after(clock.now(), TIME_FOR_LOOKUPS);
+  // A row that moves between pages can come twice, and the later copy is the newer.
+  const listed = new Map(all.map((booking) => [booking.uid, booking]));
+  const placings = all.flatMap(({ uid, listingIds }) => listingIds.map((at) => ({ uid, at })));
+  const placedAt = groupBy(placings, ({ at }) => at);
+
+  async function lookUp({ externalId }: Link, missing: Entry[]): Promise<VendorBooking[]> {
+    if (missing.length === 0 || clock.now() > lookUpUntil)
+      return missing.map((entry) => ({ ...entry, listingIds: [externalId] }));
+    const uids = missing.map(({ uid }) => uid);
+    return ADAPTERS[session.vendor].lookUp(session, uids, externalId);
+  }
+
+  return async (link, stored) => {
+    const today = localDay(clock.now(), link.timeZone);
+    const uids = new Set(
+      [...(placedAt.get(link.externalId) ?? []), ...stored.map(asEntry)].map(({ uid }) => uid),
+    );
+    const found = await lookUp(link, stored.filter((each) => isMissing(each, listed, today)).map(asEntry));
+    return contentsOf(link, [...uids].flatMap((uid) => listed.get(uid) ?? []).concat(found), stored, today);
+  };
+}
+
+/** A bad answer about one booking fails only its listing. Any other trouble is the whole account's. */
+function asListingFailure(error: unknown): Failure {
+  if (error instanceof VendorError && (error.code === 'down' || error.code === 'damaged'))
+    return { error: error.code };
+  throw error;
+}
+
+export interface AccountRead {
+  results: (Link & (Contents | Failure))[];
+  /** Of these two, the first is given if the account could be read, and the second if not. */
+  listings?: VendorListing[];
+  error?: AccountError;
+}
+
+async function readWhole(session: Session, connectionId: string, links: Link[]): Promise<AccountRead> {
+  const { ctx, vendor } = session;
+  const since = shiftDay(localDay(ctx.clock.now(), 'UTC'), -DAYS_BACK);
+  const allBookings = links.length > 0 ? await ADAPTERS[vendor].bookings(session, since) : [];
+  // Listings come second. If one went meanwhile and took its bookings along, that is no cancellation.
+  const allListings = await readListings(session, await storedListings(ctx, connectionId));
+  const present = new Set(allListings.map(({ externalId }) => externalId));
+  const stored = await liveBookings(ctx, connectionId, since);
+
+  const readListing = listingReader(session, allBookings);
+  const results: AccountRead['results'] = [];
+  for (const link of links) {
+    const result = present.has(link.externalId)
+      ? await readListing(link, stored.get(link.sourceId) ?? []).catch(asListingFailure)
+      : { error: 'listingGone' as const };
+    results.push({ ...link, ...result });
+  }
+  return { results, listings: allListings };
+}
+
+export async function readAccount(
   session: Session,
   connectionId: string,
   links: Link[],
-): Promise<Map<Link, Contents>> {
-  const contents = new Map<Link, Contents>();
-  if (links.length === 0) return contents;
-
-  const { ctx, vendor } = session;
-  const since = shiftDay(localDay(ctx.clock.now(), 'UTC'), -DAYS_BACK);
-  // A row that moves between pages can come twice, and the later copy is the newer.
-  const listed = new Map((await ADAPTERS[vendor].bookings(session, since)).map((each) => [each.uid, each]));
-  const placings = [...listed.values()].flatMap(({ uid, listingIds }) =>
-    listingIds.map((at) => ({ uid, at })),
-  );
-  const placedAt = groupBy(placings, ({ at }) => at);
-  const storedBySource = await liveBookings(ctx, connectionId, since);
-  const lookUpUntil = after(ctx.clock.now(), TIME_FOR_LOOKUPS);
-
-  function confirm(link: Link, missing: Booking[]): VendorBooking[] | Promise<VendorBooking[]> {
-    if (missing.length > 0 && ctx.clock.now() < lookUpUntil)
-      return ADAPTERS[vendor].lookUp(
-        session,
-        missing.map(({ externalUid }) => externalUid),
-        link.externalId,
-      );
-    return missing.map((each) => ({ ...asEntry(each), listingIds: [link.externalId] }));
+): Promise<AccountRead> {
+  try {
+    return await readWhole(session, connectionId, links);
+  } catch (error) {
+    if (!(error instanceof VendorError)) throw error;
+    return { error: error.code, results: links.map((link) => ({ ...link, error: error.code })) };
   }
-
-  for (const link of links) {
-    const today = localDay(ctx.clock.now(), link.timeZone);
-    const stored = storedBySource.get(link.sourceId) ?? [];
-    const uids = new Set(placedAt.get(link.externalId)?.map(({ uid }) => uid));
-    for (const { externalUid } of stored) uids.add(externalUid);
-    const missing = stored.filter(
-      (each) => each.state === 'listed' && each.checkOut >= today && !listed.has(each.externalUid),
-    );
-    const seen = [...uids].flatMap((uid) => listed.get(uid) ?? []).concat(await confirm(link, missing));
-    contents.set(link, contentsOf(link, seen, stored, today));
-  }
-  return contents;
 }

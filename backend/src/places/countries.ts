@@ -28,9 +28,13 @@ function keysOf(code: string): string[] {
   return known;
 }
 
+export function isCountryName(key: string, code: string): boolean {
+  return keysOf(code).includes(key);
+}
+
 /** Whether the key is a country's code, or begins its name in one of the app's languages. */
 export function namesCountry(key: string, code: string): boolean {
   return key.length <= code.length
-    ? key === code.toLowerCase() || keysOf(code).includes(key)
+    ? key === code.toLowerCase() || isCountryName(key, code)
     : keysOf(code).some((name) => name.startsWith(key));
 }

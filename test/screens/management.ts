@@ -1,0 +1,69 @@
+import { expect } from '@playwright/test';
+
+import * as calls from '@/contract/calls';
+import type { Company } from '@/dev/samples/company';
+import { sampleAccounts } from '@/dev/samples/vendor-accounts';
+
+import { newPhone } from '../support/backend';
+import { aHost } from '../support/host';
+import type { Shot } from './support/shot';
+
+/** Another host, so that the sample company's pictures stay as they are. Two of her listings are imported. */
+async function connectHost({ backend, now }: Company) {
+  const { owner, organisationId, addProperty } = await aHost({
+    signIn: () => backend.signIn({ phone: newPhone(), name: 'Clara Mendes', role: 'organiser' }),
+  });
+  await addProperty({ name: 'Pine Cottage', street: '8 Rua dos Pinheiros', town: 'Sintra' });
+  const [account] = sampleAccounts(now);
+  backend.vendors.accounts.push(account);
+  const body = { vendor: account.vendor, key: account.key, secret: account.secret };
+  const params = {
+    connectionId: (await owner.call(calls.addConnection, { params: { organisationId }, body })).id,
+  };
+  const listings = async () => (await owner.call(calls.getConnection, { params })).listings.slice(0, 2);
+  const chosen = (await listings()).map(({ id }) => ({ listingId: id, propertyId: null }));
+  await owner.call(calls.importListings, { params, body: { listings: chosen } });
+  await expect.poll(async () => (await listings()).every(({ link }) => link?.stays)).toBe(true);
+  return { owner, path: `/connections/${params.connectionId}` };
+}
+
+let connecting: ReturnType<typeof connectHost> | undefined;
+const connected = (company: Company) => (connecting ??= connectHost(company));
+
+const account: Pick<Shot, 'who' | 'path'> = {
+  who: async (company) => (await connected(company)).owner,
+  path: async (company) => (await connected(company)).path,
+};
+
+export const shots: Shot[] = [
+  { name: 'vendors', who: 'owner', path: '/connections' },
+  {
+    name: 'connect',
+    who: 'owner',
+    path: ({ organisationId }) => `/organisations/${organisationId}/connect/hostaway`,
+  },
+  { name: 'accounts', ...account, path: () => '/connections' },
+  { name: 'listings', ...account },
+  {
+    name: 'which-property',
+    ...account,
+    steps: ({ page, t }) =>
+      page.getByLabel(t('management.listings.changeFor', { listing: 'Chiado Attic' })).click(),
+  },
+  {
+    name: 'import',
+    ...account,
+    async steps({ page, t }) {
+      for (const name of [t('management.listings.selectAll'), t('management.import.action', { count: 3 })])
+        await page.getByRole('button', { name }).click();
+    },
+  },
+  {
+    name: 'replace-key',
+    ...account,
+    async steps({ page, t }) {
+      for (const name of [t('common.moreActions'), t('management.keys.replace')])
+        await page.getByRole('button', { name }).click();
+    },
+  },
+];
