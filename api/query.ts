@@ -13,7 +13,7 @@ import {
 
 import type { AnyInput, Call, CallArguments, CallInput, CallResponse } from '@/contract/call';
 
-import { queryClient, refreshTopics } from './cache';
+import { refreshTopics } from './cache';
 import { connection, request } from './client';
 import { isUnreachable } from './errors';
 import { OFFLINE_LIFE } from './offline-cache';

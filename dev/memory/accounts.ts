@@ -45,6 +45,7 @@ export function addAccountRoutes(
   on(calls.getAccount, ({ user }) => user);
   on(calls.updateAccount, ({ user, body }) => Object.assign(user, body));
   on(calls.getUnreadNotices, () => ({ count: 0, newest: null }));
+  on(calls.countUnreadMessages, () => ({ count: 0 }));
 
   on(calls.listOrganisations, ({ user }) => ({
     invitations: [],

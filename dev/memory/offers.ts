@@ -1,10 +1,23 @@
 import { found } from '@/backend/src/platform/refusal';
 import * as calls from '@/contract/calls';
 import { commandFor } from '@/contract/cleanings/answers';
+import type { TeamMember } from '@/contract/teams/shapes';
 
 import type { AddRoute } from './route';
 import { viewOf } from './views';
 import { type World, ZONE } from './world';
+
+function teamOf({ users }: World): TeamMember[] {
+  return [...users.values()].map(({ id, name, phone, role }) => ({
+    id,
+    phone,
+    name: name ?? phone,
+    role: role === 'cleaner' ? role : 'owner',
+    status: 'active',
+    completedCount: 0,
+    propertyIds: [],
+  }));
+}
 
 export function addOfferRoutes(on: AddRoute, world: World): void {
   on(calls.getJobOffer, ({ user, params }) => viewOf(world, world.jobOf(user, params.cleaningId)));
@@ -35,14 +48,12 @@ export function addOfferRoutes(on: AddRoute, world: World): void {
     viewOf(world, world.apply({ type: 'assign', ...params, ...body }, user.id)),
   );
 
+  on(calls.listMembers, () => ({ members: teamOf(world) }));
   on(calls.listCandidates, ({ user }) =>
-    [...world.users.values()].map(({ id, name, phone }) => ({
-      id,
-      name: name ?? phone,
-      status: 'active' as const,
-      isReader: id === user.id,
+    teamOf(world).map((member) => ({
+      ...member,
+      isReader: member.id === user.id,
       place: null,
-      completedCount: 0,
       declined: false,
       daysOff: [],
       busy: [],

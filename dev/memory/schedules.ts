@@ -3,7 +3,7 @@ import { localDay } from '@/contract/time';
 
 import type { AddRoute } from './route';
 import { type View, viewsWhere } from './views';
-import { type World, ZONE } from './world';
+import { PLACE_FACTS, type World, ZONE } from './world';
 
 export function addScheduleRoutes(on: AddRoute, world: World): void {
   const between = ({ from, to }: { from: string; to: string }): View[] =>
@@ -33,12 +33,16 @@ export function addScheduleRoutes(on: AddRoute, world: World): void {
     };
   });
 
+  on(calls.listPropertyNames, () => ({
+    properties: [...world.places.values()].map((place) => ({ ...place, ...PLACE_FACTS })),
+  }));
+  on(calls.getDistancesFromHome, () => ({}));
   on(calls.getAttention, () => ({ groups: [] }));
   on(calls.getDaysOff, () => ({ daysOff: [], jobDays: [], conflicts: [] }));
 
   on(calls.getSetUp, () => {
     const [place] = world.places.values();
-    const property = place ? { ...place, kind: 'rental' as const, positionExact: true } : null;
+    const property = place ? { ...place, ...PLACE_FACTS } : null;
     return { property, hasCleanings: true, hasCleaner: true };
   });
 }

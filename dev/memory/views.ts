@@ -5,7 +5,7 @@ import { localDay } from '@/contract/time';
 
 import { SAMPLE_PEOPLE } from '../samples/people';
 import { SUPPLIES, TASKS } from './samples';
-import { ORGANISATION, type World, ZONE } from './world';
+import { ORGANISATION, PLACE_FACTS, type World, ZONE } from './world';
 
 type AsText<Value> = Value extends Date ? string : Value;
 
@@ -23,7 +23,7 @@ export function viewOf(world: World, cleaning: Cleaning): View {
     ...world.recordOf(cleaning),
     organisation: ORGANISATION,
     organiser: SAMPLE_PEOPLE.owner,
-    property: { id, name, kind: 'rental', clientName: '', town: 'Lisbon', timeZone: ZONE },
+    property: { id, name, ...PLACE_FACTS },
     street,
     directions: { ios: map, android: map, web: map },
     bedrooms: 1,

@@ -14,6 +14,18 @@ import type { Position } from '@/contract/shapes';
 export const ORGANISATION = { id: randomUUID(), name: 'Tagus Stays' };
 export const ZONE = 'Europe/Lisbon';
 
+/** What all places have in common. */
+export const PLACE_FACTS = {
+  kind: 'rental',
+  clientName: '',
+  town: 'Lisbon',
+  timeZone: ZONE,
+  positionExact: true,
+  checkoutTime: '11:00',
+  durationMin: 120,
+  maxGuests: 4,
+} as const;
+
 export interface Place extends Position {
   id: string;
   name: string;
@@ -78,10 +90,7 @@ export class World {
       actorId,
       property: {
         organisationId: ORGANISATION.id,
-        kind: 'rental',
-        timeZone: ZONE,
-        durationMin: 120,
-        maxGuests: 4,
+        ...PLACE_FACTS,
         defaultCleanerId,
         defaultSelfChosen: false,
         archivedAt: null,

@@ -35,6 +35,7 @@ test('a cleaner checks in, takes the required photo and finishes the job', async
   aimCamera();
   await press('Photo: Make the bed');
   await screen.findByText(/Server time/);
+  await press(/Make the bed/, 'checkbox');
   await screen.findByText('4 of 4 tasks');
 
   await press(/^Next: /);

@@ -14,7 +14,9 @@ async function pick(field: RegExp, date: Date) {
   const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
   await press(field);
   if (Platform.OS === 'android') {
-    act(() => jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onValueChange?.(event, date));
+    await act(async () =>
+      jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onValueChange?.(event, date),
+    );
   } else {
     fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', event, date);
     await press('Done');

@@ -1,30 +1,35 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-import { afterAll, beforeAll, jest } from '@jest/globals';
+import { afterAll, beforeAll } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { queryClient } from '@/api/cache';
 import { createApp } from '@/app/app';
 
 /** A Wednesday morning in Lisbon. */
 const NOW = '2027-03-10T10:40:00.000Z';
 
-/** Only the date is set. Timers stay real, since the server answers in real time. */
-const REAL = [
-  'setTimeout',
-  'clearTimeout',
-  'setInterval',
-  'clearInterval',
-  'setImmediate',
-  'clearImmediate',
-  'nextTick',
-  'queueMicrotask',
-] as const;
+// Only the date is moved. Timers stay real, since the server answers in real time.
+const realNow = Date.now;
+const shift = Date.parse(NOW) - realNow();
+Date.now = () => realNow() + shift;
+globalThis.Date = new Proxy(Date, {
+  construct: (target, given, subclass) =>
+    Reflect.construct(target, given.length ? given : [Date.now()], subclass),
+});
 
 // A screen's code is compiled when it is first opened.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The cache drops old reads after minutes or days, and Jest would wait for that.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 export async function press(name: string | RegExp, role = 'button') {
   const matches = await screen.findAllByRole(role, { name });
@@ -57,11 +62,9 @@ export function phoneWithServer() {
   const nextMessage = async () => String((await once(server, 'message'))[0]);
   const address = nextMessage();
 
-  beforeAll(() => void jest.useFakeTimers({ now: new Date(NOW), advanceTimers: true, doNotFake: [...REAL] }));
-  afterAll(() => {
-    queryClient.clear();
-    server.disconnect();
-  });
+  // The whole app runs, so its timers and its socket update screens between a test's steps.
+  beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+  afterAll(() => server.disconnect());
 
   async function launch() {
     const App = createApp({ apiAddress: await address });
