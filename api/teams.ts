@@ -21,3 +21,9 @@ export const useLeaveOrganisation = writeHook(calls.leaveOrganisation, awaitList
 export const useCloseOrganisation = writeHook(calls.closeOrganisation, awaitList);
 export const useHandovers = readHook(calls.listHandovers);
 export const useDeleteAccount = writeHook(calls.deleteAccount, { inline: true });
+
+/** A host with one place is spared what only several need. */
+export function useHasSeveralProperties(organisationId: string | undefined): boolean {
+  const organisations = useOrganisations().data?.organisations ?? [];
+  return organisations.some(({ id, propertyCount }) => id === organisationId && propertyCount > 1);
+}

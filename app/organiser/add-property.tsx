@@ -10,10 +10,10 @@ import { useDiscardGuard } from '@/components/discard-guard';
 import { ErrorNote } from '@/components/error-note';
 import { useZodForm } from '@/components/fields/use-zod-form';
 import { AddressFields, NO_ADDRESS } from '@/components/properties/address-fields';
-import { GuestsField } from '@/components/properties/size-fields';
+import { GuestsField, GuestTimeFields } from '@/components/properties/size-fields';
 import { NameQuestion, PetsQuestion, RoomsQuestion } from '@/components/properties/wizard-questions';
 import { Wizard } from '@/components/wizard';
-import { type Property, propertyAnswers } from '@/contract/properties/shapes';
+import { type Property, propertyAnswers, USUAL_TIMES } from '@/contract/properties/shapes';
 import type { Organisation } from '@/contract/teams/shapes';
 import { useChosenOrganisation } from '@/store/organisation';
 import { chooseOrganisation } from '@/store/session';
@@ -24,7 +24,7 @@ const QUESTIONS = [
   { topic: 'name', fields: ['name', 'clientName'] },
   { topic: 'address', fields: ['address'] },
   { topic: 'rooms', fields: ['bedrooms', 'bathrooms'] },
-  { topic: 'guests', fields: ['maxGuests'] },
+  { topic: 'guests', fields: ['maxGuests', 'checkoutTime', 'checkInTime'] },
   { topic: 'pets', fields: ['petsAllowed'] },
 ] as const;
 
@@ -36,6 +36,7 @@ const USUAL_ANSWERS = {
   bathrooms: 1,
   maxGuests: 2,
   petsAllowed: false,
+  ...USUAL_TIMES,
 };
 
 export function AddPropertyScreen({ route, navigation }: ScreenProps<'AddProperty'>): ReactElement {
@@ -111,6 +112,7 @@ export function AddPropertyScreen({ route, navigation }: ScreenProps<'AddPropert
         {topic === 'address' && <AddressFields />}
         {topic === 'rooms' && <RoomsQuestion />}
         {topic === 'guests' && <GuestsField />}
+        {topic === 'guests' && kind === 'rental' && <GuestTimeFields />}
         {topic === 'pets' && <PetsQuestion />}
         {last && <ErrorNote error={ownOrganisation.error ?? add.error} />}
       </Wizard>

@@ -3,19 +3,18 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useProperty } from '@/api/properties';
-import { useOrganisations } from '@/api/teams';
+import { useHasSeveralProperties } from '@/api/teams';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { ErrorNote } from '@/components/error-note';
-import { TimeField } from '@/components/fields/date-time-fields';
 import { StepperField } from '@/components/fields/stepper-field';
 import { SwitchField } from '@/components/fields/switch-field';
 import { TextField } from '@/components/fields/text-field';
 import { useZodForm } from '@/components/fields/use-zod-form';
-import { Columns, Stack } from '@/components/layout';
+import { Stack } from '@/components/layout';
 import { Page } from '@/components/page';
 import { KindField } from '@/components/properties/kind-field';
-import { GuestsField, RoomFields } from '@/components/properties/size-fields';
+import { GuestsField, GuestTimeFields, RoomFields } from '@/components/properties/size-fields';
 import { TimeZoneField } from '@/components/properties/time-zone-field';
 import { useSaveProperty } from '@/components/properties/use-save-property';
 import { QueryState } from '@/components/query-state';
@@ -35,8 +34,8 @@ import type { ScreenProps } from '../navigation/routes';
 
 /** A host with one place has no clients. */
 function useHasClients({ organisationId, clientName }: Property): boolean {
-  const organisation = useOrganisations().data?.organisations.find(({ id }) => id === organisationId);
-  return useUser().role === 'cleaner' || clientName !== '' || (organisation?.propertyCount ?? 0) > 1;
+  const several = useHasSeveralProperties(organisationId);
+  return useUser().role === 'cleaner' || clientName !== '' || several;
 }
 
 function DetailsForm({ property }: { property: Property }): ReactElement {
@@ -104,16 +103,7 @@ function DetailsForm({ property }: { property: Property }): ReactElement {
         )}
         {owns && (
           <Section title={t('properties.edit.times')}>
-            {kind === 'rental' && (
-              <Columns>
-                <TimeField
-                  control={control}
-                  name="checkoutTime"
-                  label={t('properties.fields.checkoutTime')}
-                />
-                <TimeField control={control} name="checkInTime" label={t('properties.fields.checkInTime')} />
-              </Columns>
-            )}
+            {kind === 'rental' && <GuestTimeFields />}
             <TimeZoneField />
             {(dirtyFields.checkoutTime || dirtyFields.timeZone) && (
               <Callout tone="amber" icon="swap-horizontal">

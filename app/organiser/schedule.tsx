@@ -63,7 +63,7 @@ function Schedule({ organisation }: { organisation: Organisation }): ReactElemen
   const subtitle = useSubtitle(period, counts);
   const sync = useSyncOrganisation();
   const setUp = useSetUp({ params }, { enabled: role === 'owner' }).data;
-  const settingUp = setUp && stepsLeft(setUp).length > 0;
+  const settingUp = !isFiltered && setUp && stepsLeft(setUp).length > 0;
 
   const actions = (
     <>
@@ -90,7 +90,7 @@ function Schedule({ organisation }: { organisation: Organisation }): ReactElemen
           onSelect={() => selection.add([])}
         />
       )}
-      {settingUp && <SetUpCard setUp={setUp} ownerId={membershipId} />}
+      {settingUp && <SetUpCard setUp={setUp} organisationId={organisationId} membershipId={membershipId} />}
       {!isFiltered && <AttentionBanner organisationId={organisationId} />}
     </>
   );

@@ -10,7 +10,6 @@ import { matchesSearch } from '@/utils/matches-search';
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { CheckRow } from '../check-row';
-import { EmptyState } from '../empty-state';
 import { ErrorNote } from '../error-note';
 import { Icon } from '../icon';
 import { Row, Stack } from '../layout';
@@ -74,17 +73,7 @@ export function CopySheet({ propertyId, onClose }: CopySheetProps): ReactElement
                 onChange={() => choose(id)}
               />
             )}
-            empty={
-              search ? (
-                <NoMatches />
-              ) : (
-                <EmptyState
-                  picture="properties"
-                  title={t('checklists.copy.noOthers')}
-                  message={t('checklists.copy.noOthersMessage')}
-                />
-              )
-            }
+            empty={<NoMatches />}
           />
         )}
       </QueryState>

@@ -12,7 +12,6 @@ import { Screen } from '../screen';
 import { Strip } from '../strip';
 import { toast } from '../toast';
 import { DuplicateSheet } from './duplicate-sheet';
-import { NextStep } from './next-step';
 
 function PropertyMenu({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation();
@@ -89,10 +88,8 @@ export function PropertyFrame({ propertyId, children }: PropertyFrameProps): Rea
       subtitle={property?.clientName}
       action={property && <PropertyMenu property={property} />}
       strip={
-        property?.archived ? (
+        property?.archived && (
           <Strip tone="neutral" icon="archive-outline" label={t('properties.archive.strip')} />
-        ) : (
-          property && <NextStep property={property} />
         )
       }
     >

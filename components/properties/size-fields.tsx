@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_GUESTS, MAX_ROOMS, type PropertyDetails } from '@/contract/properties/shapes';
 
+import { TimeField } from '../fields/date-time-fields';
 import { StepperField } from '../fields/stepper-field';
-import { Stack } from '../layout';
+import { Columns, Stack } from '../layout';
 
 export function RoomFields(): ReactElement {
   const { t } = useTranslation();
@@ -44,5 +45,16 @@ export function GuestsField(): ReactElement {
       min={1}
       max={MAX_GUESTS}
     />
+  );
+}
+
+export function GuestTimeFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<PropertyDetails>();
+  return (
+    <Columns>
+      <TimeField control={control} name="checkoutTime" label={t('properties.fields.checkoutTime')} />
+      <TimeField control={control} name="checkInTime" label={t('properties.fields.checkInTime')} />
+    </Columns>
   );
 }

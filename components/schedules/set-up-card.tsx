@@ -14,13 +14,12 @@ import { PICTURES } from '../illustrations/pictures';
 import { Row, Stack } from '../layout';
 import { ProgressBar } from '../progress-bar';
 import { Text } from '../text';
+import { type FirstProperty, useSetUpActions } from './use-set-up-actions';
 
 export const STEPS = ['property', 'cleanings', 'cleaner'] as const;
 type Step = (typeof STEPS)[number];
 
 const ICONS = { property: 'home-outline', cleanings: 'calendar-outline', cleaner: 'person-outline' } as const;
-
-type FirstProperty = NonNullable<SetUp['property']>;
 
 export function stepsLeft({ property, hasCleanings, hasCleaner }: SetUp): Step[] {
   const done = { property: property !== null, cleanings: hasCleanings, cleaner: hasCleaner };
@@ -28,7 +27,14 @@ export function stepsLeft({ property, hasCleanings, hasCleaner }: SetUp): Step[]
 }
 
 /** Leads a new owner through a property, its cleanings and its cleaner. */
-export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string }): ReactElement {
+export function SetUpCard({
+  setUp,
+  ...owner
+}: {
+  setUp: SetUp;
+  organisationId: string;
+  membershipId: string;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { property } = setUp;
@@ -44,8 +50,8 @@ export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string })
         onPress={() => navigation.navigate('AddProperty')}
       />
     ),
-    cleanings: property && <CleaningsActions property={property} />,
-    cleaner: property && <CleanerActions propertyId={property.id} ownerId={ownerId} />,
+    cleanings: property && <CleaningsActions {...property} {...owner} />,
+    cleaner: property && <CleanerActions {...property} {...owner} />,
   };
 
   return (
@@ -71,7 +77,7 @@ export function SetUpCard({ setUp, ownerId }: { setUp: SetUp; ownerId: string })
             {step === next && actions[step]}
           </Fragment>
         ))}
-        {property && !property.positionExact && <PositionPrompt property={property} />}
+        {property && !property.positionExact && <PositionPrompt {...property} />}
       </Stack>
     </Card>
   );
@@ -100,37 +106,24 @@ function StepRow({ step, done, isNext }: { step: Step; done: boolean; isNext: bo
   );
 }
 
-function CleaningsActions({ property: { id: propertyId, kind } }: { property: FirstProperty }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const calendar = {
-    label: t('shell.titles.addCalendar'),
-    onPress: () => navigation.navigate('AddCalendar', { propertyId }),
-  };
-  const recurring = {
-    label: t('series.setUp'),
-    onPress: () => navigation.navigate('NewCleaning', { propertyId, recurring: true }),
-  };
-  const [usual, other] = kind === 'rental' ? [calendar, recurring] : [recurring, calendar];
+function CleaningsActions(property: FirstProperty): ReactElement {
+  const { cleanings, otherCleanings } = useSetUpActions(property);
   return (
     <Stack gap="xs">
-      <Button icon="add" {...usual} />
-      <Button variant="link" {...other} />
+      <Button icon="add" {...cleanings} />
+      <Button variant="link" {...otherCleanings} />
     </Stack>
   );
 }
 
-function CleanerActions({ propertyId, ownerId }: { propertyId: string; ownerId: string }): ReactElement {
+function CleanerActions(property: FirstProperty): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { cleaner } = useSetUpActions(property);
+  const { id: propertyId, membershipId } = property;
   const setCleaners = useSetPropertyCleaners();
   return (
     <Stack gap="xs">
-      <Button
-        icon="person-add-outline"
-        label={t('schedules.setUp.invite')}
-        onPress={() => navigation.navigate('Invite', { propertyId })}
-      />
+      <Button icon="person-add-outline" {...cleaner} />
       <Button
         variant="link"
         label={t('properties.team.myself')}
@@ -138,7 +131,7 @@ function CleanerActions({ propertyId, ownerId }: { propertyId: string; ownerId: 
         onPress={() =>
           setCleaners.mutate({
             params: { propertyId },
-            body: { defaultCleanerId: ownerId },
+            body: { defaultCleanerId: membershipId },
           })
         }
       />
@@ -146,7 +139,7 @@ function CleanerActions({ propertyId, ownerId }: { propertyId: string; ownerId: 
   );
 }
 
-function PositionPrompt({ property: { id: propertyId, name } }: { property: FirstProperty }): ReactElement {
+function PositionPrompt({ id: propertyId, name }: { id: string; name: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = (): void => navigation.navigate('PropertyAddress', { propertyId });

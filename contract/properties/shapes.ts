@@ -61,9 +61,13 @@ export const propertyAnswers = propertyDetails
     bedrooms: true,
     bathrooms: true,
     maxGuests: true,
+    checkoutTime: true,
+    checkInTime: true,
     petsAllowed: true,
   })
   .extend({ address: addressShape });
+
+export const USUAL_TIMES = { checkoutTime: '11:00', checkInTime: '16:00' };
 
 const { shape } = propertyDetails;
 
@@ -72,8 +76,8 @@ export const newProperty = propertyDetails.partial({ timeZone: true, durationMin
   kind: shape.kind.default('rental'),
   clientName: shape.clientName.default(''),
   cleanerNotes: shape.cleanerNotes.default(''),
-  checkoutTime: clockTime.default('11:00'),
-  checkInTime: clockTime.default('16:00'),
+  checkoutTime: clockTime.default(USUAL_TIMES.checkoutTime),
+  checkInTime: clockTime.default(USUAL_TIMES.checkInTime),
   defaultCleanerId: id.optional(),
 });
 export type NewProperty = z.infer<typeof newProperty>;

@@ -46,8 +46,6 @@ export default {
     title: 'Von Objekt kopieren',
     explanation: 'Ergänzt die Aufgaben, die hier fehlen. Ihre bleiben unverändert.',
     action: 'Fehlende Aufgaben kopieren',
-    noOthers: 'Noch kein anderes Objekt',
-    noOthersMessage: 'Sobald Sie ein zweites Objekt haben, können Sie dessen Checkliste hierher kopieren.',
     added_one: '{{count}} Aufgabe hinzugefügt',
     added_other: '{{count}} Aufgaben hinzugefügt',
     nothingMissing: 'Nichts zu ergänzen: Alle diese Aufgaben sind schon da.',

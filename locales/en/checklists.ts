@@ -45,8 +45,6 @@ export default {
     title: 'Copy from property',
     explanation: 'Adds the tasks that are missing here. Yours stay as they are.',
     action: 'Copy missing tasks',
-    noOthers: 'No other property yet',
-    noOthersMessage: 'Once you have a second property, you can copy its checklist here.',
     added_one: '{{count}} task added',
     added_other: '{{count}} tasks added',
     nothingMissing: 'Nothing to add: all of those tasks are already here.',

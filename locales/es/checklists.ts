@@ -45,8 +45,6 @@ export default {
     title: 'Copiar de otra propiedad',
     explanation: 'Añade las tareas que faltan aquí. Las tuyas no cambian.',
     action: 'Copiar las tareas que faltan',
-    noOthers: 'Aún no hay otra propiedad',
-    noOthersMessage: 'Cuando tengas otra propiedad, podrás copiar aquí su lista.',
     added_one: '{{count}} tarea añadida',
     added_other: '{{count}} tareas añadidas',
     nothingMissing: 'Nada que añadir: todas esas tareas ya están aquí.',

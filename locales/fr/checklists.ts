@@ -45,8 +45,6 @@ export default {
     title: 'Copier depuis un logement',
     explanation: 'Ajoute les tâches qui manquent ici. Les vôtres ne changent pas.',
     action: 'Copier les tâches manquantes',
-    noOthers: 'Aucun autre logement',
-    noOthersMessage: 'Dès que vous aurez un second logement, vous pourrez copier sa check-list ici.',
     added_one: '{{count}} tâche ajoutée',
     added_other: '{{count}} tâches ajoutées',
     nothingMissing: 'Rien à ajouter : toutes ces tâches sont déjà là.',

@@ -45,8 +45,6 @@ export default {
     title: 'Copia da un immobile',
     explanation: 'Aggiunge le attività che mancano qui. Le tue restano come sono.',
     action: 'Copia le attività mancanti',
-    noOthers: 'Nessun altro immobile',
-    noOthersMessage: 'Quando avrai un secondo immobile, potrai copiarne qui la checklist.',
     added_one: '{{count}} attività aggiunta',
     added_other: '{{count}} attività aggiunte',
     nothingMissing: 'Niente da aggiungere: quelle attività ci sono già tutte.',

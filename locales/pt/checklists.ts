@@ -45,8 +45,6 @@ export default {
     title: 'Copiar de outra propriedade',
     explanation: 'Adiciona as tarefas que faltam aqui. As suas ficam como estão.',
     action: 'Copiar as tarefas em falta',
-    noOthers: 'Ainda não há outra propriedade',
-    noOthersMessage: 'Quando tiver outra propriedade, poderá copiar a lista dela para aqui.',
     added_one: '{{count}} tarefa adicionada',
     added_other: '{{count}} tarefas adicionadas',
     nothingMissing: 'Nada a adicionar: todas essas tarefas já estão aqui.',

@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChecklist } from '@/api/checklists';
+import { useProperty } from '@/api/properties';
+import { useHasSeveralProperties } from '@/api/teams';
 import { Button } from '@/components/button';
 import { RowsCard } from '@/components/card';
 import { DraggableChecklist } from '@/components/checklists/draggable-checklist';
@@ -10,6 +12,7 @@ import { EmptyState } from '@/components/empty-state';
 import { Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Page } from '@/components/page';
+import { useNextStep } from '@/components/properties/next-step';
 import { QueryState } from '@/components/query-state';
 import { Text } from '@/components/text';
 
@@ -18,6 +21,8 @@ import type { PropertyTabProps } from '../../navigation/property-tabs';
 export function PropertyChecklistScreen({ propertyId, navigation }: PropertyTabProps): ReactElement {
   const { t } = useTranslation();
   const checklist = useChecklist({ params: { propertyId } });
+  const nextStep = useNextStep(propertyId);
+  const canCopy = useHasSeveralProperties(useProperty(propertyId).data?.organisationId);
   const [editing, setEditing] = useState<Editing>();
   const rooms = checklist.data?.rooms ?? [];
   const tasks = rooms.flatMap((room) => room.tasks);
@@ -41,7 +46,7 @@ export function PropertyChecklistScreen({ propertyId, navigation }: PropertyTabP
       message={t('checklists.empty.message')}
       action={{ label: t('checklists.addFromLibrary'), onPress: openLibrary }}
     >
-      <Button variant="outline" label={t('checklists.copy.title')} onPress={copy} />
+      {canCopy && <Button variant="outline" label={t('checklists.copy.title')} onPress={copy} />}
       {addRoom}
     </EmptyState>
   );
@@ -58,7 +63,9 @@ export function PropertyChecklistScreen({ propertyId, navigation }: PropertyTabP
             title={t('checklists.addFromLibrary')}
             onPress={openLibrary}
           />
-          <ListRow icon="copy-outline" tone="violet" title={t('checklists.copy.title')} onPress={copy} />
+          {canCopy && (
+            <ListRow icon="copy-outline" tone="violet" title={t('checklists.copy.title')} onPress={copy} />
+          )}
         </RowsCard>
       }
       footer={
@@ -74,7 +81,7 @@ export function PropertyChecklistScreen({ propertyId, navigation }: PropertyTabP
   );
 
   return (
-    <Page layout="fill">
+    <Page layout="fill" footer={nextStep}>
       <QueryState query={checklist}>{() => (rooms.length > 0 ? list : <Page>{empty}</Page>)}</QueryState>
       {editing && (
         <EditingSheet
