@@ -34,7 +34,7 @@ export function CandidateRow({ candidate, timeZone, chosen, onChoose }: Candidat
   const availability = availabilityOf(candidate);
   const takenUp = [
     ...daysOff.map((day) => format.shortDay(day)),
-    ...busy.map((slot) => format.timeRange(slot.scheduledStart, endOf(slot), timeZone)),
+    ...new Set(busy.map((slot) => format.timeRange(slot.scheduledStart, endOf(slot), timeZone))),
   ];
   return (
     <CheckRow

@@ -7,6 +7,7 @@ import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { Avatar } from '../avatar';
 import { Button } from '../button';
 import { Card } from '../card';
+import { Fact } from '../fact';
 import { Row } from '../layout';
 import { Text } from '../text';
 import { space } from '../theme';
@@ -29,7 +30,7 @@ export function OrganiserCard({
   ...card
 }: OrganiserCardProps): ReactElement {
   const { t } = useTranslation();
-  const { cleaner } = cleaning;
+  const { cleaner, property } = cleaning;
   const flags = <CardFlags cleaning={cleaning} showGuests />;
   const footer = onChooseCleaner && shownStatus(cleaning) === 'unassigned' && (
     <Row justify="space-between" wrap style={styles.choose}>
@@ -40,6 +41,7 @@ export function OrganiserCard({
   return (
     <Card {...card} footer={footer}>
       <CardHead cleaning={cleaning} showDay={showDay} />
+      {property.clientName ? <Fact icon="briefcase-outline" label={property.clientName} /> : null}
       {!footer && (
         <Row justify="space-between" wrap>
           <Row style={styles.cleaner}>

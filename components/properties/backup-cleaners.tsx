@@ -91,7 +91,7 @@ export function BackupCleaners({
           title={t('properties.team.addBackup')}
           members={candidates}
           busy={save.isPending}
-          onChoose={(id) => store([...ids, id])}
+          onChoose={({ id }) => store([...ids, id])}
           onClose={() => setAdding(false)}
         />
       )}

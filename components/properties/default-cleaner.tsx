@@ -81,7 +81,7 @@ export function DefaultCleaner({
           members={members}
           chosenId={property.defaultCleanerId}
           busy={save.isPending}
-          onChoose={choose}
+          onChoose={({ id }) => choose(id)}
           onClose={() => setChoosing(false)}
           footer={
             cleaner && (

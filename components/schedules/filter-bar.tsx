@@ -13,7 +13,7 @@ import { STATUS_LOOKS } from '../status';
 import { space } from '../theme';
 import { FilterChip, type FilterOption } from './filter-chip';
 
-const FILTERS = ['status', 'cleanerId', 'propertyId', 'client'] as const;
+const FILTERS = ['client', 'status', 'cleanerId', 'propertyId'] as const;
 
 function useOptions(organisationId: string): Record<(typeof FILTERS)[number], FilterOption[]> {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useInviteMember } from '@/api/teams';
 import type { Property } from '@/contract/properties/shapes';
-import { type InvitationInput, invitationInput } from '@/contract/teams/shapes';
+import { type InvitationInput, invitationInput, type TeamMember } from '@/contract/teams/shapes';
 import { useFormat } from '@/utils/use-format';
 
 import { Button } from '../button';
@@ -23,6 +23,7 @@ import { SwitchRow } from '../switch-row';
 import { Text } from '../text';
 import { toast } from '../toast';
 import { ManagedPropertiesSheet } from './managed-properties-sheet';
+import { OwnStaffButton } from './own-staff-button';
 import { useManagedLabel } from './use-managed-label';
 
 interface ManagedFieldProps {
@@ -103,6 +104,11 @@ export function InviteForm({ organisationId, mayInviteManagers, property }: Invi
     if (rightNumber) invite.mutate({ params: { organisationId }, body: { ...body, propertyIds } });
   }
 
+  function fillIn({ phone, name }: TeamMember): void {
+    setValue('phone', phone, { shouldValidate: true });
+    setValue('name', name);
+  }
+
   function switchRole(): void {
     setValue('role', otherRole);
     setChosenIds(undefined);
@@ -126,6 +132,7 @@ export function InviteForm({ organisationId, mayInviteManagers, property }: Invi
           {t(role === 'cleaner' ? 'teams.invite.explanation' : 'teams.rights.manager')}
         </Text>
       </Stack>
+      {role === 'cleaner' && <OwnStaffButton organisationId={organisationId} onChoose={fillIn} />}
       <PhoneField
         control={control}
         name="phone"

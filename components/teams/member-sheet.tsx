@@ -19,9 +19,9 @@ interface MemberSheetProps {
   subtitle?: string;
   members: TeamMember[];
   chosenId?: string | null;
-  busy: boolean;
+  busy?: boolean;
   footer?: ReactNode;
-  onChoose: (membershipId: string) => void;
+  onChoose: (member: TeamMember) => void;
   onClose: () => void;
 }
 
@@ -40,7 +40,7 @@ export function MemberSheet({ members, chosenId, busy, onChoose, ...sheet }: Mem
       hint={member.status === 'invited' ? t('teams.invited') : t(`teams.roles.${member.role}`)}
       checked={member.id === chosenId}
       disabled={busy}
-      onChange={() => onChoose(member.id)}
+      onChange={() => onChoose(member)}
     />
   );
 

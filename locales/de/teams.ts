@@ -49,6 +49,7 @@ export default {
     explanation: 'Wir senden einen Link per SMS. Vergebene Aufträge warten bis zum Beitritt.',
     phone: 'Handynummer',
     name: 'Name (optional)',
+    fromFirm: 'Aus {{name}} wählen',
     makeDefault: 'Feste Reinigungskraft für {{name}}',
     send: 'Einladung senden',
     question: '{{phone}} einladen?',

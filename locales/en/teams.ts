@@ -49,6 +49,7 @@ export default {
     explanation: 'We text them a link. Any jobs you give them wait until they join.',
     phone: 'Mobile number',
     name: 'Name (optional)',
+    fromFirm: 'Choose from {{name}}',
     makeDefault: 'Default cleaner of {{name}}',
     send: 'Send invitation',
     question: 'Invite {{phone}}?',

@@ -49,6 +49,7 @@ export default {
     explanation: 'Le enviamos un enlace por SMS. Los trabajos que le des esperarán a que se una.',
     phone: 'Número de móvil',
     name: 'Nombre (opcional)',
+    fromFirm: 'Elegir de {{name}}',
     makeDefault: 'Profesional habitual de {{name}}',
     send: 'Enviar invitación',
     question: '¿Invitar al {{phone}}?',

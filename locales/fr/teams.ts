@@ -49,6 +49,7 @@ export default {
     explanation: 'Nous lui envoyons un lien par SMS. Ses missions l’attendront jusqu’à son arrivée.',
     phone: 'Numéro de portable',
     name: 'Nom (facultatif)',
+    fromFirm: 'Choisir chez {{name}}',
     makeDefault: 'Agent habituel de {{name}}',
     send: 'Envoyer l’invitation',
     question: 'Inviter le {{phone}} ?',

@@ -49,6 +49,7 @@ export default {
     explanation: 'Gli mandiamo un link via SMS. I lavori che gli assegni aspettano finché non si unisce.',
     phone: 'Numero di cellulare',
     name: 'Nome (facoltativo)',
+    fromFirm: 'Scegli da {{name}}',
     makeDefault: 'Addetto abituale di {{name}}',
     send: 'Invia l’invito',
     question: 'Invitare il {{phone}}?',

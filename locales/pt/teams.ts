@@ -49,6 +49,7 @@ export default {
     explanation: 'Enviamos-lhe uma ligação por SMS. Os serviços que lhe atribuir ficam à espera até aderir.',
     phone: 'Número de telemóvel',
     name: 'Nome (opcional)',
+    fromFirm: 'Escolher de {{name}}',
     makeDefault: 'Profissional habitual de {{name}}',
     send: 'Enviar convite',
     question: 'Convidar o {{phone}}?',

@@ -77,7 +77,7 @@ async function lineUp(ctx: Context, jobs: Cleaning[]): Promise<(string | null)[]
   return [rows[0]?.defaultId ?? null, ...rows.map(({ backupId }) => backupId)];
 }
 
-/** The team, with those who are free first and the property's own cleaners first among them. */
+/** The team, with those who are free first: the property's own cleaners, the others, and then organisers. */
 export async function listCandidates(ctx: Context, reader: Member, jobs: Cleaning[]): Promise<Candidate[]> {
   const members = await listMembers(ctx, reader);
   const ids = members.map(({ id }) => id);
@@ -108,6 +108,8 @@ export async function listCandidates(ctx: Context, reader: Member, jobs: Cleanin
   }));
   const hindered = (one: Candidate): number =>
     Number(one.declined || one.daysOff.length + one.busy.length > 0);
-  const rank = ({ id, place }: Candidate): number => (place ? regulars.indexOf(id) : regulars.length);
+  const organiserIds = members.filter(({ role }) => role !== 'cleaner').map(({ id }) => id);
+  const rank = ({ id, place }: Candidate): number =>
+    place ? regulars.indexOf(id) : regulars.length + Number(organiserIds.includes(id));
   return candidates.sort((one, other) => hindered(one) - hindered(other) || rank(one) - rank(other));
 }
