@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,8 +25,13 @@ const LIFT = 96;
 
 const useToast = create<{ shown?: ToastOptions & { message: string } }>(() => ({}));
 
+/** One for all hosts, or each sheet that opens or closes would start the wait again. */
+let timer: ReturnType<typeof setTimeout> | undefined;
+
 export function toast(message: string, options: ToastOptions = {}): void {
   useToast.setState({ shown: { message, ...options } });
+  clearTimeout(timer);
+  timer = setTimeout(dismiss, options.undo || options.error ? LONG_MS : BRIEF_MS);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -41,12 +45,6 @@ export function ToastHost(): ReactElement | null {
   const { bottom } = useSafeAreaInsets();
   const onTop = useIsTopLayer();
   const shown = useToast((state) => (onTop ? state.shown : undefined));
-
-  useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(dismiss, shown.undo || shown.error ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
 
   if (!shown) return null;
   const action = shown.undo ?? shown.retry;

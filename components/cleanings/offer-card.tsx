@@ -29,10 +29,11 @@ export function OfferCard({
   const { mutateAsync } = useAnswerOffer({ inline: true });
   const fromHome = useFromHome(job.property.id);
   const params = { cleaningId: job.id };
+  const laterClashes = useJobOffer(job.seriesOffer ? { params } : undefined).data?.laterClashes ?? [];
   return (
     <JobCard
       job={job}
-      clash={clash}
+      clash={clash || laterClashes.length > 0}
       fromHome={fromHome}
       showDay={showDay}
       onPress={() => navigation.navigate('JobOffer', params)}

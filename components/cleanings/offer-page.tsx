@@ -86,7 +86,12 @@ function OfferNotes({ offer }: { offer: JobOffer }): ReactElement {
         </Callout>
       )}
       <MarginNote cleaning={offer} slot={slot} onlyIfLate />
-      <DiaryNote cleaning={offer} slot={slot} diary={offer} onlyIfBusy={offer.status !== 'pending'} />
+      <DiaryNote
+        cleaning={offer}
+        slot={slot}
+        diary={offer}
+        onlyIfBusy={offer.status !== 'pending' || laterClashes.length > 0}
+      />
       {laterClashes.length > 0 && (
         <Callout role="alert" tone="amber" icon="warning" title={t('cleanings.offer.laterClashes')}>
           {format.list(laterClashes.map((day) => format.dayMonth(day)))}

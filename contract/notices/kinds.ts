@@ -74,6 +74,7 @@ const kinds = {
   memberLeft: { group: 'team', opens: 'team' },
   codesSeen: { group: 'alerts', opens: 'access' },
   madeOwner: { group: 'team', opens: 'team' },
+  madeManager: { group: 'team', opens: 'team' },
   smsLimit: { group: 'alerts', opens: 'team' },
   recruitInterest: { group: 'recruiting', opens: 'thread' },
 

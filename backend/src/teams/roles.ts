@@ -26,9 +26,10 @@ export async function changeRole(
 
   await tx.db.update(memberships).set({ role }).where(eq(memberships.id, membershipId));
   await storeScope(tx, membershipId, role === 'manager' ? propertyIds : []);
-  if (role === 'owner' && member.role !== 'owner') {
+  if (role !== 'cleaner' && role !== member.role) {
+    const kind = role === 'owner' ? 'madeOwner' : 'madeManager';
     await storeNotices(tx, [
-      { kind: 'madeOwner', to: { membershipId }, organisationId: owner.organisationId, actorId: owner.id },
+      { kind, to: { membershipId }, organisationId: owner.organisationId, actorId: owner.id },
     ]);
   }
   await announceRights(tx, member);

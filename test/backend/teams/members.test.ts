@@ -55,6 +55,15 @@ describe('roles', () => {
     await expect.poll(() => socket.connected).toBe(false);
   });
 
+  it('tells a cleaner who is made a manager, once', async () => {
+    const host = await aHost(backend);
+    const ines = await host.addCleaner();
+    await host.setRole(ines.membershipId, 'manager');
+    await host.setRole(ines.membershipId, 'manager', [(await host.addProperty()).id]);
+
+    expect((await inboxOf(ines)).filter(({ kind }) => kind === 'madeManager')).toHaveLength(1);
+  });
+
   it('refuses another organisation’s property', async () => {
     const host = await aHost(backend);
     const foreign = await (await aHost(backend)).addProperty();
