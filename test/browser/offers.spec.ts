@@ -6,8 +6,8 @@ import { jobClient } from '@/dev/job-client';
 import { addCheckout } from '../backend/cleanings/support';
 import { aJob, anOffer, propose, readCleaning } from '../support/cleanings';
 import { expect, test } from './support/fixtures';
+import { button } from './support/taps';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const status = (page: Page, text: string | RegExp) =>
   page.getByRole('status').getByText(text, { exact: true });
 

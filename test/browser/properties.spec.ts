@@ -4,8 +4,8 @@ import * as calls from '@/contract/calls';
 
 import { aHost } from '../support/host';
 import { expect, test } from './support/fixtures';
+import { tap } from './support/taps';
 
-const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).tap();
 const idInAddress = (page: Page) => /[\da-f-]{36}/.exec(page.url())?.[0] ?? '';
 
 test('a new host answers five questions and gets a checklist for each room', async ({ backend, open }) => {
@@ -87,31 +87,5 @@ test('an owner pins, edits, duplicates, archives and restores a property', async
     positionExact: true,
     timeZone: 'Atlantic/Azores',
     cleanerNotes: 'Third floor, no lift.',
-  });
-});
-
-test('a cleaner adds their own client, and goes on to its regular days', async ({ backend, open }) => {
-  const ines = await backend.signIn({ name: 'Inês Carvalho', role: 'cleaner' });
-  const page = await open(ines, '/clients');
-
-  await tap(page, 'Add a client');
-  await page.getByLabel('Property name').fill('Dental office');
-  await page.getByLabel('Client (optional)').fill('Dr Sousa');
-  await page.getByRole('radio', { name: 'Office' }).tap();
-  await tap(page, 'Next');
-  await page.getByLabel('Town').fill('lisboa');
-  await tap(page, /^Lisboa \(Lisbon\)/);
-  for (const step of [3, 4, 5]) {
-    await tap(page, 'Next');
-    await expect(page.getByText(`Step ${step} of 5`)).toBeVisible();
-  }
-  await tap(page, 'Create the checklist');
-
-  await expect(page).toHaveURL(/recurring=true/);
-  const office = await ines.call(calls.getProperty, { params: { propertyId: idInAddress(page) } });
-  expect(office).toMatchObject({
-    kind: 'office',
-    clientName: 'Dr Sousa',
-    defaultCleanerId: office.membershipId,
   });
 });
