@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCloseJob, useJobProgress } from '@/api/job-runs';
 import { allows } from '@/contract/cleanings/commands';
 import type { JobProgress as Progress } from '@/contract/job-runs/shapes';
-import type { Media } from '@/contract/media/shapes';
-import { taskTitle } from '@/locales/checklist-words';
+import { mediaSubject } from '@/locales/report-words';
 
 import { Button } from '../button';
 import { Callout } from '../callout';
@@ -22,12 +21,6 @@ function LiveSection({ job }: { job: Progress }): ReactElement {
   const { t } = useTranslation();
   const closeJob = useCloseJob();
   const { tasks, media, timeZone } = job;
-
-  function titleOf({ step, taskId }: Media): string | undefined {
-    if (step === 'asFound') return t('jobRuns.asFound.step');
-    const task = tasks.find(({ id }) => id === taskId);
-    return task && taskTitle(t, task.title);
-  }
 
   async function close(): Promise<void> {
     const agreed = await confirm({
@@ -45,7 +38,7 @@ function LiveSection({ job }: { job: Progress }): ReactElement {
         <TaskProgress job={job} total={tasks.length} />
         <CheckInFact job={job} timeZone={timeZone} />
       </Stack>
-      <Gallery media={media} timeZone={timeZone} titleOf={titleOf} />
+      <Gallery media={media} timeZone={timeZone} titleOf={(item) => mediaSubject(t, job, item)} />
       <Button
         variant="dangerLink"
         label={t('jobRuns.close.action')}
