@@ -115,6 +115,10 @@ test('a team chats from a cleaning, and a gap in the signal loses and doubles no
   await shown(phone, 'Not sent').toHaveCount(0);
   await shown(phone, 'Yes, all set.').toHaveCount(1);
   await expect.poll(() => cleaner.call(calls.countUnreadMessages)).toEqual({ count: 0 });
+
+  await phone.goto(`/jobs/${cleaning.id}`);
+  await press(phone, 'Message');
+  await shown(phone, 'The key is in the box.').toBeVisible();
 });
 
 test('an invited cleaner skips all but the name, and is not listed', async ({ backend, open }) => {
