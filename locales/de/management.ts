@@ -8,7 +8,7 @@ export default {
   otherSoftware: 'Andere Software? Fügen Sie deren iCal-Link bei jedem Objekt unter Kalender hinzu.',
   linkedOf_one: '{{linked}} von {{count}} Inserat verknüpft',
   linkedOf_other: '{{linked}} von {{count}} Inseraten verknüpft',
-  notSyncing: 'Wird nicht synchronisiert',
+  notSyncing: 'Abgleich unterbrochen',
   keys: {
     where: 'So finden Sie Ihren Schlüssel',
     hint: 'Wird verschlüsselt gespeichert und nur zum Lesen von Inseraten und Buchungen verwendet.',
@@ -51,7 +51,7 @@ export default {
     changeFor: 'Objekt für {{listing}} ändern',
     whichProperty: 'Welches Objekt ist das?',
     fetching: 'Buchungen werden abgerufen …',
-    archived: 'Archiviert, daher nicht synchronisiert',
+    archived: 'Archiviert, daher kein Abgleich',
     none: 'Keine Inserate',
     noneMessage: 'Inserate, die Sie in {{name}} anlegen, erscheinen hier.',
   },
