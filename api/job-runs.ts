@@ -41,7 +41,9 @@ function saveOnly(jobs: readonly Job[]): void {
     type: 'inactive',
     predicate: ({ queryHash }) => !ahead.has(queryHash),
   });
-  for (const job of jobs) queryClient.setQueryData(jobKey(job.id), job);
+  // The disk keeps the newest reads that fit, so the soonest job must count as the newest.
+  const now = Date.now();
+  jobs.forEach((job, place) => queryClient.setQueryData(jobKey(job.id), job, { updatedAt: now - place }));
 }
 
 /** The user's coming jobs. Each is saved as `useJob` reads it, so that it opens without signal. */

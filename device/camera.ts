@@ -19,11 +19,17 @@ const OPTIONS: Record<MediaKind, ImagePicker.ImagePickerOptions> = {
 export async function shoot(kind: MediaKind): Promise<Shot | 'denied' | 'cancelled'> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) return 'denied';
-  const { assets } = await ImagePicker.launchCameraAsync({
-    ...OPTIONS[kind],
-    cameraType: ImagePicker.CameraType.back,
-  });
-  return assets?.[0] ?? 'cancelled';
+  try {
+    const { assets } = await ImagePicker.launchCameraAsync({
+      ...OPTIONS[kind],
+      cameraType: ImagePicker.CameraType.back,
+    });
+    return assets?.[0] ?? 'cancelled';
+  } catch (error) {
+    // Up to Android 9 the picker asks for storage as well.
+    if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+    throw error;
+  }
 }
 
 /** The shot that was made while Android, short of memory, had ended the app behind the camera. */

@@ -28,7 +28,7 @@ export async function keptFileForm(name: string): Promise<FormData | undefined> 
   const uri = await keptFileUri(name);
   if (!uri) return undefined;
   const form = new FormData();
-  // React Native streams a part from its `uri`. The browser's types, which this project uses, know only blobs.
+  // React Native reads a part from its `uri`. The browser's types, which this project uses, know only blobs.
   form.append('file', { uri, name, type: 'application/octet-stream' } as unknown as Blob);
   return form;
 }

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 
+import { ON_SITE_METRES } from '@/contract/job-runs/rules';
 import type { Position } from '@/contract/shapes';
 
 const GIVE_UP_AFTER = 10_000;
@@ -17,13 +18,19 @@ function inTime<Answer>(question: Promise<Answer>): Promise<Answer> {
   });
 }
 
+function positionOf({ coords }: Location.LocationObject): Position {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
 /** Where the phone is now, or why that is not known. The user's permission and the fix each get ten seconds. */
-export async function locate(): Promise<Whereabouts> {
+export async function locate({ withinMetres = ON_SITE_METRES } = {}): Promise<Whereabouts> {
   try {
     const { status } = await inTime(Location.requestForegroundPermissionsAsync());
     if (status !== Location.PermissionStatus.GRANTED) return { position: null, problem: 'denied' };
-    const { coords } = await inTime(Location.getCurrentPositionAsync(FRESH_AND_EXACT));
-    return { position: { lat: coords.latitude, lng: coords.longitude } };
+    const fix = await inTime(Location.getCurrentPositionAsync(FRESH_AND_EXACT));
+    // With precise location off, a fix is kilometres out and would put somebody at the door off-site.
+    if ((fix.coords.accuracy ?? 0) > withinMetres) return { position: null, problem: 'unavailable' };
+    return { position: positionOf(fix) };
   } catch {
     return { position: null, problem: 'unavailable' };
   }
@@ -32,5 +39,7 @@ export async function locate(): Promise<Whereabouts> {
 /** Where the phone is, if the user has already allowed that to be known. It never asks. */
 export async function locateIfAllowed(): Promise<Position | null> {
   const permission = await Location.getForegroundPermissionsAsync().catch(() => undefined);
-  return permission?.granted ? (await locate()).position : null;
+  if (!permission?.granted) return null;
+  const fix = Location.getCurrentPositionAsync({ ...FRESH_AND_EXACT, mayShowUserSettingsDialog: false });
+  return inTime(fix).then(positionOf, () => null);
 }

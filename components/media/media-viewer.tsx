@@ -4,7 +4,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '../icon-button';
 import { Row, Stack } from '../layout';
@@ -25,26 +25,28 @@ interface MediaViewerProps {
 export function MediaViewer({ item, title, subtitle, onClose, footer }: MediaViewerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   const Content = item.kind === 'video' ? Video : Photo;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <StatusBar style="light" />
-      <View style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}>
-        <Row style={styles.bar}>
-          <Stack gap="none" grow>
-            <Text variant="heading" tone="onSolid">
-              {title}
-            </Text>
-            <Text variant="caption" tone="onSolid">
-              {subtitle}
-            </Text>
-          </Stack>
-          <IconButton icon="close" tone="onSolid" label={t('common.close')} onPress={onClose} />
-        </Row>
-        <Content key={item.key} item={item} title={title} />
-        {footer ? <View style={styles.bar}>{footer}</View> : null}
-      </View>
+      {/* Measured anew: without signal, the screens' insets leave the top to the banner. */}
+      <SafeAreaProvider style={styles.backdrop}>
+        <SafeAreaView style={styles.content}>
+          <Row style={styles.bar}>
+            <Stack gap="none" grow>
+              <Text variant="heading" tone="onSolid">
+                {title}
+              </Text>
+              <Text variant="caption" tone="onSolid">
+                {subtitle}
+              </Text>
+            </Stack>
+            <IconButton icon="close" tone="onSolid" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <Content key={item.key} item={item} title={title} />
+          {footer ? <View style={styles.bar}>{footer}</View> : null}
+        </SafeAreaView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -6,6 +6,7 @@ import { DAY } from '../time';
 import { conditionScore, issueInput, restockedShape, sealedChecklistShape } from './shapes';
 
 export const MAX_ACTIONS_AT_ONCE = 200;
+export const MAX_AGE = 3650 * DAY;
 
 /** One thing that a cleaner did. Each states an outcome and not a change, so doing it twice changes nothing. */
 const workShape = z.discriminatedUnion('type', [
@@ -32,10 +33,7 @@ export const actionShape = z.object({
   id,
   work: workShape,
   /** How long ago it was done. The server dates it from its own clock, and never trusts the phone's. */
-  ageMs: z
-    .int()
-    .min(0)
-    .max(3650 * DAY),
+  ageMs: z.int().min(0).max(MAX_AGE),
   /** The phone had no signal at the time. */
   offline: z.boolean(),
 });

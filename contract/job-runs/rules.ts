@@ -5,7 +5,7 @@ import { type Restock, type Restockable, suggestedRestock } from '../supplies/sh
 import { localDay } from '../time';
 import type { Job, JobTask } from './shapes';
 
-const ON_SITE_METRES = 300;
+export const ON_SITE_METRES = 300;
 
 /** Where a check-in was made. Nobody is called off-site against a position that is only a town's. */
 export function placeOfCheckIn(

@@ -11,8 +11,15 @@ export type Subject = Pick<QueuedUpload, 'id' | 'cleaningId' | 'kind' | 'step' |
 
 const subjectKey = (userId: string): string => `camera-subject.${userId}`;
 
+/** How long a slow phone takes to show its camera. */
+const OPENING_TIME = 3000;
+let openedAt = -Infinity;
+
 /** Opens the camera, and queues what it takes. */
 export async function capture(userId: string, subject: Subject): Promise<'queued' | 'denied' | 'cancelled'> {
+  // A second tap would cost the first its shot: iOS would drop it, and Android forget its subject.
+  if (performance.now() - openedAt < OPENING_TIME) return 'cancelled';
+  openedAt = performance.now();
   // Android may end the app while the camera is open. Not awaited: a browser opens it only straight from a tap.
   void Promise.allSettled([AsyncStorage.setItem(subjectKey(userId), JSON.stringify(subject))]);
   try {
@@ -21,7 +28,8 @@ export async function capture(userId: string, subject: Subject): Promise<'queued
     await queueUpload(userId, { ...subject, file: await keepFile(shot) });
     return 'queued';
   } finally {
-    await AsyncStorage.removeItem(subjectKey(userId));
+    openedAt = -Infinity;
+    await Promise.allSettled([AsyncStorage.removeItem(subjectKey(userId))]);
   }
 }
 

@@ -1,7 +1,8 @@
 import { refreshTopics } from '@/api/cache';
 import { request, upload } from '@/api/client';
-import { ApiError } from '@/api/errors';
+import { ApiError, isRefusal } from '@/api/errors';
 import { updateJob } from '@/api/job-runs';
+import type { AnyInput, CallResponse } from '@/contract/call';
 import * as calls from '@/contract/calls';
 import { changesStatus, withDeeds, withMedia } from '@/contract/job-runs/reducer';
 import { sizeRefusal } from '@/contract/media/shapes';
@@ -53,17 +54,28 @@ async function sendActions(cleaningId: string, actions: QueuedAction[], signal: 
   }
 }
 
+/** Another tab, or a launch that was cut short, may have sent the file. The server then answers without it. */
+async function sendWithoutFile(
+  input: AnyInput,
+  signal: AbortSignal,
+): Promise<CallResponse<typeof calls.uploadJobMedia>> {
+  try {
+    return await request(calls.uploadJobMedia, input, { signal });
+  } catch (error) {
+    throw isRefusal(error, 'media.incomplete') ? new ApiError(410, refusal('media.gone')) : error;
+  }
+}
+
 async function sendUpload(entry: QueuedUpload, signal: AbortSignal): Promise<void> {
   const { id, cleaningId, kind, step, taskId, file } = entry;
   const oversize = sizeRefusal(kind, file.bytes);
   if (oversize) throw new ApiError(TOO_LARGE, refusal(oversize.code, oversize.values));
   const form = await keptFileForm(file.name);
-  if (!form) throw new ApiError(410, refusal('media.gone'));
 
   const input = { params: { cleaningId, mediaId: id }, query: { step, taskId: taskId ?? undefined } };
-  const { media, late, revision } = await watchUpload(id, signal, (watching) =>
-    upload(calls.uploadJobMedia, input, { form, ...watching }),
-  );
+  const { media, late, revision } = form
+    ? await watchUpload(id, signal, (watching) => upload(calls.uploadJobMedia, input, { form, ...watching }))
+    : await sendWithoutFile(input, signal);
 
   if (late) void refreshTopics(calls.getJob.topics);
   else updateJob(cleaningId, revision, (job) => withMedia(job, media));

@@ -15,8 +15,9 @@ export async function writeChanges(
   userId: string,
   before: readonly Entry[],
   after: readonly Entry[],
+  { rewriteAll = false } = {},
 ): Promise<void> {
-  const unchanged = new Set(before);
+  const unchanged = new Set(rewriteAll ? [] : before);
   const keptIds = new Set(after.map(({ id }) => id));
   await Promise.all([
     ...after

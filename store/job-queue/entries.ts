@@ -1,6 +1,12 @@
 // What the queue holds, and every decision about it. Nothing here touches the network or the disk.
 
-import { type Action, type ActionResult, MAX_ACTIONS_AT_ONCE, type Work } from '@/contract/job-runs/actions';
+import {
+  type Action,
+  type ActionResult,
+  MAX_ACTIONS_AT_ONCE,
+  MAX_AGE,
+  type Work,
+} from '@/contract/job-runs/actions';
 import { type Media, mediaKind } from '@/contract/media/shapes';
 import type { RefusalBody } from '@/contract/shapes';
 
@@ -85,8 +91,9 @@ export function nextParcels(entries: readonly Entry[], failures: ReadonlyMap<str
   return [...actionParcels(entries), ...uploadParcels(entries, failures)];
 }
 
+/** However the phone's clock was set meanwhile, the age is one that the server takes. */
 export function asSent({ id, work, madeAt, offline }: QueuedAction, now: number): Action {
-  return { id, work, offline, ageMs: Math.max(0, Math.round(now - madeAt)) };
+  return { id, work, offline, ageMs: Math.min(Math.max(0, Math.round(now - madeAt)), MAX_AGE) };
 }
 
 /** Drops what the server has taken, and marks what it refused. */

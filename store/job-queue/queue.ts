@@ -31,8 +31,12 @@ export function changeQueue(change: (entries: readonly Entry[]) => Entry[]): voi
   const { userId, entries: before, unsaved } = useJobQueue.getState();
   if (!userId) return;
   const entries = change(before);
-  useJobQueue.setState({ entries, unsaved: unsaved && entries.length > 0 });
-  writeChanges(userId, before, entries).catch(() => useJobQueue.setState({ unsaved: true }));
+  useJobQueue.setState({ entries });
+  // Or else a restart would find the later ticks without the check-in that a full disk had refused.
+  writeChanges(userId, before, entries, { rewriteAll: unsaved }).then(
+    () => unsaved && useJobQueue.setState({ unsaved: false }),
+    () => useJobQueue.setState({ unsaved: true }),
+  );
 }
 
 export function queueWork(cleaningId: string, work: Work): void {
