@@ -16,11 +16,11 @@ import { Illustration } from '../illustrations/illustration';
 import { PICTURES } from '../illustrations/pictures';
 import { Divider, Stack } from '../layout';
 import { Page } from '../page';
-import { ReportFigures } from '../reports/report-figures';
 import { Text } from '../text';
 import { EntryCode } from './entry-code';
 import { isSent, useEvidence } from './evidence';
 import { JobExtras } from './job-extras';
+import { JobFigures } from './job-figures';
 import { RefusedWork } from './refused-work';
 import { RestockLines } from './restock-lines';
 import { SendingLine } from './sending-state';
@@ -66,7 +66,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
         </Callout>
       )}
       <Card>
-        <ReportFigures job={job} total={job.checklist.tasks.length} />
+        <JobFigures job={job} total={job.checklist.tasks.length} />
         <Divider />
         <CheckInFact job={job} timeZone={timeZone} />
         {job.finishedAt && (
