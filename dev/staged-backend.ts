@@ -45,6 +45,8 @@ export async function startStagedBackend(
 ): Promise<StagedBackend> {
   const settings = readSettings({
     ...localEnvironment({ ...storage, port: await freePort() }),
+    // Several of these run side by side in tests, within PostgreSQL's usual 100 connections.
+    DATABASE_POOL_SIZE: '8',
     ...options.settings,
   });
   const clock = setClock(options.now ?? new Date());

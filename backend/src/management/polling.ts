@@ -14,7 +14,7 @@ import type { Context } from '../platform/context';
 import { enqueue } from '../platform/jobs';
 import { linksOf, replaceListings } from './listings';
 import { type AccountRead, readAccount } from './read-account';
-import { type Lease, NO_LEASE, takeLease } from './sessions';
+import { type Lease, withLease } from './sessions';
 
 /** Beds24 ends a key that lies idle for a month, so even an account with nothing linked is read now and then. */
 export function nextIdleRead(now: Date): Date {
@@ -55,10 +55,9 @@ async function poll(ctx: Context, lease: Lease): Promise<void> {
 
 /** If the account cannot be had just now, it stays due for the next sweep. */
 async function pollAccount(ctx: Context, connectionId: string): Promise<void> {
-  const lease = await takeLease(ctx, connectionId);
-  if (!lease) return;
-  await poll(ctx, lease).catch((err: unknown) => ctx.log.error({ err }, 'account not polled'));
-  await lease.update(NO_LEASE);
+  await withLease(ctx, connectionId, (lease) => poll(ctx, lease)).catch((err: unknown) =>
+    ctx.log.error({ err }, 'account not polled'),
+  );
 }
 
 /** Polls an organisation's due accounts side by side, so that a slow one delays no other. */

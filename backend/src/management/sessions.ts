@@ -19,7 +19,8 @@ export const ADAPTERS: Record<Vendor, Adapter> = { hostaway, beds24, smoobu };
 const WHILE_OWNER_WAITS = 45_000;
 /** At Hostaway's pace, this is some 60,000 reservations. */
 const LONGEST_POLL = 9 * MINUTE;
-const LEASE = LONGEST_POLL + MINUTE;
+/** Short, and renewed while a poll runs, so that another process soon takes over from a dead one. */
+const LEASE = 2 * MINUTE;
 
 export function sealKeys(ctx: Context, keys: Keys): string {
   return ctx.vault.encrypt(JSON.stringify(keys));
@@ -67,8 +68,12 @@ export interface Lease {
 
 export const NO_LEASE = { leaseId: null, leasedUntil: null } as const;
 
-/** The sole right to poll an account. There is none while another process has it, or its vendor wants a pause. */
-export async function takeLease(ctx: Context, connectionId: string): Promise<Lease | undefined> {
+/** Polls with the sole right to an account. There is none while another process has it, or its vendor wants a pause. */
+export async function withLease(
+  ctx: Context,
+  connectionId: string,
+  poll: (lease: Lease) => Promise<void>,
+): Promise<void> {
   const now = ctx.clock.now();
   const leaseId = randomUUID();
   const isOver = (until: Column): SQL | undefined => or(isNull(until), lte(until, now));
@@ -79,7 +84,7 @@ export async function takeLease(ctx: Context, connectionId: string): Promise<Lea
       and(eq(connections.id, connectionId), isOver(connections.leasedUntil), isOver(connections.retryAt)),
     )
     .returning();
-  if (!connection) return undefined;
+  if (!connection) return;
 
   async function update(changes: Partial<ConnectionRow>): Promise<boolean> {
     const held = and(eq(connections.id, connectionId), eq(connections.leaseId, leaseId));
@@ -90,5 +95,15 @@ export async function takeLease(ctx: Context, connectionId: string): Promise<Lea
     { ctx, vendor: connection.vendor, keys: keysOf(ctx, connection), deadline: after(now, LONGEST_POLL) },
     (keys) => update({ keys: sealKeys(ctx, keys) }),
   );
-  return { connection, session, update };
+  const renewal = setInterval(() => {
+    update({ leasedUntil: after(ctx.clock.now(), LEASE) }).catch((err: unknown) =>
+      ctx.log.warn({ err }, 'lease not renewed'),
+    );
+  }, LEASE / 4);
+  try {
+    await poll({ connection, session, update });
+  } finally {
+    clearInterval(renewal);
+    await update(NO_LEASE);
+  }
 }
