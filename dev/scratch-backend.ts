@@ -5,9 +5,6 @@ import { join } from 'node:path';
 import { createScratchDatabase } from './databases';
 import { type StagedBackend, type StageOptions, startStagedBackend } from './staged-backend';
 
-export type ScratchOptions = StageOptions;
-export type ScratchBackend = StagedBackend;
-
 /** A staged backend on a database and a media folder of its own, which go when it is closed. */
 export async function startScratchBackend(options?: StageOptions): Promise<StagedBackend> {
   const database = await createScratchDatabase();

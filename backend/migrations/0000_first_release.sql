@@ -415,6 +415,10 @@ CREATE TABLE "street_phrases" (
 	"street_key" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "key_check" (
+	"signature" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,

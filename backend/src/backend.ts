@@ -13,6 +13,7 @@ import { createLog } from './platform/log';
 import type { Services } from './platform/services';
 import { type Settings, SetupError } from './platform/settings';
 import { admitSockets, openSocketServer } from './platform/sockets';
+import { checkDatabase, checkKey } from './platform/start-checks';
 import { openVault } from './platform/vault';
 import type { FindViewer } from './platform/viewer';
 import { startWorkers } from './platform/workers';
@@ -36,18 +37,16 @@ export async function buildBackend(
   const pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, (err) =>
     log.warn({ err }, 'database connection lost'),
   );
-  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
-    throw new SetupError(
-      `DATABASE_URL does not lead to a PostgreSQL database (${error.message || error.code}).`,
-    );
-  });
+  const db = databaseOn(pool);
+  const vault = openVault(settings.ENCRYPTION_KEY);
+  await checkDatabase(pool);
   await migrate(pool);
+  await checkKey(db, vault);
 
   const sockets = openSocketServer(settings.DATABASE_URL, log);
-  const vault = openVault(settings.ENCRYPTION_KEY);
   const ctx: Context = {
     ...services,
-    db: databaseOn(pool),
+    db,
     pool,
     settings,
     vault,
@@ -67,7 +66,10 @@ export async function buildBackend(
   return {
     ctx,
     async listen() {
-      await http.listen({ host: settings.HOST, port: settings.PORT });
+      await http.ready();
+      await http.listen({ host: settings.HOST, port: settings.PORT }).catch(({ message }: Error) => {
+        throw new SetupError(`HOST and PORT cannot be listened on (${message}).`);
+      });
       return (http.server.address() as AddressInfo).port;
     },
     async work() {

@@ -32,6 +32,8 @@ test('two built servers start together on an empty database, sign a user in by S
     await expect(page.getByRole('heading', { name: 'Schedule' })).toBeVisible();
     const { token } = JSON.parse(await page.evaluate(() => localStorage.session));
     expect((await runBuilt('operator', settings, 'unpaid-invoices')).stdout).toContain('No invoice');
+    const otherKey = { ...settings, ENCRYPTION_KEY: Buffer.alloc(32).toString('base64') };
+    await expect(runBuilt('main', otherKey)).rejects.toThrow('ENCRYPTION_KEY is not the key');
 
     const [{ exitCode, log }, other] = await Promise.all([first.stop(), second.stop()]);
     await page.context().close();

@@ -1,6 +1,7 @@
 import { rateCounters } from '@/backend/src/database/schema/platform';
 import type { Profile } from '@/dev/api-client';
-import { type ScratchOptions, startScratchBackend } from '@/dev/scratch-backend';
+import { startScratchBackend } from '@/dev/scratch-backend';
+import type { StageOptions } from '@/dev/staged-backend';
 
 /** Monday morning in Europe, outside quiet hours. */
 export const START = '2027-03-01T09:00:00.000Z';
@@ -10,7 +11,7 @@ let numbersGiven = 0;
 /** A number that no other person in this test file has. */
 export const newPhone = () => `+35191${String(2_000_000 + ++numbersGiven)}`;
 
-export async function startBackend(options: ScratchOptions = {}) {
+export async function startBackend(options: StageOptions = {}) {
   const backend = await startScratchBackend({ now: START, ...options });
   return {
     ...backend,

@@ -10,6 +10,8 @@ const wholeNumber = (min: number, fallback: number): z.ZodType<number> =>
 const address = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be an address like ${example}` });
 
+const proxyList = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
+
 const settingsShape = z
   .object({
     DATABASE_URL: z
@@ -19,7 +21,14 @@ const settingsShape = z
     HOST: z.string().default('0.0.0.0'),
     PORT: wholeNumber(0, 3000),
     PUBLIC_URL: address(/^https?$/, 'https://stayswept.example').transform((url) => new URL(url).origin),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.split(/\s*,\s*/))
+      .refine(
+        (proxies) => proxyList.safeParse(proxies).success,
+        'must be addresses or ranges like 127.0.0.1, 10.0.0.0/8',
+      )
+      .optional(),
     ENCRYPTION_KEY: z
       .string()
       .refine(

@@ -23,6 +23,7 @@ it.each([
   ['SMTP_URL', 'https://mail.example'],
   ['SMS_EMAIL_PATTERN', 'texts@sms.example'],
   ['BILLING_PRICE', '4,50'],
+  ['TRUST_PROXY', 'true'],
 ])('names %s when it is wrong, and does not repeat its value', (name, value) => {
   const read = () => readSettings({ ...complete, [name]: value });
   expect(read).toThrow(new RegExp(`^${name} must [^\n]+$`));

@@ -2,6 +2,9 @@ import { bigserial, customType, integer, pgTable, text, timestamp } from 'drizzl
 
 import { moment } from '../columns';
 
+/** One row, by which a server knows whether it has the key that the data was encrypted with. */
+export const keyCheck = pgTable('key_check', { signature: text().primaryKey() });
+
 export const rateCounters = pgTable('rate_counters', {
   key: text().primaryKey(),
   used: integer().notNull(),
