@@ -4,7 +4,10 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/native'],
   testMatch: ['**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/test/native/support/native-modules.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/native/support/native-modules.ts',
+    '<rootDir>/test/native/support/cache-timers.ts',
+  ],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

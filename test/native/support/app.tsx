@@ -3,7 +3,6 @@ import { once } from 'node:events';
 
 import { afterAll, beforeAll } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createApp } from '@/app/app';
@@ -22,14 +21,6 @@ globalThis.Date = new Proxy(Date, {
 
 // A screen's code is compiled when it is first opened.
 configure({ asyncUtilTimeout: 30_000 });
-
-// The cache drops old reads after minutes or days, and Jest would wait for that.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout,
-  clearInterval,
-});
 
 export async function press(name: string | RegExp, role = 'button') {
   const matches = await screen.findAllByRole(role, { name });
