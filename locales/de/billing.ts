@@ -14,6 +14,6 @@ export default {
   due: 'Offen',
   empty: {
     title: 'Keine Rechnungen',
-    message: 'Es ist nichts zu zahlen. Etwaige Rechnungen erscheinen hier.',
+    message: 'Es ist nichts zu zahlen. Künftige Rechnungen erscheinen hier.',
   },
 };

@@ -22,7 +22,7 @@ export default {
   ownClient: 'Eigener Kunde',
   pet: 'Haustier',
   quoted: '„{{words}}“',
-  sameDay: 'Selber Tag',
+  sameDay: 'Gleicher Tag',
   strip: {
     incomplete: 'Als unvollständig geschlossen',
     proposalSent: 'Ihr Vorschlag wartet auf Antwort',
@@ -216,10 +216,10 @@ export default {
   },
   refusals: {
     alreadyAccepted: 'Dieser Auftrag wurde inzwischen angenommen.',
-    alreadyDecided: 'Dieser Vorschlag wurde schon beantwortet oder zurückgezogen.',
+    alreadyDecided: 'Dieser Vorschlag wurde schon beantwortet oder widerrufen.',
     archived: 'Dieses Objekt ist archiviert. Stellen Sie es zuerst wieder her.',
     badYear: 'Prüfen Sie das Jahr dieses Datums.',
-    beforeCheckout: 'Die Gäste sind dann noch nicht abgereist. Es braucht eine spätere Zeit.',
+    beforeCheckout: 'Die Gäste sind dann noch nicht abgereist. Wählen Sie eine spätere Zeit.',
     cancelled: 'Diese Reinigung wurde abgesagt.',
     changed: 'Diese Reinigung hat sich gerade geändert. Sehen Sie sie sich an und versuchen Sie es erneut.',
     dayPassed: 'Der Tag dieser Reinigung ist vorbei. Sie braucht einen neuen Termin.',

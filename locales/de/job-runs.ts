@@ -30,7 +30,7 @@ export default {
   },
   checkIn: {
     action: 'Einchecken',
-    locating: 'Standort wird ermittelt…',
+    locating: 'Standort wird ermittelt …',
     usesLocation: 'Ihr Standort wird einmal erfasst, als Nachweis Ihrer Anwesenheit.',
     opensOnTheDay: 'Einchecken können Sie am Tag des Auftrags.',
     dayPassed: 'Der Tag dieses Auftrags ist vorbei. Schlagen Sie einen anderen Termin vor.',

@@ -71,7 +71,7 @@ export default {
     done_one: '{{count}} Inserat importiert',
     done_other: '{{count}} Inserate importiert',
     unplaced:
-      'Mangels Adresse nicht importiert: {{listings}}. Legen Sie das Objekt selbst an und verknüpfen Sie es dann hier.',
+      'Ohne Adresse nicht importiert: {{listings}}. Legen Sie das Objekt selbst an und verknüpfen Sie es dann hier.',
   },
   disconnect: {
     action: 'Verbindung trennen',
@@ -80,7 +80,8 @@ export default {
     done: 'Verbindung zu {{name}} getrennt',
   },
   refusals: {
-    notAKey: 'Das enthält Zeichen, die in keinem Schlüssel vorkommen. Kopieren Sie ihn noch einmal ganz.',
+    notAKey:
+      'Das enthält Zeichen, die in keinem Schlüssel vorkommen. Kopieren Sie ihn noch einmal vollständig.',
     notAnAccountId: 'Die Konto-ID besteht nur aus Ziffern. Sie steht neben dem API-Schlüssel.',
     noSecret: 'Füllen Sie auch dieses Feld aus.',
     keyRefused:

@@ -24,7 +24,7 @@ export default {
     jobTomorrow_one: 'Ein Auftrag steht an',
     jobTomorrow_other: '{{count}} Aufträge stehen an',
     proposed: '{{person}} schlägt einen neuen Termin vor',
-    proposalWithdrawn: '{{person}} hat den Vorschlag zurückgezogen',
+    proposalWithdrawn: '{{person}} hat den Vorschlag widerrufen',
     accepted_one: '{{person}} hat den Auftrag angenommen',
     accepted_other: '{{person}} hat {{count}} Aufträge angenommen',
     finished: '{{person}} ist fertig: Das Objekt ist bereit',

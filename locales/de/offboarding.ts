@@ -47,7 +47,7 @@ export default {
     },
     action: 'Mein Konto löschen',
     question: 'Ihr Konto löschen?',
-    final: 'Das ist endgültig. Was dieses Handy noch nicht gesendet hat, geht verloren.',
+    final: 'Das ist endgültig. Was dieses Telefon noch nicht gesendet hat, geht verloren.',
     closesToo: 'Damit löschen Sie auch {{names}} mit allen Berichten und Fotos. Das ist endgültig.',
     confirm: 'Endgültig löschen',
     done: 'Ihr Konto ist gelöscht',

@@ -73,7 +73,7 @@ export default {
     },
     estimate: 'Eine Reinigung dauert etwa {{duration}} – das können Sie später ändern.',
     noPets: 'Keine Haustiere',
-    petTasks: 'Fügt Aufgaben hinzu, die nur nach einem Haustier erscheinen.',
+    petTasks: 'Fügt Aufgaben hinzu, die nur nach Aufenthalten mit Haustier erscheinen.',
     finish: 'Checkliste erstellen',
   },
   address: {
@@ -150,7 +150,7 @@ export default {
     backupRemoved: '{{name}} ist keine Vertretung mehr',
     managersHint: 'Wählen Sie die Manager, die dieses Objekt betreuen.',
     more: 'Verstärkung finden',
-    inviteHint: 'Jemand, dessen Nummer Sie haben',
+    inviteHint: 'Per Handynummer',
     recruitHint: 'Reinigungskräfte rund um {{town}}',
   },
   clients: {

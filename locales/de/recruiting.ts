@@ -10,7 +10,7 @@ export default {
       photo: 'Fügen Sie ein Foto hinzu',
     },
     hints: {
-      name: 'Mit ein paar Angaben finden Organisatoren in der Nähe Sie. Wurden Sie eingeladen, genügt Ihr Name.',
+      name: 'Ein paar Angaben helfen Organisatoren in der Nähe, Sie zu finden. Wurden Sie eingeladen, genügt Ihr Name.',
       home: 'Wir speichern nur Ihre Gegend, auf etwa einen Kilometer genau, nie Ihre Adresse.',
       radiusKm: 'Sie erfahren nur von Arbeit in diesem Umkreis.',
       languages: 'Wählen Sie alle, in denen Sie arbeiten können.',

@@ -37,7 +37,7 @@ export default {
     title: 'Reinigungsbericht',
     zone: 'Zeitzone',
     condition: 'Zustand bei Ankunft',
-    scale: 'Von der Reinigungskraft bewertet, von 1 (sehr schmutzig) bis 5 (makellos).',
+    scale: 'Von der Reinigungskraft bewertet, von 1 (sehr schmutzig) bis 5 (tadellos).',
     photo: 'Foto {{number}}',
     video: 'Video {{number}}',
     unreadable: 'Dieses Bild liegt nicht mehr auf dem Server.',

@@ -2,7 +2,7 @@ export default {
   subtitle: 'Ihr Konto und Ihre App',
   changeName: 'Namen ändern',
   language: 'Sprache',
-  notificationsHint: 'SMS, E-Mail und Ruhezeiten',
+  notificationsHint: 'SMS, E-Mail und Ruhezeit',
   profileHint: 'Was Organisatoren in der Nähe sehen',
   switchTo: {
     organiser: {

@@ -28,7 +28,7 @@ export default {
     connections: 'Verwaltungssoftware',
     taskLibrary: 'Aufgabenbibliothek',
     inbox: 'Posteingang',
-    notificationSettings: 'Benachrichtigungen',
+    notificationSettings: 'Mitteilungen',
     offerLink: 'Angebote',
     report: 'Bericht',
     billing: 'Abrechnung',

@@ -6,7 +6,7 @@ export default {
     'Enter {{code}} in Stayswept to confirm this address. The code works for {{minutes}} minutes. If you didn’t ask for it, ignore this message.',
   refusals: {
     badPhone: 'That doesn’t look like a phone number. Check the digits and the country.',
-    badEmail: 'That doesn’t look like an e-mail address. Check it for typing errors.',
+    badEmail: 'That doesn’t look like an e-mail address. Check it for typing mistakes.',
     badCode: 'Enter the six digits from the message.',
     wrongCode_one: 'That code isn’t right. Check the latest message: you have {{count}} try left.',
     wrongCode_other: 'That code isn’t right. Check the latest message: you have {{count}} tries left.',

@@ -77,7 +77,7 @@ export default {
     hints: {
       stay: 'Switch this off if no guests are staying.',
       block: 'Switch this on if you or friends are staying.',
-      tentative: 'It gets one by itself once it is confirmed.',
+      tentative: 'It gets a cleaning once it is confirmed.',
       echo: 'These nights repeat a stay from another calendar.',
     },
     from: 'From',

@@ -44,7 +44,7 @@ export default {
     why: 'They show any mess or damage that was already there.',
   },
   score: {
-    question: 'How did you find the place?',
+    question: 'What state was the place in?',
     worst: 'Very dirty',
     best: 'Spotless',
   },

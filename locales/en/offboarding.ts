@@ -38,7 +38,7 @@ export default {
       detail: 'Your name, number, e-mail address and photo are erased, and you leave every team.',
     },
     jobs: {
-      title: 'Your coming jobs are handed back',
+      title: 'Your upcoming jobs are handed back',
       detail: 'Their organisers are told that they need a cleaner.',
     },
     reports: {

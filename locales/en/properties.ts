@@ -54,7 +54,7 @@ export default {
     checkInTime: 'Guests arrive',
     timeZone: 'Time zone',
     timeThere: 'It is {{time}} there now.',
-    duration: 'A cleaning takes',
+    duration: 'Cleaning duration',
     notes: 'Notes for cleaners',
     notesExample: 'Parking, bins, where the linen is',
   },
@@ -108,7 +108,7 @@ export default {
     times: 'Times',
     forCleaners: 'For the cleaner',
     checklistStays: 'The checklist stays as it is. Add or delete rooms and tasks on its tab.',
-    cleaningsMove: 'Where this moves a coming cleaning, its cleaner is asked to confirm again.',
+    cleaningsMove: 'Where this moves an upcoming cleaning, its cleaner is asked to confirm again.',
   },
   duplicate: {
     action: 'Duplicate',
@@ -122,7 +122,7 @@ export default {
     action: 'Archive',
     question: 'Archive {{name}}?',
     message:
-      'Its coming cleanings are cancelled and its calendars are no longer read. Reports are kept, and you can restore it at any time.',
+      'Its upcoming cleanings are cancelled and its calendars are no longer read. Reports are kept, and you can restore it at any time.',
     strip: 'Archived: no cleanings are planned',
     restore: 'Restore',
     restored: '{{name}} is in use again',
@@ -149,7 +149,7 @@ export default {
     backupRemoved: '{{name}} is no longer a backup',
     managersHint: 'Tick the managers who run this property.',
     more: 'Find more help',
-    inviteHint: 'Somebody whose number you have',
+    inviteHint: 'With their mobile number',
     recruitHint: 'Cleaners who work around {{town}}',
   },
   clients: {

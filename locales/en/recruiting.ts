@@ -15,7 +15,7 @@ export default {
       radiusKm: 'You will only hear of work within this distance of home.',
       languages: 'Choose all that you can work in.',
       experience: 'Homes, hotels and offices all count.',
-      photo: 'Organisers like to see whom they are talking to. This is optional.',
+      photo: 'Organisers like to see who they are talking to. This is optional.',
     },
     town: 'Your town',
     located: 'Around your location',

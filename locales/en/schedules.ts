@@ -3,7 +3,7 @@ export default {
   views: {
     day: 'Day',
     week: 'Week',
-    coming: 'Coming',
+    coming: 'Upcoming',
     past: 'Past',
     hours: 'Hours',
   },
@@ -19,8 +19,8 @@ export default {
   goToToday: 'Go to today',
   empty: {
     day: 'No cleanings on this day',
-    week: 'No cleanings in this week',
-    filtered: 'No cleanings match here',
+    week: 'No cleanings this week',
+    filtered: 'No cleanings match',
     next: 'The next one is on {{day}}.',
     showNext: 'Show the next cleaning',
     none: 'Each checkout in your calendars becomes a cleaning here. You can also add one yourself.',
@@ -117,13 +117,13 @@ export default {
   },
   mine: {
     subtitle: 'All your clients in one place',
-    noComing: 'No jobs to come',
+    noComing: 'No upcoming jobs',
     howJobsCome: 'Offers from everyone you work for arrive here. You can also look for work nearby.',
     findJobs: 'Find jobs nearby',
     addClient: 'Add my own client',
     noPast: 'No finished jobs yet',
     noPastHint: 'Each job that you finish is kept here, with the time that it took.',
-    showComing: 'Show coming jobs',
+    showComing: 'Show upcoming jobs',
   },
   daysOff: {
     title: 'Days off',

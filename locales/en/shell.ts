@@ -72,7 +72,7 @@ export default {
     byEmail: 'Send it to my e-mail instead',
     resent: {
       sms: 'A new code is on its way. The old one no longer works.',
-      email: 'If this number’s account has a verified e-mail address, a new code is on its way there.',
+      email: 'If this number’s account has a confirmed e-mail address, a new code is on its way there.',
     },
   },
   welcome: {

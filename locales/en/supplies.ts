@@ -22,7 +22,7 @@ export default {
   },
   intro:
     'Tap a supply and enter its stock. Cleanings then count it down, and you are warned before it runs out.',
-  usage: '{{amount}} a guest',
+  usage: '{{amount}} per guest',
   untracked: 'Enter stock',
   low: 'Running low',
   out: 'None left',
@@ -40,7 +40,7 @@ export default {
     unitExample: 'rolls, litres, bags',
     stock: 'In stock',
     stockHint: 'Leave it empty if you don’t want to track it.',
-    perGuest: 'Amount a guest',
+    perGuest: 'Amount per guest',
     alertThreshold: 'Warn below',
     alertHint: 'You are warned when the next two cleanings would leave less than this.',
   },

@@ -83,7 +83,7 @@ export default {
     role: 'Role',
     call: 'Call',
     resend: 'Send the invitation again',
-    coming: 'Coming jobs',
+    coming: 'Upcoming jobs',
     nothingComing: 'None yet. Give them one from the Schedule.',
     restOnSchedule: 'The later ones are on the Schedule.',
     months: 'Cleanings and hours',

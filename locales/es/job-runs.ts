@@ -56,7 +56,7 @@ export default {
     oneOff: 'Solo esta vez',
   },
   restock: {
-    title: 'Repuesto',
+    title: 'Reposición',
     question: '¿Cuánto has dejado?',
     suggested: 'Son las cantidades habituales. Edítalas si has dejado más o menos.',
     none: 'Nada',

@@ -81,7 +81,7 @@ export default {
   },
   refusals: {
     notAKey: 'Esto tiene caracteres que ninguna clave lleva. Vuelve a copiarla entera.',
-    notAnAccountId: 'El ID de la cuenta solo tiene cifras. Aparece junto a la clave API.',
+    notAnAccountId: 'El ID de la cuenta solo tiene dígitos. Aparece junto a la clave API.',
     noSecret: 'Rellena también este campo.',
     keyRefused: '{{name}} no acepta estos datos. Comprueba que lo has copiado todo o crea una clave nueva.',
     missingScope:

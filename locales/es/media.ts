@@ -13,7 +13,7 @@ export default {
     video: 'Abrir el vídeo',
   },
   failed: 'Error al enviar',
-  awaiting: 'Esperando sello de hora',
+  awaiting: 'Esperando sello de tiempo',
   sending: 'Enviando… {{percent}} %',
   serverTime: 'Hora del servidor: {{time}}',
   cannotShow: 'Ahora no se puede mostrar esta foto. Comprueba tu conexión.',

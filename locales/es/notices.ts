@@ -102,7 +102,7 @@ export default {
     channelOf: '{{group}}: {{channel}}',
     outside: 'Con la app cerrada',
     outsideHint: 'Todo aparece en la app. Elige qué quieres que te enviemos además.',
-    quietHours: 'Horas de descanso',
+    quietHours: 'Horas de silencio',
     quietHint:
       'De 21:00 a 07:00, hora de la propiedad, los recordatorios esperan a la mañana, salvo que el trabajo empiece antes de las 09:00.',
     quietForAll: 'Retener todos los mensajes',

@@ -86,7 +86,7 @@ export default {
   position: {
     exact: {
       title: 'Ubicación exacta fijada',
-      message: 'Los informes mostrarán si el profesional fichó en el lugar.',
+      message: 'Los informes mostrarán si el profesional registró su llegada en el lugar.',
     },
     approximate: {
       title: 'Añade la ubicación exacta',
@@ -108,7 +108,7 @@ export default {
     title: 'Editar los datos',
     times: 'Horarios',
     forCleaners: 'Para el profesional',
-    checklistStays: 'La lista de tareas no cambia. Añade o elimina habitaciones y tareas en su pestaña.',
+    checklistStays: 'La lista de tareas no cambia. Añade o elimina zonas y tareas en su pestaña.',
     cleaningsMove: 'Si esto mueve una próxima limpieza, su profesional tendrá que confirmar de nuevo.',
   },
   duplicate: {
@@ -150,7 +150,7 @@ export default {
     backupRemoved: '{{name}} ya no es suplente',
     managersHint: 'Marca a los gestores que llevan esta propiedad.',
     more: 'Buscar más ayuda',
-    inviteHint: 'Alguien cuyo número tienes',
+    inviteHint: 'Con su número de móvil',
     recruitHint: 'Profesionales que trabajan cerca de {{town}}',
   },
   clients: {

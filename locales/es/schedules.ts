@@ -85,7 +85,7 @@ export default {
     progress: '{{done}} de {{total}}',
     property: {
       title: 'Tu propiedad',
-      hint: 'Cinco preguntas y su lista de tareas está lista.',
+      hint: 'Cinco preguntas y tendrás su lista de tareas.',
     },
     cleanings: {
       title: 'Cuándo hay que limpiar',

@@ -64,7 +64,7 @@ export default {
   },
   code: {
     title: 'Introduce tu código',
-    sentTo: 'Hemos enviado un código de seis cifras al {{phone}}.',
+    sentTo: 'Hemos enviado un código de seis dígitos al {{phone}}.',
     label: 'Código de inicio de sesión',
     submit: 'Iniciar sesión',
     resend: 'Enviar un código nuevo',

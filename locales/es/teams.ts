@@ -40,11 +40,11 @@ export default {
   invite: {
     cleaner: {
       title: 'Invitar a un profesional',
-      instead: 'Invitar mejor a un profesional',
+      instead: 'Prefiero invitar a un profesional',
     },
     manager: {
       title: 'Invitar a un gestor',
-      instead: 'Invitar mejor a un gestor',
+      instead: 'Prefiero invitar a un gestor',
     },
     explanation: 'Le enviamos un enlace por SMS. Los trabajos que le des esperarán a que se una.',
     phone: 'Número de móvil',
@@ -54,7 +54,7 @@ export default {
     send: 'Enviar invitación',
     question: '¿Invitar al {{phone}}?',
     warning:
-      'Revisa cada cifra. Quien tenga este número podrá unirse a tu equipo y ver los códigos de acceso de sus trabajos.',
+      'Revisa cada dígito. Quien tenga este número podrá unirse a tu equipo y ver los códigos de acceso de sus trabajos.',
     confirm: 'Sí, invitar',
     correct: 'Cambiar el número',
     sent: 'Invitación enviada al {{phone}}',

@@ -24,7 +24,7 @@ export default {
   quoted: '« {{words}} »',
   sameDay: 'Jour même',
   strip: {
-    incomplete: 'Clôturé comme incomplet',
+    incomplete: 'Clôturé comme inachevé',
     proposalSent: 'Votre proposition attend une réponse',
     cleaner: {
       due: 'Merci de répondre avant {{when}}',
@@ -63,8 +63,8 @@ export default {
     bedrooms_other: '{{count}} chambres',
     rooms_one: '{{count}} pièce',
     rooms_other: '{{count}} pièces',
-    bathrooms_one: '{{count}} salle de bain',
-    bathrooms_other: '{{count}} salles de bain',
+    bathrooms_one: '{{count}} salle de bains',
+    bathrooms_other: '{{count}} salles de bains',
     checklist: 'Check-list',
     tasks_one: '{{count}} tâche',
     tasks_other: '{{count}} tâches',
@@ -188,8 +188,8 @@ export default {
     joined_series: 'Confié à {{name}}, comme les autres dates',
     unassigned: 'Retiré à {{name}}',
     sent: {
-      sms: 'Envoyé à {{name}} dans l’application et par SMS',
-      email: 'Envoyé à {{name}} dans l’application et par e-mail',
+      sms: 'Envoyé à {{name}} dans l’appli et par SMS',
+      email: 'Envoyé à {{name}} dans l’appli et par e-mail',
     },
     not_sent: {
       sms: 'Le SMS à {{name}} n’a pas pu être envoyé',
@@ -212,7 +212,7 @@ export default {
     checked_in: '{{name}} a pointé son arrivée',
     check_in_undone: '{{name}} a annulé son pointage',
     finished: 'Terminé par {{name}}',
-    closed: 'Clôturé comme incomplet',
+    closed: 'Clôturé comme inachevé',
   },
   refusals: {
     alreadyAccepted: 'Cette mission a été acceptée entre-temps.',

@@ -17,7 +17,7 @@ export default {
     answeredTitle: 'Merci, vous avez répondu à tout',
     answeredMessage:
       'L’organisateur a votre réponse. Votre planning, vos check-lists et les codes d’accès sont dans l’appli.',
-    endedTitle: 'Plus rien à répondre ici',
+    endedTitle: 'Plus aucune offre en attente ici',
     endedMessage:
       'Les offres de ce lien ont reçu une réponse, ont changé ou ont été retirées. Cherchez un message plus récent, ou consultez vos missions dans l’appli.',
     openApp: 'Ouvrir Stayswept',

@@ -94,7 +94,7 @@ export default {
     told: 'L’organisateur est prévenu que le logement est prêt.',
     saved: 'Le rapport est enregistré.',
     waiting:
-      'Le rapport n’est pas encore envoyé. Laissez l’application ouverte un instant dès que vous avez du réseau.',
+      'Le rapport n’est pas encore envoyé. Laissez l’appli ouverte un instant dès que vous avez du réseau.',
     closed: 'Mission clôturée',
     closedWhy: 'L’organisateur a clôturé cette mission avant la fin.',
     duration: 'Durée',
@@ -108,7 +108,7 @@ export default {
   unsent: {
     noSignal: 'Pas de réseau · votre travail est gardé sur ce téléphone',
     notSaved:
-      'Ce téléphone n’a pas pu enregistrer votre travail. Laissez l’application ouverte jusqu’à la fin de l’envoi.',
+      'Ce téléphone n’a pas pu enregistrer votre travail. Laissez l’appli ouverte jusqu’à la fin de l’envoi.',
     savedForOffline: 'Disponible sans réseau',
     allSent: 'Tout a été envoyé',
     waiting: 'En attente d’envoi : {{list}}',

@@ -153,7 +153,7 @@ export default {
     backupRemoved: '{{name}} ne fait plus partie des remplaçants',
     managersHint: 'Cochez les gestionnaires de ce logement.',
     more: 'Trouver du renfort',
-    inviteHint: 'Une personne dont vous avez le numéro',
+    inviteHint: 'Avec son numéro de portable',
     recruitHint: 'Des agents qui travaillent autour de {{town}}',
   },
   clients: {

@@ -48,7 +48,7 @@ export default {
     send: 'Envoyer la demande',
     to: 'À tous les agents dans un rayon de {{distance}}',
     message: 'Que recherchez-vous ? (facultatif)',
-    example: 'p. ex. Environ deux ménages par semaine, surtout le week-end',
+    example: 'ex. Environ deux ménages par semaine, surtout le week-end',
     privacy:
       'Ils voient la ville et la taille du logement. L’adresse et votre numéro restent privés jusqu’au recrutement.',
     open: 'Votre demande est ouverte',

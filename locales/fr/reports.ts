@@ -26,7 +26,7 @@ export default {
     'Seule la commune du logement était connue : cette arrivée n’a pas pu être comparée à son adresse exacte.',
   adopt: 'Utiliser comme position du logement',
   adopted: 'Enregistré. Les prochaines arrivées seront mesurées depuis ce point.',
-  offline: 'Enregistré hors ligne. Réception : {{time}}',
+  offline: 'Enregistré hors connexion. Réception : {{time}}',
   noMedia: 'Aucune photo ni vidéo.',
   awaited_one: '{{count}} photo ou vidéo n’est pas encore arrivée du téléphone de l’agent.',
   awaited_other: '{{count}} photos ou vidéos ne sont pas encore arrivées du téléphone de l’agent.',

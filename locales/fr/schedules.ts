@@ -52,7 +52,7 @@ export default {
     clear: 'Tout est réglé',
     back: 'Retour au planning',
     one: {
-      late: '{{name}} n’a pas signalé son arrivée',
+      late: '{{name}} n’a pas pointé son arrivée',
       unfinished: '{{name}} n’a pas terminé',
       proposal: '{{name}} propose {{when}}',
       unassigned: 'Un ménage n’a pas d’agent',
@@ -134,7 +134,7 @@ export default {
     conflicts_one:
       'Il vous reste une mission un jour de repos. Ouvrez-la pour proposer une autre date ou la rendre.',
     conflicts_other:
-      'Il vous reste {{count}} missions des jours de repos. Ouvrez-les pour proposer une autre date ou les rendre.',
+      'Il vous reste {{count}} missions pendant vos jours de repos. Ouvrez-les pour proposer une autre date ou les rendre.',
   },
   refusals: {
     dayOffOutOfReach: 'Choisissez un jour entre aujourd’hui et dans deux ans.',

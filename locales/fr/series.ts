@@ -33,7 +33,7 @@ export default {
     myself: 'Je m’en occupe',
     later: 'Choisir plus tard',
     offeredOnce: 'Une seule offre couvre toutes les dates.',
-    note: 'Note pour l’agent (facultatif)',
+    note: 'Note pour l’agent (facultative)',
     addOnce: 'Ajouter le ménage',
     addRecurring: 'Ajouter le ménage récurrent',
     added: 'Ménage ajouté le {{day}}',

@@ -4,7 +4,7 @@ export default {
     properties: 'Logements',
     team: 'Équipe',
     today: 'Aujourd’hui',
-    findJobs: 'Annonces',
+    findJobs: 'Demandes',
     chat: 'Messages',
     settings: 'Réglages',
     withBadge: '{{tab}}, {{number}} en attente',
@@ -53,7 +53,7 @@ export default {
   signIn: {
     headline: 'Prêt pour chaque voyageur',
     pitch: 'Chaque départ devient un ménage, avec un agent qui a dit oui.',
-    phone: 'Numéro de mobile',
+    phone: 'Numéro de portable',
     phoneHint: 'Nous vous envoyons un code par SMS. Première visite ? Votre compte sera créé.',
     sendCode: 'Recevoir un code',
     steps: {

@@ -69,9 +69,9 @@ export default {
     declineQuestion: 'Refuser l’invitation de {{name}} ?',
     joined: 'Vous avez rejoint {{name}}',
     switchTo: {
-      cleaner: 'Vous avez rejoint {{name}}. Passez côté ménage dans les réglages pour voir vos missions.',
+      cleaner: 'Vous avez rejoint {{name}}. Passez aux ménages dans les réglages pour voir vos missions.',
       organiser:
-        'Vous avez rejoint {{name}}. Passez côté organisation dans les réglages pour voir ses logements.',
+        'Vous avez rejoint {{name}}. Passez à l’organisation dans les réglages pour voir ses logements.',
     },
   },
   managed: {

@@ -21,7 +21,7 @@ export default {
     title: 'Registro delle visualizzazioni',
     view: 'Ha visto il codice',
     offlineCopy: 'L’ha salvato sul telefono per la giornata',
-    offlineView: 'Ha visto il codice senza segnale',
+    offlineView: 'Ha visto il codice senza campo',
     change: 'Ha impostato il codice',
     removal: 'Ha rimosso il codice',
   },

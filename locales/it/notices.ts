@@ -40,7 +40,7 @@ export default {
     arrivalConflict_one: 'Pulizia anticipata per nuovi ospiti',
     arrivalConflict_other: '{{count}} pulizie anticipate per nuovi ospiti',
     broken: '{{person}} segnala qualcosa di rotto',
-    noCheckIn: 'Nessuno ha fatto il check-in e il tempo stringe',
+    noCheckIn: 'Nessuno ha registrato l’arrivo e il tempo stringe',
     proposalWaiting_one: '{{person}} aspetta la tua decisione su una nuova data',
     proposalWaiting_other: '{{person}} aspetta la tua decisione su {{count}} nuove date',
     notAcceptedTomorrow_one: 'Una pulizia imminente non è ancora stata accettata',

@@ -86,7 +86,7 @@ export default {
   position: {
     exact: {
       title: 'Posizione esatta impostata',
-      message: 'I rapporti indicheranno se l’addetto ha fatto il check-in sul posto.',
+      message: 'I rapporti indicheranno se l’addetto ha registrato l’arrivo sul posto.',
     },
     approximate: {
       title: 'Aggiungi la posizione esatta',
@@ -99,7 +99,7 @@ export default {
     use: 'Usa questa posizione',
     farAway: 'È a {{distance}} da {{town}}',
     farAwayMessage:
-      'Gli addetti vengono guidati a questa posizione e il check-in è misurato da lì. Usala solo se l’immobile è davvero lì.',
+      'Gli addetti vengono guidati a questa posizione e il loro arrivo è misurato da lì. Usala solo se l’immobile è davvero lì.',
     denied:
       'Consenti a Stayswept di usare la tua posizione nelle impostazioni, oppure incolla le coordinate.',
     unavailable: 'Posizione non trovata. Riprova vicino a una finestra, oppure incolla le coordinate.',
@@ -149,7 +149,7 @@ export default {
     backupRemoved: '{{name}} non è più tra i sostituti',
     managersHint: 'Seleziona i responsabili di questo immobile.',
     more: 'Trova altro aiuto',
-    inviteHint: 'Qualcuno di cui hai il numero',
+    inviteHint: 'Con il suo numero di cellulare',
     recruitHint: 'Addetti che lavorano vicino a {{town}}',
   },
   clients: {

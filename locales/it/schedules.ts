@@ -23,10 +23,10 @@ export default {
     filtered: 'Qui nessuna pulizia corrisponde',
     next: 'La prossima è {{day}}.',
     showNext: 'Mostra la prossima pulizia',
-    none: 'Ogni check-out dei tuoi calendari diventa qui una pulizia. Puoi anche aggiungerne una tu.',
+    none: 'Ogni partenza dei tuoi calendari diventa qui una pulizia. Puoi anche aggiungerne una tu.',
   },
   filters: {
-    search: 'Immobile, cliente o città',
+    search: 'Immobile, cliente o località',
     propertyId: 'Immobile',
     client: 'Cliente',
     cleanerId: 'Addetto',
@@ -89,7 +89,7 @@ export default {
     },
     cleanings: {
       title: 'Quando va pulito',
-      hint: 'Dopo ogni check-out di un calendario di prenotazioni, o in giorni fissi.',
+      hint: 'Dopo ogni partenza di un calendario di prenotazioni, o in giorni fissi.',
     },
     cleaner: {
       title: 'Chi pulisce',
@@ -97,7 +97,7 @@ export default {
     },
     invite: 'Invita un addetto',
     position:
-      'Di {{name}} conosciamo solo la città. Con la posizione esatta, i rapporti mostrano che l’addetto era sul posto.',
+      'Di {{name}} conosciamo solo la località. Con la posizione esatta, i rapporti mostrano che l’addetto era sul posto.',
     setPosition: 'Indica la posizione esatta',
   },
   jobs_one: '{{count}} lavoro',
@@ -136,6 +136,6 @@ export default {
       'Hai ancora {{count}} lavori in giorni liberi. Aprili per proporre un’altra data o restituirli.',
   },
   refusals: {
-    dayOffOutOfReach: 'Scegli un giorno tra oggi e i prossimi due anni.',
+    dayOffOutOfReach: 'Scegli un giorno entro due anni da oggi.',
   },
 };

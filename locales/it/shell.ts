@@ -27,7 +27,7 @@ export default {
     addCalendar: 'Aggiungi un calendario',
     connections: 'Software gestionale',
     taskLibrary: 'Libreria di attività',
-    inbox: 'In arrivo',
+    inbox: 'Avvisi',
     notificationSettings: 'Notifiche',
     offerLink: 'Offerte di lavoro',
     report: 'Rapporto',

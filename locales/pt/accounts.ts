@@ -12,9 +12,9 @@ export default {
     wrongCode_other: 'O código não está correto. Veja a última mensagem: restam-lhe {{count}} tentativas.',
     tooManyTries: 'O código não está correto e era a última tentativa. Peça um novo código.',
     codeExpired: 'Esse código já não é válido. Peça um novo.',
-    codeNotSent: 'Não foi possível enviar o código. Tente novamente dentro de um minuto.',
-    tooManyCodes: 'Pode pedir {{limit}} códigos por hora. Tente novamente dentro de {{minutes}} min.',
+    codeNotSent: 'Não foi possível enviar o código. Tente de novo dentro de um minuto.',
+    tooManyCodes: 'Pode pedir {{limit}} códigos por hora. Tente de novo dentro de {{minutes}} min.',
     tooManyCodesFromHere:
-      'Esta rede atingiu o limite de {{limit}} códigos por hora. Tente novamente dentro de {{minutes}} min.',
+      'Esta rede atingiu o limite de {{limit}} códigos por hora. Tente de novo dentro de {{minutes}} min.',
   },
 };

@@ -24,7 +24,7 @@ export default {
   quoted: '«{{words}}»',
   sameDay: 'Mesmo dia',
   strip: {
-    incomplete: 'Fechada como incompleta',
+    incomplete: 'Encerrada como incompleta',
     proposalSent: 'A sua proposta aguarda resposta',
     cleaner: {
       due: 'Responda até {{when}}',
@@ -211,12 +211,12 @@ export default {
     checked_in: '{{name}} registou a chegada',
     check_in_undone: '{{name}} anulou o registo de chegada',
     finished: 'Concluída por {{name}}',
-    closed: 'Fechada como incompleta',
+    closed: 'Encerrada como incompleta',
   },
   refusals: {
     alreadyAccepted: 'Entretanto, este serviço foi aceite.',
     alreadyDecided: 'Esta proposta já foi respondida ou retirada.',
-    archived: 'Esta propriedade está arquivada. Reponha-a primeiro.',
+    archived: 'Esta propriedade está arquivada. Restaure-a primeiro.',
     badYear: 'Verifique o ano dessa data.',
     beforeCheckout: 'Os hóspedes ainda não terão saído. É preciso uma hora mais tarde.',
     cancelled: 'Esta limpeza foi cancelada.',

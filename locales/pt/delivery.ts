@@ -19,11 +19,11 @@ export default {
       'O organizador já tem a sua resposta. A agenda, as listas de tarefas e os códigos de acesso estão na aplicação.',
     endedTitle: 'Já não há nada para responder aqui',
     endedMessage:
-      'As ofertas desta ligação foram respondidas, alteradas ou retiradas. Procure uma mensagem mais recente ou veja os seus serviços na aplicação.',
+      'As ofertas deste link foram respondidas, alteradas ou retiradas. Procure uma mensagem mais recente ou veja os seus serviços na aplicação.',
     openApp: 'Abrir o Stayswept',
   },
   refusals: {
     linkEnded:
-      'Esta ligação já não permite responder a essa oferta. Procure uma mensagem mais recente ou abra a aplicação.',
+      'Este link já não permite responder a essa oferta. Procure uma mensagem mais recente ou abra a aplicação.',
   },
 };

@@ -11,7 +11,7 @@ export default {
   notSyncing: 'Não está a sincronizar',
   keys: {
     where: 'Onde encontrar a sua chave',
-    hint: 'Os dados são guardados encriptados e só servem para ler anúncios e reservas.',
+    hint: 'Os dados são guardados cifrados e só servem para ler anúncios e reservas.',
     submit: 'Ligar',
     replace: 'Substituir a chave',
     replaceHint: 'As associações e as limpezas mantêm-se.',
@@ -80,8 +80,8 @@ export default {
     done: '{{name}} desligado',
   },
   refusals: {
-    notAKey: 'Isto tem carateres que nenhuma chave tem. Copie-a de novo por inteiro.',
-    notAnAccountId: 'O ID da conta só tem algarismos. Aparece junto à chave de API.',
+    notAKey: 'Isto tem caracteres que nenhuma chave tem. Copie-a de novo por inteiro.',
+    notAnAccountId: 'O ID da conta só tem dígitos. Aparece junto à chave de API.',
     noSecret: 'Preencha também este campo.',
     keyRefused: 'O {{name}} não aceita estes dados. Confirme que copiou tudo ou crie uma nova chave.',
     missingScope:

@@ -84,7 +84,7 @@ export default {
     settings: 'Escolher como receber avisos',
   },
   groups: {
-    offers: { title: 'Novos serviços', hint: 'Com ligação para responder' },
+    offers: { title: 'Novos serviços', hint: 'Com um link para responder' },
     changes: { title: 'Mudanças e cancelamentos', hint: 'Quando um serviço seu muda' },
     proposals: { title: 'Datas propostas', hint: 'E o que foi decidido' },
     reminders: { title: 'Lembretes', hint: 'Serviços de amanhã, respostas em falta' },
@@ -124,6 +124,6 @@ export default {
     removeMessage: 'O que recebe por e-mail passará a chegar por SMS.',
   },
   refusals: {
-    smsLimit: 'Esta organização atingiu o limite de {{limit}} SMS por dia. Tente novamente amanhã.',
+    smsLimit: 'Esta organização atingiu o limite de {{limit}} SMS por dia. Tente de novo amanhã.',
   },
 };

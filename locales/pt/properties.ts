@@ -87,7 +87,7 @@ export default {
   position: {
     exact: {
       title: 'Localização exata definida',
-      message: 'Os relatórios mostram se o profissional fez o check-in no local.',
+      message: 'Os relatórios mostram se o profissional registou a chegada no local.',
     },
     approximate: {
       title: 'Indique a localização exata',
@@ -96,13 +96,13 @@ export default {
     },
     useMine: 'Usar a minha localização',
     paste: 'Colar coordenadas',
-    pasteLabel: 'Coordenadas ou ligação de mapa',
+    pasteLabel: 'Coordenadas ou link do mapa',
     pasteHint:
       'Na sua aplicação de mapas, mantenha o dedo sobre o edifício e copie os dois números que aparecem.',
     use: 'Usar esta localização',
     farAway: 'Fica a {{distance}} de {{town}}',
     farAwayMessage:
-      'Os profissionais são encaminhados para esta localização e o check-in é medido a partir dela. Use-a só se a propriedade ficar mesmo lá.',
+      'Os profissionais são encaminhados para esta localização e a chegada é medida a partir dela. Use-a só se a propriedade ficar mesmo lá.',
     denied: 'Permita que o Stayswept use a sua localização nas definições, ou cole as coordenadas.',
     unavailable: 'Não foi possível obter a sua localização. Tente junto a uma janela ou cole as coordenadas.',
   },
@@ -152,7 +152,7 @@ export default {
     backupRemoved: '{{name}} já não está nos substitutos',
     managersHint: 'Assinale os gestores desta propriedade.',
     more: 'Encontrar mais ajuda',
-    inviteHint: 'Alguém de quem tem o número',
+    inviteHint: 'Com o número de telemóvel',
     recruitHint: 'Profissionais que trabalham perto de {{town}}',
   },
   clients: {
@@ -167,6 +167,6 @@ export default {
     badTimeZone: 'Escolha um fuso horário da lista.',
     badCoordinates: 'Escreva a latitude e depois a longitude, como 38.7077, -9.1435.',
     linkWithoutPosition:
-      'Esta ligação não contém coordenadas. Abra-a, mantenha o dedo sobre o edifício e copie os dois números.',
+      'Este link não contém coordenadas. Abra-o, mantenha o dedo sobre o edifício e copie os dois números.',
   },
 };

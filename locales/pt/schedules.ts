@@ -97,8 +97,8 @@ export default {
     },
     invite: 'Convidar um profissional',
     position:
-      'Só conhecemos a localidade de {{name}}. Com a posição exata, os relatórios mostram que o profissional esteve no local.',
-    setPosition: 'Indicar a posição exata',
+      'Só conhecemos a localidade de {{name}}. Com a localização exata, os relatórios mostram que o profissional esteve no local.',
+    setPosition: 'Indicar a localização exata',
   },
   jobs_one: '{{count}} serviço',
   jobs_other: '{{count}} serviços',

@@ -38,16 +38,16 @@ export default {
     cleanerProfile: 'Perfil profissional',
   },
   errors: {
-    unreachable: 'Não foi possível ligar ao Stayswept. Verifique a ligação e tente novamente.',
+    unreachable: 'Não foi possível contactar o Stayswept. Verifique a ligação e tente de novo.',
   },
   crash: {
     title: 'Este ecrã não abriu',
-    body: 'O trabalho guardado está seguro. Verifique a ligação e tente novamente.',
-    retry: 'Tentar novamente',
+    body: 'O trabalho guardado está seguro. Verifique a ligação e tente de novo.',
+    retry: 'Tentar de novo',
   },
   notFound: {
     title: 'Página não encontrada',
-    body: 'A ligação pode estar incompleta ou desatualizada.',
+    body: 'O link pode estar incompleto ou desatualizado.',
     home: 'Ir para o início',
   },
   signIn: {
@@ -59,7 +59,7 @@ export default {
     steps: {
       checkout: 'Os hóspedes saem',
       accepted: 'Um profissional aceita',
-      ready: 'Pronto, com fotografias',
+      ready: 'Pronto, com fotos',
     },
   },
   code: {

@@ -17,7 +17,7 @@ export default {
     owner:
       'Um proprietário vê e altera tudo, incluindo códigos de acesso e faturação, e pode remover outros proprietários.',
     manager:
-      'Um gestor trata das limpezas, dos profissionais e dos consumíveis das propriedades que escolher. Não vê a faturação nem as ligações dos calendários, e só vê o código de acesso dos seus próprios serviços.',
+      'Um gestor trata das limpezas, dos profissionais e dos consumíveis das propriedades que escolher. Não vê a faturação nem os links dos calendários, e só vê o código de acesso dos seus próprios serviços.',
     cleaner: 'Um profissional vê apenas os seus serviços, e o código de acesso no próprio dia.',
   },
   make: {
@@ -46,7 +46,7 @@ export default {
       title: 'Convidar um gestor',
       instead: 'Convidar antes um gestor',
     },
-    explanation: 'Enviamos-lhe uma ligação por SMS. Os serviços que lhe atribuir ficam à espera até aderir.',
+    explanation: 'Enviamos-lhe um link por SMS. Os serviços que lhe atribuir ficam à espera até aderir.',
     phone: 'Número de telemóvel',
     name: 'Nome (opcional)',
     fromFirm: 'Escolher de {{name}}',
@@ -54,7 +54,7 @@ export default {
     send: 'Enviar convite',
     question: 'Convidar o {{phone}}?',
     warning:
-      'Confirme cada algarismo. Quem tiver este número pode entrar na sua equipa e ver os códigos de acesso dos seus serviços.',
+      'Confirme cada dígito. Quem tiver este número pode entrar na sua equipa e ver os códigos de acesso dos seus serviços.',
     confirm: 'Sim, convidar',
     correct: 'Alterar o número',
     sent: 'Convite enviado para o {{phone}}',

@@ -55,7 +55,7 @@ test('the first screen speaks the phone’s language, and the code comes in the 
   const page = await open(null, '/', { locale: 'de-AT' });
   await page.getByRole('button', { name: 'Deutsch', exact: true }).click();
   await page.getByRole('radio', { name: 'Français' }).click();
-  await page.getByRole('textbox', { name: 'Numéro de mobile' }).fill('0664 1234567');
+  await page.getByRole('textbox', { name: 'Numéro de portable' }).fill('0664 1234567');
   await page.getByRole('button', { name: 'Recevoir un code' }).click();
   await expect(page.getByText('Saisissez votre code')).toBeVisible();
   expect(backend.sms).toMatchObject([{ to: '+436641234567', text: expect.stringContaining('votre code') }]);

@@ -15,7 +15,7 @@ test('acceptance 8: soap that the next two cleanings would use up shows on the S
   const page = await open(owner, `/properties/${property.id}/supplies`);
   await page.getByRole('button', { name: 'Edit Soap' }).tap();
   await page.getByLabel('In stock').fill('3');
-  await page.getByLabel('Amount a guest').fill('1');
+  await page.getByLabel('Amount per guest').fill('1');
   await page.getByLabel('Warn below').fill('1');
   await page.getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByText('3 pieces · Runs out in 2 cleanings')).toBeVisible();
@@ -25,5 +25,5 @@ test('acceptance 8: soap that the next two cleanings would use up shows on the S
   await page.getByText('3 pieces').tap();
   await page.getByLabel('How much did you buy?').fill('2,5');
   await page.getByRole('button', { name: 'Save' }).tap();
-  await expect(page.getByText('5.5 pieces · 1 a guest')).toBeVisible();
+  await expect(page.getByText('5.5 pieces · 1 per guest')).toBeVisible();
 });
