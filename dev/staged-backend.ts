@@ -2,6 +2,7 @@ import { Logger, runOnce } from 'graphile-worker';
 
 import { type Backend, buildBackend } from '@/backend/src/backend';
 import { capabilities } from '@/backend/src/capabilities';
+import { rateCounters } from '@/backend/src/database/schema/platform';
 import type { Mail, Services, Sms } from '@/backend/src/platform/services';
 import { readSettings } from '@/backend/src/platform/settings';
 import { runSweeps, tasksOf } from '@/backend/src/platform/workers';
@@ -82,7 +83,11 @@ export async function startStagedBackend(
     vendors,
     work: backend.work,
     call: callerAt(url),
-    signIn: (profile) => signInAt(url, profile, (phone) => sms.findLast(({ to }) => to === phone)?.text),
+    async signIn(profile) {
+      // Everybody here signs in from one address, more often than its hourly limit allows.
+      await ctx.db.delete(rateCounters);
+      return signInAt(url, profile, (phone) => sms.findLast(({ to }) => to === phone)?.text);
+    },
     runJobs: () => runOnce(queue),
     async sweep() {
       await runSweeps(ctx, capabilities);

@@ -1,4 +1,3 @@
-import { rateCounters } from '@/backend/src/database/schema/platform';
 import type { Profile } from '@/dev/api-client';
 import { startScratchBackend } from '@/dev/scratch-backend';
 import type { StageOptions } from '@/dev/staged-backend';
@@ -16,11 +15,8 @@ export async function startBackend(options: StageOptions = {}) {
   return {
     ...backend,
     /** Signs in, by default as a new organiser. Pass `name: undefined` for somebody who has not given one yet. */
-    async signIn(profile: Partial<Profile> = {}) {
-      // Everybody in a test signs in from one address, more often than its hourly limit allows.
-      await backend.ctx.db.delete(rateCounters);
-      return backend.signIn({ phone: newPhone(), name: 'Olivia Hart', role: 'organiser', ...profile });
-    },
+    signIn: (profile: Partial<Profile> = {}) =>
+      backend.signIn({ phone: newPhone(), name: 'Olivia Hart', role: 'organiser', ...profile }),
     /** The texts sent to a number, sign-in codes aside. */
     textsTo: (phone: string) =>
       backend.sms.filter(({ to, text }) => to === phone && !/^\d{6} /.test(text)).map(({ text }) => text),

@@ -42,6 +42,11 @@ describe.each(['UTC', 'Pacific/Kiritimati', 'America/Santiago'])('with the proce
   );
 });
 
+test('one run takes more folders than an address may have sign-in codes in an hour', async () => {
+  const { stdout } = await replay(Array(31).fill('outlook-windows-zone-name'));
+  expect(stdout.trimEnd().split('\n')).toHaveLength(31);
+}, 180_000);
+
 test('a folder that is no case gets one sentence, and nothing is played', async () => {
   await expect(replay(['airbnb-back-to-back', 'nowhere'])).rejects.toMatchObject({
     stdout: '',
