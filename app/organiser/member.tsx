@@ -79,7 +79,7 @@ function About({ member }: { member: MemberDetail }): ReactElement {
           <Text variant="title">{label}</Text>
           {member.completedCount > 0 && (
             <Text variant="small" tone="muted">
-              {t('teams.member.cleanings', { count: member.completedCount })}
+              {t('schedules.cleanings', { count: member.completedCount })}
             </Text>
           )}
         </Stack>

@@ -26,14 +26,14 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement {
       <InfoRow
         icon="home-outline"
         caption={t('billing.inUse')}
-        value={t('billing.properties', { count: properties })}
+        value={t('properties.count', { count: properties })}
       />
       {price !== null && (
         <>
           <InfoRow
             icon="gift-outline"
             caption={t('billing.included')}
-            value={t('billing.properties', { count: freeProperties })}
+            value={t('properties.count', { count: freeProperties })}
           />
           <InfoRow
             icon="pricetag-outline"

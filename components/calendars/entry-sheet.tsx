@@ -106,7 +106,7 @@ export function EntrySheet({ entry, isOver, onOpenCleaning, ...sheet }: EntryShe
               control={control}
               name="guests"
               icon="people-outline"
-              label={t('calendars.entry.guests')}
+              label={t('cleanings.guests')}
               hint={entry.guestsEstimated && !dirtyFields.guests ? t('calendars.entry.estimated') : undefined}
               min={1}
               max={MAX_ENTRY_GUESTS}

@@ -64,12 +64,12 @@ export function MonthCard({ propertyId, calendars, today }: MonthCardProps): Rea
         {query.isLoading && <Spinner />}
         <IconButton
           icon="chevron-back"
-          label={t('calendars.month.previous')}
+          label={t('schedules.previousMonth')}
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
         <IconButton
           icon="chevron-forward"
-          label={t('calendars.month.next')}
+          label={t('schedules.nextMonth')}
           onPress={() => setMonth(shiftMonth(month, 1))}
         />
       </Row>

@@ -39,7 +39,7 @@ export function CandidateRow({ candidate, timeZone, chosen, onChoose }: Candidat
   return (
     <CheckRow
       kind="radio"
-      label={candidate.isReader ? t('cleanings.assign.you', { name }) : name}
+      label={candidate.isReader ? t('teams.you', { name }) : name}
       hint={dotted(
         place && t(`cleanings.assign.${place}`),
         status === 'invited' && t('cleanings.notJoined'),

@@ -79,7 +79,7 @@ export function ChangeCleanerSheet(props: ChangeCleanerSheetProps): ReactElement
   return (
     <Sheet
       title={t(only?.cleaner ? 'cleanings.changeCleaner' : 'cleanings.chooseCleaner')}
-      subtitle={only?.property.name ?? t('cleanings.assign.cleanings', { count: cleanings.length })}
+      subtitle={only?.property.name ?? t('schedules.cleanings', { count: cleanings.length })}
       onClose={onClose}
       header={(query.data?.length ?? 0) >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
       footer={
@@ -115,7 +115,7 @@ export function ChangeCleanerSheet(props: ChangeCleanerSheetProps): ReactElement
               ))}
             <ListRow
               icon="person-add-outline"
-              title={t('cleanings.assign.invite')}
+              title={t('teams.invite.cleaner.title')}
               onPress={leaveFor(() =>
                 navigation.navigate('Invite', only && { propertyId: only.property.id }),
               )}

@@ -25,8 +25,8 @@ export function ChecklistPreview({ offer }: { offer: JobOffer }): ReactElement |
   if (tasks.length === 0) return null;
   const photos = tasks.filter(({ photoRequired }) => photoRequired).length;
   const amount = dotted(
-    t('cleanings.offer.tasks', { count: tasks.length }),
-    photos > 0 && t('cleanings.offer.photos', { count: photos }),
+    t('checklists.taskCount', { count: tasks.length }),
+    photos > 0 && t('checklists.photoCount', { count: photos }),
   );
   return (
     <>
@@ -53,7 +53,7 @@ export function ChecklistPreview({ offer }: { offer: JobOffer }): ReactElement |
               <Text tone="secondary" grow>
                 {taskTitle(t, title)}
               </Text>
-              {photoRequired && <Icon name="camera-outline" label={t('cleanings.tasks.photoRequired')} />}
+              {photoRequired && <Icon name="camera-outline" label={t('checklists.task.photoRequired')} />}
             </Row>
           )}
         />

@@ -31,7 +31,7 @@ export function CleanerSection({ cleaning, change }: CleanerSectionProps): React
   const standing =
     cleaner.status === 'invited'
       ? t('cleanings.notJoined')
-      : count > 0 && t('cleanings.assign.cleanings', { count });
+      : count > 0 && t('schedules.cleanings', { count });
 
   // A tablet has no phone app, so there the number is shown instead.
   const call = (phone: string): Promise<void> =>
@@ -62,7 +62,7 @@ export function CleanerSection({ cleaning, change }: CleanerSectionProps): React
             compact
             variant="outline"
             icon="call-outline"
-            label={t('cleanings.detail.call')}
+            label={t('teams.member.call')}
             onPress={() => call(cleanerPhone)}
           />
           {cleaner.status === 'active' && <MessageButton membershipId={cleaner.id} />}

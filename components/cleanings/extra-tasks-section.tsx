@@ -52,7 +52,7 @@ export function ExtraTasksSection({ cleaning }: { cleaning: CleaningDetail }): R
               key={task.id}
               icon={task.photoRequired ? 'camera-outline' : 'checkbox-outline'}
               title={task.title}
-              subtitle={task.photoRequired ? t('cleanings.tasks.photoRequired') : null}
+              subtitle={task.photoRequired ? t('checklists.task.photoRequired') : null}
               action={
                 <IconButton
                   icon="trash-outline"
@@ -91,14 +91,14 @@ function ExtraTaskSheet({ cleaningId, onClose }: { cleaningId: string; onClose: 
         control={control}
         name="title"
         icon="checkbox-outline"
-        label={t('cleanings.tasks.task')}
+        label={t('checklists.task.title')}
         autoFocus
       />
       <SwitchField
         control={control}
         name="photoRequired"
         icon="camera-outline"
-        label={t('cleanings.tasks.photoRequired')}
+        label={t('checklists.task.photoRequired')}
       />
     </FormSheet>
   );

@@ -15,7 +15,7 @@ export function DueTasks({ tasks }: { tasks: readonly JobTask[] }): ReactElement
   const { t } = useTranslation();
   const count = (
     <Text variant="small" tone="muted">
-      {t('cleanings.offer.tasks', { count: tasks.length })}
+      {t('checklists.taskCount', { count: tasks.length })}
     </Text>
   );
   return (

@@ -76,7 +76,7 @@ export function ImportSheet({ connection, listings, onImported, onClose }: Impor
           label={t('management.import.cleaner')}
           hint={t('management.import.cleanerHint')}
           options={[
-            { value: null, label: t('management.import.later') },
+            { value: null, label: t('series.form.later') },
             ...cleanersFirst(members).map((member) => ({ value: member.id, label: labelOf(member) })),
           ]}
         />

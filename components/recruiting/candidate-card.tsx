@@ -35,7 +35,7 @@ export function CandidateCard({ cleaner, onOpenChat, footer }: CandidateCardProp
           <Text variant="small" tone="secondary">
             {dotted(
               t('recruiting.search.away', { distance: kilometres(cleaner.distanceKm) }),
-              t('cleanings.assign.cleanings', { count: cleaner.completedCount }),
+              t('schedules.cleanings', { count: cleaner.completedCount }),
             )}
           </Text>
         </Stack>

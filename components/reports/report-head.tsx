@@ -9,10 +9,10 @@ import { Card } from '../card';
 import { dotted, nameOf } from '../cleanings/words';
 import { Fact } from '../fact';
 import { InfoRow } from '../info-row';
+import { JobFigures } from '../job-runs/job-figures';
 import { Stack } from '../layout';
 import { Section } from '../section';
 import { Text } from '../text';
-import { ReportFigures } from './report-figures';
 import { VisitRows } from './visit-rows';
 
 /** Where, when, by whom and after which stay. */
@@ -32,9 +32,9 @@ export function ReportHead({ report }: { report: Report }): ReactElement {
         {zone ? <Fact icon="globe-outline" tone="muted" label={zone} /> : null}
       </Stack>
       <Card>
-        <ReportFigures job={report} total={report.tasks.length} />
+        <JobFigures job={report} total={report.tasks.length} />
       </Card>
-      <InfoRow icon="person-outline" caption={t('reports.cleaner')} value={nameOf(t, report.cleaner)} />
+      <InfoRow icon="person-outline" caption={t('teams.roles.cleaner')} value={nameOf(t, report.cleaner)} />
       <VisitRows report={report} />
       {stay && <InfoRow icon="calendar-outline" {...stay} />}
       {reservationCode ? (

@@ -29,7 +29,7 @@ export function useSetUpActions({
     onPress: () => navigation.navigate('NewCleaning', { propertyId, recurring: true }),
   };
   const invite = {
-    label: t('schedules.setUp.invite'),
+    label: t('teams.invite.cleaner.title'),
     onPress: () => navigation.navigate('Invite', { propertyId }),
   };
   const choose = {

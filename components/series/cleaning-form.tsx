@@ -40,7 +40,7 @@ function useCleanerOptions({
   const members = useMembers({ params: { organisationId } }).data?.members ?? [];
   return [
     ...members.filter(({ id }) => id !== membershipId).map(({ id, name }) => ({ value: id, label: name })),
-    { value: membershipId, label: t('series.form.myself') },
+    { value: membershipId, label: t('cleanings.myself') },
     { value: null, label: t('series.form.later') },
   ];
 }
@@ -98,20 +98,20 @@ export function CleaningForm({
       <DateField
         control={control}
         name="day"
-        label={t(once ? 'series.form.date' : 'series.form.from')}
+        label={t(once ? 'cleanings.date' : 'series.form.from')}
         min={today}
       />
       {!once && <RecurrenceFields form={form} today={today} />}
       <TimeField
         control={control}
         name="time"
-        label={t('series.form.time')}
+        label={t('cleanings.time')}
         hint={format.foreignZone(property.timeZone, now)}
       />
       <StepperField
         control={control}
         name="durationMin"
-        label={t('series.form.duration')}
+        label={t('cleanings.detail.duration')}
         min={DURATION_STEP}
         max={MAX_DURATION}
         step={DURATION_STEP}
@@ -121,7 +121,7 @@ export function CleaningForm({
         control={control}
         name="cleanerId"
         icon="person-outline"
-        label={t('series.form.cleaner')}
+        label={t('teams.roles.cleaner')}
         hint={isOneOffer ? t('series.form.offeredOnce') : undefined}
         options={cleaners}
       />

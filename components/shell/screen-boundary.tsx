@@ -20,7 +20,7 @@ function Failure({ onRetry }: { onRetry: () => void }): ReactElement {
         picture="error"
         title={t('shell.crash.title')}
         message={t('shell.crash.body')}
-        action={{ label: t('shell.crash.retry'), icon: 'refresh', onPress: onRetry }}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       />
     </Screen>
   );

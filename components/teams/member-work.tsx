@@ -68,7 +68,7 @@ export function WorkByMonth({ member: { months } }: { member: MemberDetail }): R
           <ListRow
             key={month}
             title={format.capitalise(format.monthYear(month))}
-            subtitle={t('teams.member.cleanings', { count: cleanings })}
+            subtitle={t('schedules.cleanings', { count: cleanings })}
             trailing={<Text variant="strong">{format.duration(minutes)}</Text>}
           />
         ))}

@@ -2,8 +2,6 @@ export default {
   plan: 'Ihr Tarif',
   free: 'Kostenlos',
   monthly: '{{amount}} pro Monat',
-  properties_one: '{{count}} Objekt',
-  properties_other: '{{count}} Objekte',
   inUse: 'In Verwendung',
   included: 'Kostenfrei',
   further: 'Jedes weitere Objekt',

@@ -18,8 +18,6 @@ export default {
     cancelled_other: '{{count}}\u00A0Reinigungen abgesagt',
   },
   month: {
-    previous: 'Voriger Monat',
-    next: 'Nächster Monat',
     blocked: 'Gesperrt',
     cleaning: 'Reinigung',
     cleaningAt: 'Reinigung um {{time}}',
@@ -89,7 +87,6 @@ export default {
     until: 'Bis',
     code: 'Buchung {{code}}',
     needsCleaning: 'Reinigung nötig',
-    guests: 'Gäste',
     estimated: 'Geschätzt',
     pet: 'Mit Haustier',
     baby: 'Mit Baby',

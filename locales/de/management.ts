@@ -66,7 +66,6 @@ export default {
     linksHint: 'Abreisen, die schon eine Reinigung haben, erhalten keine zweite.',
     cleaner: 'Feste Reinigungskraft für neue Objekte',
     cleanerHint: 'Sie erhält eine einzige Nachricht für alle neuen Aufträge.',
-    later: 'Später wählen',
     submit: 'Importieren',
     done_one: '{{count}} Inserat importiert',
     done_other: '{{count}} Inserate importiert',

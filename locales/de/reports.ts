@@ -11,7 +11,6 @@ export default {
   closed: 'Vom Organisator geschlossen',
   arrived: 'Check-in der Reinigungskraft',
   finished: 'Beendet',
-  cleaner: 'Reinigungskraft',
   checkout: 'Abreise der Gäste',
   reservation: 'Buchungscode',
   place: {
@@ -35,7 +34,6 @@ export default {
   notDone: 'Nicht erledigte Aufgaben',
   pdf: {
     title: 'Reinigungsbericht',
-    zone: 'Zeitzone',
     condition: 'Zustand bei Ankunft',
     scale: 'Von der Reinigungskraft bewertet, von 1 (sehr schmutzig) bis 5 (tadellos).',
     photo: 'Foto {{number}}',

@@ -95,7 +95,6 @@ export default {
       title: 'Wer reinigt',
       hint: 'Ihre Reinigungskraft erhält jedes Angebot und antwortet mit einem Fingertipp.',
     },
-    invite: 'Reinigungskraft einladen',
     position:
       'Von {{name}} kennen wir nur den Ort. Mit der genauen Position belegen Berichte, dass die Reinigungskraft vor Ort war.',
     setPosition: 'Genaue Position festlegen',

@@ -43,7 +43,6 @@ export default {
   crash: {
     title: 'Diese Seite ließ sich nicht öffnen',
     body: 'Ihre gespeicherte Arbeit ist sicher. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
-    retry: 'Erneut versuchen',
   },
   notFound: {
     title: 'Seite nicht gefunden',

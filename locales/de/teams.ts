@@ -90,8 +90,6 @@ export default {
     restOnSchedule: 'Die späteren stehen im Plan.',
     months: 'Reinigungen und Stunden',
     nothingDone: 'Erledigte Aufträge werden hier monatlich zusammengezählt.',
-    cleanings_one: '{{count}} Reinigung',
-    cleanings_other: '{{count}} Reinigungen',
   },
   organisations: {
     title: 'Meine Organisationen',

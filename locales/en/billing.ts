@@ -2,8 +2,6 @@ export default {
   plan: 'Your plan',
   free: 'Free',
   monthly: '{{amount}} a month',
-  properties_one: '{{count}} property',
-  properties_other: '{{count}} properties',
   inUse: 'In use',
   included: 'Free of charge',
   further: 'Each further property',

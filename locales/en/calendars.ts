@@ -17,8 +17,6 @@ export default {
     cancelled_other: '{{count}}\u00A0cleanings cancelled',
   },
   month: {
-    previous: 'Previous month',
-    next: 'Next month',
     blocked: 'Blocked',
     cleaning: 'Cleaning',
     cleaningAt: 'Cleaning at {{time}}',
@@ -84,7 +82,6 @@ export default {
     until: 'Until',
     code: 'Reservation {{code}}',
     needsCleaning: 'Needs a cleaning',
-    guests: 'Guests',
     estimated: 'Estimated',
     pet: 'With a pet',
     baby: 'With a baby',

@@ -65,7 +65,6 @@ export default {
     linksHint: 'Checkouts that already have a cleaning don’t get a second.',
     cleaner: 'Default cleaner for new properties',
     cleanerHint: 'They get one message for all the new jobs.',
-    later: 'Choose later',
     submit: 'Import',
     done_one: '{{count}} listing imported',
     done_other: '{{count}} listings imported',

@@ -10,7 +10,6 @@ export default {
   closed: 'Closed by the organiser',
   arrived: 'Cleaner’s check-in',
   finished: 'Finished',
-  cleaner: 'Cleaner',
   checkout: 'Checkout',
   reservation: 'Reservation code',
   place: {
@@ -33,7 +32,6 @@ export default {
   notDone: 'Tasks not done',
   pdf: {
     title: 'Cleaning report',
-    zone: 'Time zone',
     condition: 'Condition as found',
     scale: 'Scored by the cleaner, from 1 (very dirty) to 5 (spotless).',
     photo: 'Photo {{number}}',

@@ -95,7 +95,6 @@ export default {
       title: 'Who cleans it',
       hint: 'Your cleaner is offered each cleaning, and answers in a tap.',
     },
-    invite: 'Invite a cleaner',
     position:
       'We know only the town of {{name}}. With its exact position, reports can show that the cleaner was on site.',
     setPosition: 'Set the exact position',

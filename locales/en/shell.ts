@@ -43,7 +43,6 @@ export default {
   crash: {
     title: 'This screen didn’t open',
     body: 'Your saved work is safe. Check your connection and try again.',
-    retry: 'Try again',
   },
   notFound: {
     title: 'Page not found',

@@ -88,8 +88,6 @@ export default {
     restOnSchedule: 'The later ones are on the Schedule.',
     months: 'Cleanings and hours',
     nothingDone: 'Finished jobs are added up here, month by month.',
-    cleanings_one: '{{count}} cleaning',
-    cleanings_other: '{{count}} cleanings',
   },
   organisations: {
     title: 'My organisations',

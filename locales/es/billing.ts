@@ -2,8 +2,6 @@ export default {
   plan: 'Tu plan',
   free: 'Gratis',
   monthly: '{{amount}} al mes',
-  properties_one: '{{count}} propiedad',
-  properties_other: '{{count}} propiedades',
   inUse: 'En uso',
   included: 'Sin coste',
   further: 'Cada propiedad adicional',

@@ -18,8 +18,6 @@ export default {
     cancelled_other: '{{count}}\u00A0limpiezas canceladas',
   },
   month: {
-    previous: 'Mes anterior',
-    next: 'Mes siguiente',
     blocked: 'Bloqueado',
     cleaning: 'Limpieza',
     cleaningAt: 'Limpieza a las {{time}}',
@@ -87,7 +85,6 @@ export default {
     until: 'Hasta',
     code: 'Reserva {{code}}',
     needsCleaning: 'Necesita limpieza',
-    guests: 'Huéspedes',
     estimated: 'Estimación',
     pet: 'Con mascota',
     baby: 'Con bebé',

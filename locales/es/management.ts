@@ -66,7 +66,6 @@ export default {
     linksHint: 'Las salidas que ya tienen limpieza no reciben otra.',
     cleaner: 'Profesional habitual de las nuevas propiedades',
     cleanerHint: 'Recibe un solo mensaje con todos los trabajos nuevos.',
-    later: 'Elegir más tarde',
     submit: 'Importar',
     done_one: '{{count}} anuncio importado',
     done_other: '{{count}} anuncios importados',

@@ -11,7 +11,6 @@ export default {
   closed: 'Cerrada por el organizador',
   arrived: 'Llegada del profesional',
   finished: 'Fin',
-  cleaner: 'Profesional de limpieza',
   checkout: 'Salida de los huéspedes',
   reservation: 'Código de reserva',
   place: {
@@ -35,7 +34,6 @@ export default {
   notDone: 'Tareas sin hacer',
   pdf: {
     title: 'Informe de limpieza',
-    zone: 'Zona horaria',
     condition: 'Estado al llegar',
     scale: 'Valorado por el profesional, de 1 (muy sucio) a 5 (impecable).',
     photo: 'Foto {{number}}',

@@ -95,7 +95,6 @@ export default {
       title: 'Quién limpia',
       hint: 'Tu profesional recibe cada oferta y responde con un toque.',
     },
-    invite: 'Invitar a un profesional',
     position:
       'Solo conocemos la localidad de {{name}}. Con su ubicación exacta, los informes muestran que el profesional estuvo allí.',
     setPosition: 'Indicar la ubicación exacta',

@@ -43,7 +43,6 @@ export default {
   crash: {
     title: 'Esta pantalla no se ha abierto',
     body: 'Tu trabajo guardado está a salvo. Comprueba tu conexión y vuelve a intentarlo.',
-    retry: 'Reintentar',
   },
   notFound: {
     title: 'Página no encontrada',

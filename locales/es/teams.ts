@@ -88,8 +88,6 @@ export default {
     restOnSchedule: 'Los siguientes están en la agenda.',
     months: 'Limpiezas y horas',
     nothingDone: 'Los trabajos terminados se suman aquí, mes a mes.',
-    cleanings_one: '{{count}} limpieza',
-    cleanings_other: '{{count}} limpiezas',
   },
   organisations: {
     title: 'Mis organizaciones',

@@ -2,8 +2,6 @@ export default {
   plan: 'Votre formule',
   free: 'Gratuit',
   monthly: '{{amount}} par mois',
-  properties_one: '{{count}} logement',
-  properties_other: '{{count}} logements',
   inUse: 'En service',
   included: 'Sans frais',
   further: 'Chaque logement supplémentaire',

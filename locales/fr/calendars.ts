@@ -18,8 +18,6 @@ export default {
     cancelled_other: '{{count}}\u00A0ménages annulés',
   },
   month: {
-    previous: 'Mois précédent',
-    next: 'Mois suivant',
     blocked: 'Bloqué',
     cleaning: 'Ménage',
     cleaningAt: 'Ménage à {{time}}',
@@ -87,7 +85,6 @@ export default {
     until: 'Au',
     code: 'Réservation {{code}}',
     needsCleaning: 'Ménage nécessaire',
-    guests: 'Voyageurs',
     estimated: 'Estimation',
     pet: 'Avec un animal',
     baby: 'Avec un bébé',

@@ -66,7 +66,6 @@ export default {
     linksHint: 'Les départs qui ont déjà un ménage n’en reçoivent pas un second.',
     cleaner: 'Agent habituel des nouveaux logements',
     cleanerHint: 'Cette personne reçoit un seul message pour toutes les nouvelles missions.',
-    later: 'Choisir plus tard',
     submit: 'Importer',
     done_one: '{{count}} annonce importée',
     done_other: '{{count}} annonces importées',

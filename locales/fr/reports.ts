@@ -11,7 +11,6 @@ export default {
   closed: 'Clôturé par l’organisateur',
   arrived: 'Arrivée de l’agent',
   finished: 'Fin',
-  cleaner: 'Agent d’entretien',
   checkout: 'Départ des voyageurs',
   reservation: 'Code de réservation',
   place: {
@@ -35,7 +34,6 @@ export default {
   notDone: 'Tâches non faites',
   pdf: {
     title: 'Rapport de ménage',
-    zone: 'Fuseau horaire',
     condition: 'État à l’arrivée',
     scale: 'Noté par l’agent, de 1 (très sale) à 5 (impeccable).',
     photo: 'Photo {{number}}',

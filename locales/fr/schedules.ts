@@ -95,7 +95,6 @@ export default {
       title: 'Qui fait le ménage',
       hint: 'Votre agent reçoit chaque offre et répond d’un geste.',
     },
-    invite: 'Inviter un agent',
     position:
       'Nous ne connaissons que la ville de {{name}}. Avec sa position exacte, les rapports attestent la présence de l’agent.',
     setPosition: 'Indiquer la position exacte',

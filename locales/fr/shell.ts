@@ -43,7 +43,6 @@ export default {
   crash: {
     title: 'Cet écran ne s’est pas ouvert',
     body: 'Votre travail enregistré est intact. Vérifiez votre connexion et réessayez.',
-    retry: 'Réessayer',
   },
   notFound: {
     title: 'Page introuvable',

@@ -89,8 +89,6 @@ export default {
     restOnSchedule: 'Les suivantes sont dans le planning.',
     months: 'Ménages et heures',
     nothingDone: 'Les missions terminées sont totalisées ici, mois par mois.',
-    cleanings_one: '{{count}} ménage',
-    cleanings_other: '{{count}} ménages',
   },
   organisations: {
     title: 'Mes organisations',

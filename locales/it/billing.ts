@@ -2,8 +2,6 @@ export default {
   plan: 'Il tuo piano',
   free: 'Gratuito',
   monthly: '{{amount}} al mese',
-  properties_one: '{{count}} immobile',
-  properties_other: '{{count}} immobili',
   inUse: 'In uso',
   included: 'Senza costi',
   further: 'Ogni immobile in più',

@@ -18,8 +18,6 @@ export default {
     cancelled_other: '{{count}}\u00A0pulizie annullate',
   },
   month: {
-    previous: 'Mese precedente',
-    next: 'Mese successivo',
     blocked: 'Bloccato',
     cleaning: 'Pulizia',
     cleaningAt: 'Pulizia alle {{time}}',
@@ -86,7 +84,6 @@ export default {
     until: 'Al',
     code: 'Prenotazione {{code}}',
     needsCleaning: 'Serve una pulizia',
-    guests: 'Ospiti',
     estimated: 'Stima',
     pet: 'Con un animale',
     baby: 'Con un neonato',

@@ -67,7 +67,6 @@ export default {
     linksHint: 'Le partenze che hanno già una pulizia non ne ricevono una seconda.',
     cleaner: 'Addetto abituale dei nuovi immobili',
     cleanerHint: 'Riceve un solo messaggio per tutti i nuovi lavori.',
-    later: 'Scegli più tardi',
     submit: 'Importa',
     done_one: '{{count}} annuncio importato',
     done_other: '{{count}} annunci importati',

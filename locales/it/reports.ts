@@ -11,7 +11,6 @@ export default {
   closed: 'Chiusa dall’organizzatore',
   arrived: 'Arrivo dell’addetto',
   finished: 'Fine',
-  cleaner: 'Addetto',
   checkout: 'Partenza degli ospiti',
   reservation: 'Codice di prenotazione',
   place: {
@@ -35,7 +34,6 @@ export default {
   notDone: 'Attività non svolte',
   pdf: {
     title: 'Rapporto di pulizia',
-    zone: 'Fuso orario',
     condition: 'Condizioni all’arrivo',
     scale: 'Voto dell’addetto, da 1 (molto sporco) a 5 (impeccabile).',
     photo: 'Foto {{number}}',

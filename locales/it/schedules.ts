@@ -95,7 +95,6 @@ export default {
       title: 'Chi pulisce',
       hint: 'Il tuo addetto riceve ogni offerta e risponde con un tocco.',
     },
-    invite: 'Invita un addetto',
     position:
       'Di {{name}} conosciamo solo la località. Con la posizione esatta, i rapporti mostrano che l’addetto era sul posto.',
     setPosition: 'Indica la posizione esatta',

@@ -43,7 +43,6 @@ export default {
   crash: {
     title: 'Questa schermata non si è aperta',
     body: 'Il lavoro salvato è al sicuro. Controlla la connessione e riprova.',
-    retry: 'Riprova',
   },
   notFound: {
     title: 'Pagina non trovata',

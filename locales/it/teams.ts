@@ -89,8 +89,6 @@ export default {
     restOnSchedule: 'I successivi sono in agenda.',
     months: 'Pulizie e ore',
     nothingDone: 'I lavori conclusi vengono sommati qui, mese per mese.',
-    cleanings_one: '{{count}} pulizia',
-    cleanings_other: '{{count}} pulizie',
   },
   organisations: {
     title: 'Le mie organizzazioni',

@@ -2,8 +2,6 @@ export default {
   plan: 'O seu plano',
   free: 'Gratuito',
   monthly: '{{amount}} por mês',
-  properties_one: '{{count}} propriedade',
-  properties_other: '{{count}} propriedades',
   inUse: 'Em uso',
   included: 'Sem custos',
   further: 'Cada propriedade adicional',

@@ -18,8 +18,6 @@ export default {
     cancelled_other: '{{count}}\u00A0limpezas canceladas',
   },
   month: {
-    previous: 'Mês anterior',
-    next: 'Mês seguinte',
     blocked: 'Bloqueado',
     cleaning: 'Limpeza',
     cleaningAt: 'Limpeza às {{time}}',
@@ -87,7 +85,6 @@ export default {
     until: 'Até',
     code: 'Reserva {{code}}',
     needsCleaning: 'Precisa de limpeza',
-    guests: 'Hóspedes',
     estimated: 'Estimativa',
     pet: 'Com animal',
     baby: 'Com bebé',

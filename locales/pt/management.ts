@@ -66,7 +66,6 @@ export default {
     linksHint: 'As saídas que já têm limpeza não recebem outra.',
     cleaner: 'Profissional habitual das novas propriedades',
     cleanerHint: 'Recebe uma só mensagem com todos os novos serviços.',
-    later: 'Escolher mais tarde',
     submit: 'Importar',
     done_one: '{{count}} anúncio importado',
     done_other: '{{count}} anúncios importados',

@@ -10,7 +10,6 @@ export default {
   closed: 'Encerrada pelo organizador',
   arrived: 'Chegada do profissional',
   finished: 'Fim',
-  cleaner: 'Profissional de limpeza',
   checkout: 'Saída dos hóspedes',
   reservation: 'Código da reserva',
   place: {
@@ -34,7 +33,6 @@ export default {
   notDone: 'Tarefas por fazer',
   pdf: {
     title: 'Relatório de limpeza',
-    zone: 'Fuso horário',
     condition: 'Estado à chegada',
     scale: 'Avaliado pelo profissional, de 1 (muito sujo) a 5 (impecável).',
     photo: 'Foto {{number}}',

@@ -95,7 +95,6 @@ export default {
       title: 'Quem limpa',
       hint: 'O seu profissional recebe cada oferta e responde com um toque.',
     },
-    invite: 'Convidar um profissional',
     position:
       'Só conhecemos a localidade de {{name}}. Com a localização exata, os relatórios mostram que o profissional esteve no local.',
     setPosition: 'Indicar a localização exata',

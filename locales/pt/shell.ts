@@ -43,7 +43,6 @@ export default {
   crash: {
     title: 'Este ecrã não abriu',
     body: 'O trabalho guardado está seguro. Verifique a ligação e tente de novo.',
-    retry: 'Tentar de novo',
   },
   notFound: {
     title: 'Página não encontrada',

@@ -88,8 +88,6 @@ export default {
     restOnSchedule: 'Os seguintes estão na agenda.',
     months: 'Limpezas e horas',
     nothingDone: 'Os serviços concluídos são somados aqui, mês a mês.',
-    cleanings_one: '{{count}} limpeza',
-    cleanings_other: '{{count}} limpezas',
   },
   organisations: {
     title: 'As minhas organizações',

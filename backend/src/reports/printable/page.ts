@@ -1,6 +1,6 @@
 import type { Addendum } from '@/contract/job-runs/shapes';
-import { splitTasks } from '@/contract/reports/tasks';
 import type { Report } from '@/contract/reports/shapes';
+import { splitTasks } from '@/contract/reports/tasks';
 import { html, type Html } from '@/locales/html';
 import { checkInWhere, stayFact, timeTaken } from '@/locales/report-words';
 
@@ -17,7 +17,7 @@ function facts(writing: Writing, report: Report): Html {
   const rows = [
     stay && row(stay.caption, stay.value),
     row(t('reports.reservation'), report.reservationCode),
-    row(t('reports.cleaner'), report.cleaner?.name ?? t('common.formerMember')),
+    row(t('teams.roles.cleaner'), report.cleaner?.name ?? t('common.formerMember')),
     row(
       t('reports.arrived'),
       stamp(checkIn.at),
@@ -30,7 +30,7 @@ function facts(writing: Writing, report: Report): Html {
       offline(report.finishReceivedAt),
     ),
     row(t('jobRuns.summary.duration'), timeTaken(format, report)),
-    row(t('reports.pdf.zone'), `${format.zoneName(timeZone, checkIn.at)} (${timeZone})`),
+    row(t('properties.fields.timeZone'), `${format.zoneName(timeZone, checkIn.at)} (${timeZone})`),
     scoreRow(writing, report.score),
   ];
   return html`<table>
