@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useReport } from '@/api/reports';
 
 import { Card } from '../card';
+import { JobFigures } from '../job-runs/job-figures';
 import { QueryState } from '../query-state';
 import { Section } from '../section';
-import { ReportFigures } from './report-figures';
 import { ReportGallery } from './report-gallery';
 import { VisitRows } from './visit-rows';
 
@@ -21,7 +21,7 @@ export function ReportSummary({ cleaningId }: { cleaningId: string }): ReactElem
           {(report) => (
             <>
               <Card>
-                <ReportFigures job={report} total={report.tasks.length} />
+                <JobFigures job={report} total={report.tasks.length} />
               </Card>
               <VisitRows report={report} />
             </>

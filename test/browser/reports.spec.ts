@@ -50,7 +50,7 @@ test('an owner reads a finished job’s report, looks through its photos, resolv
   await page.getByRole('button', { name: 'Mark as resolved' }).tap();
   await expect(page.getByText('Broken · Resolved')).toBeVisible();
 
-  // A browser without a window has no print dialog, so the frame stays where that would open.
+  // A browser without a window has no print dialog, so the test stands in for its opening and closing.
   await page.addInitScript(() => (window.print = () => document.body.setAttribute('data-printing', '')));
   await page.getByRole('button', { name: 'Export PDF' }).tap();
   const printed = page.frameLocator('iframe').locator('body[data-printing]');
@@ -59,4 +59,8 @@ test('an owner reads a finished job’s report, looks through its photos, resolv
   await expect(printed.locator('img').first()).toHaveJSProperty('naturalWidth', 640);
   await expect(printed).toHaveCSS('margin', '0px');
   await expect(page).toHaveTitle('Cleaning report - Harbour Loft - 1 March 2027');
+
+  await printed.dispatchEvent('afterprint');
+  await expect(page.locator('iframe')).toHaveCount(0);
+  await expect(page).toHaveTitle(/^Report/);
 });

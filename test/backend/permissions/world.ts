@@ -164,6 +164,7 @@ export async function buildWorld(backend: TestBackend, feeds: FeedHost) {
   const { series } = await owner.call(calls.listSeries, { params: { propertyId } });
 
   const world = {
+    host,
     people,
     here,
     nextDoor,
