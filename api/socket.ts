@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import type { z } from 'zod';
-
-import { changedEventShape, type Topic, topicShape } from '@/contract/topics';
-
+import { CHANGED_EVENT, changedEventShape, type Topic, topicShape } from '@/contract/topics';
 import { refreshTopics } from './cache';
 import { connection } from './client';
 import { ApiError, UNREACHABLE } from './errors';
@@ -70,7 +68,7 @@ export function openSocket(token: string): () => void {
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   opened.onAny(announce);
-  opened.on('changed', (payload) => {
+  opened.on(CHANGED_EVENT, (payload) => {
     // A newer backend may name a topic that this app does not know.
     refreshSoon(changedEventShape.safeParse(payload).data?.topics ?? topicShape.options);
   });

@@ -20,5 +20,6 @@ export const topicShape = z.enum([
 ]);
 export type Topic = z.infer<typeof topicShape>;
 
-/** The socket event `changed`: these topics should be read again. */
+/** The socket event that says which topics should be read again. */
+export const CHANGED_EVENT = 'changed';
 export const changedEventShape = z.object({ topics: z.array(topicShape) });

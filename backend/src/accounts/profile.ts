@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-
 import { type UserRow, users } from '../database/schema/accounts';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
@@ -24,6 +23,6 @@ export async function updateProfile(
     .set({ name: user.name, role: user.role, language: user.language })
     .where(eq(users.id, userId));
   if (user.name && !before?.name) await newcomer.onNamed(tx, user);
-  tx.afterCommit(() => tx.live.refresh({ userIds: [userId] }, ['account']));
+  tx.live.refresh({ userIds: [userId] }, ['account']);
   return user;
 }

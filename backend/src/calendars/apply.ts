@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Command, CommandType } from '@/contract/cleanings/commands';
 import { localDay } from '@/contract/time';
 import type { Topic } from '@/contract/topics';
-
 import { applyCommands } from '../cleanings/apply';
 import { lockProperties } from '../cleanings/lock';
 import type { Context } from '../platform/context';
@@ -65,7 +63,7 @@ export async function applyPlans(tx: Transaction, plans: Planned[], actorId?: st
 
   const organisationIds = plans.map(({ setting }) => setting.property.organisationId);
   const topics: Topic[] = plans.some(changesHealth) ? ['calendars', 'properties'] : ['calendars'];
-  tx.afterCommit(() => tx.live.refresh({ organisationIds }, topics));
+  tx.live.refresh({ organisationIds }, topics);
   return tallyOf(commands);
 }
 

@@ -1,11 +1,9 @@
 import { and, desc, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
-
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import { messageEvent } from '@/contract/chat/events';
 import type { Message, MessageInput } from '@/contract/chat/shapes';
 import { MINUTE } from '@/contract/time';
-
 import { users } from '../database/schema/accounts';
 import { chatMessages, threadReads, type ThreadRow, threads } from '../database/schema/chat';
 import { dropChatNotices } from '../notices/inbox';
@@ -60,7 +58,7 @@ export async function markRead(
       set: { sequence: sql`greatest(${threadReads.sequence}, excluded.sequence)` },
     });
   await dropChatNotices(tx, userId, threadId);
-  tx.afterCommit(() => tx.live.refresh({ userIds: [userId] }, ['chat', 'notices']));
+  tx.live.refresh({ userIds: [userId] }, ['chat', 'notices']);
 }
 
 /** Only those who had read everything get a notice, so that a run of messages is one. */
@@ -82,10 +80,8 @@ async function announce(tx: Transaction, thread: ThreadRow, message: Message): P
         threadId,
       })),
   );
-  tx.afterCommit(() => {
-    tx.live.emit({ rooms: [roomOf(threadId)] }, messageEvent.name, message);
-    tx.live.refresh({ userIds }, ['chat']);
-  });
+  tx.live.emit({ rooms: [roomOf(threadId)] }, messageEvent.name, message);
+  tx.live.refresh({ userIds }, ['chat']);
 }
 
 /** Stores a message as its thread's next. A repeat answers with the first. */

@@ -1,7 +1,5 @@
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
-
 import type { Thread } from '@/contract/chat/shapes';
-
 import { requireOrganiser } from '../access/rights';
 import { organisersIn, threadsOf } from '../access/threads';
 import { type ThreadRow, threads } from '../database/schema/chat';
@@ -41,7 +39,7 @@ function announceChange(tx: Transaction, changed: ThreadRow[]): void {
     organisationIds: distinct(changed.map(({ organisationId }) => organisationId)),
     userIds: distinct(changed.map(({ cleanerUserId }) => cleanerUserId)),
   };
-  tx.afterCommit(() => tx.live.refresh(audience, ['chat', 'recruiting']));
+  tx.live.refresh(audience, ['chat', 'recruiting']);
 }
 
 /** Starts a thread. A team's thread that exists already is left as it is, and not returned. */

@@ -1,7 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-
 import type { Room } from '@/contract/checklists/shapes';
-
 import { skippedLibraryTasks } from '../database/schema/checklists';
 import { cleanings } from '../database/schema/cleanings';
 import type { PropertyRow } from '../database/schema/properties';
@@ -51,5 +49,5 @@ export async function announceChange(tx: Transaction, property: PropertyRow): Pr
     organisationIds: [property.organisationId],
     userIds: cleaners.flatMap(({ userId }) => userId ?? []),
   };
-  tx.afterCommit(() => tx.live.refresh(audience, ['checklists']));
+  tx.live.refresh(audience, ['checklists']);
 }

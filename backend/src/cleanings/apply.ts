@@ -4,7 +4,6 @@ import { newCleaning } from '@/contract/cleanings/creation';
 import type { BulkResult } from '@/contract/cleanings/shapes';
 import { type Cleaning, MAX_EXTRA_TASKS } from '@/contract/cleanings/state';
 import { type Outcome, transition } from '@/contract/cleanings/transition';
-
 import type { NoticeDraft } from '../notices/draft';
 import { distinct } from '../notices/people';
 import { storeNotices } from '../notices/store';
@@ -89,9 +88,7 @@ async function write(
 
   const organisationIds = distinct(rows.map(({ organisationId }) => organisationId));
   const cleanerIds = rows.flatMap(({ id, cleanerId }) => [cleanerId, batch.stored.get(id)?.cleanerId]);
-  tx.afterCommit(() =>
-    tx.live.refresh({ organisationIds, userIds: batch.roster.userIdsOf(cleanerIds) }, ['cleanings']),
-  );
+  tx.live.refresh({ organisationIds, userIds: batch.roster.userIdsOf(cleanerIds) }, ['cleanings']);
 }
 
 /**

@@ -1,9 +1,7 @@
 import { desc, eq, sql } from 'drizzle-orm';
-
 import type { HistoryEvent } from '@/contract/cleanings/history';
 import type { HistoryEntry } from '@/contract/cleanings/shapes';
 import type { Channel } from '@/contract/notices/settings';
-
 import { cleaningHistory, cleanings } from '../database/schema/cleanings';
 import { distinct } from '../notices/people';
 import type { Context } from '../platform/context';
@@ -52,7 +50,7 @@ export async function recordDelivery(tx: Transaction, deliveries: Delivery[]): P
       })),
   );
   const organisationIds = distinct(remaining.map(({ organisationId }) => organisationId));
-  tx.afterCommit(() => tx.live.refresh({ organisationIds }, ['cleanings']));
+  tx.live.refresh({ organisationIds }, ['cleanings']);
 }
 
 /** The latest entries, oldest first. */

@@ -1,11 +1,9 @@
 import { and, eq, gte, inArray } from 'drizzle-orm';
-
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import { OPEN_STATUSES } from '@/contract/cleanings/state';
 import type { CodeLogKind } from '@/contract/entry-codes/shapes';
 import { atLocalTime, localDay, shiftDay } from '@/contract/time';
-
 import { requireDoorAccess } from '../access/rights';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import { entryCodes } from '../database/schema/entry-codes';
@@ -96,7 +94,7 @@ async function tellCleaners(tx: Transaction, property: PropertyRow, owner: Membe
     })),
   );
   const userIds = nextJobs.flatMap(({ userId }) => userId ?? []);
-  tx.afterCommit(() => tx.live.refresh({ userIds }, ['properties']));
+  tx.live.refresh({ userIds }, ['properties']);
 }
 
 export async function setCode(

@@ -1,8 +1,6 @@
 import { and, desc, eq, inArray, lt } from 'drizzle-orm';
-
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
-
 import { codeLog, entryCodes } from '../database/schema/entry-codes';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
@@ -16,7 +14,7 @@ export async function logCodeEvent(
   event: typeof codeLog.$inferInsert,
 ): Promise<void> {
   await tx.db.insert(codeLog).values(event);
-  tx.afterCommit(() => tx.live.refresh({ organisationIds: [organisationId] }, ['entry-codes']));
+  tx.live.refresh({ organisationIds: [organisationId] }, ['entry-codes']);
 }
 
 interface OfflineView {

@@ -1,8 +1,6 @@
 import { and, eq } from 'drizzle-orm';
-
 import * as calls from '@/contract/calls';
 import type { Cleaning } from '@/contract/cleanings/state';
-
 import { type IssueRow, issues } from '../database/schema/job-runs';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
@@ -11,9 +9,7 @@ import { type Sender, tellOrganisers } from './sender';
 const MAX_ISSUES = 100;
 
 function issuesChanged(tx: Transaction, { organisationId }: Cleaning): void {
-  tx.afterCommit(() =>
-    tx.live.refresh({ organisationIds: [organisationId] }, [...calls.resolveIssue.topics]),
-  );
+  tx.live.refresh({ organisationIds: [organisationId] }, calls.resolveIssue.topics);
 }
 
 export async function reportIssue(

@@ -1,8 +1,6 @@
 import { and, desc, eq } from 'drizzle-orm';
-
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Topic } from '@/contract/topics';
-
 import { cleanerOf } from '../access/rights';
 import { cleaningHistory } from '../database/schema/cleanings';
 import { memberships } from '../database/schema/teams';
@@ -53,5 +51,5 @@ export function tellOrganisers(
 /** Brings organisers' open screens up to date. Until there is a report, only the job's progress is read again. */
 export function showOrganisers(tx: Transaction, { organisationId, status }: Cleaning): void {
   const topics: Topic[] = status === 'done' ? ['job-progress', 'reports'] : ['job-progress'];
-  tx.afterCommit(() => tx.live.refresh({ organisationIds: [organisationId] }, topics));
+  tx.live.refresh({ organisationIds: [organisationId] }, topics);
 }

@@ -1,10 +1,8 @@
 // Connecting an account, and replacing its key. A key is stored only once it has given listings.
 
 import { eq } from 'drizzle-orm';
-
 import { type Credentials, VENDOR_NAMES } from '@/contract/management/shapes';
 import { HOUR } from '@/contract/time';
-
 import { requireOwner } from '../access/rights';
 import { anyPollMinute } from '../calendars/poll-times';
 import { type ConnectionRow, connections } from '../database/schema/management';
@@ -40,7 +38,7 @@ export async function holdConnection(tx: Transaction, { id, organisationId }: Co
     .where(eq(connections.id, id))
     .for('no key update');
   found(held);
-  tx.afterCommit(() => tx.live.refresh({ organisationIds: [organisationId] }, ['calendars', 'properties']));
+  tx.live.refresh({ organisationIds: [organisationId] }, ['calendars', 'properties']);
 }
 
 async function openAccount(

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import { and, eq, isNotNull } from 'drizzle-orm';
-
 import { notices } from '../database/schema/notices';
 import type { Context } from '../platform/context';
 import { transact, type Transaction } from '../platform/transaction';
@@ -16,7 +14,7 @@ async function release(tx: Transaction, gatheringId: string): Promise<void> {
     .returning();
   const rows = mergeNotices(held.sort((one, other) => one.serial - other.serial));
   await insertNotices(tx, rows);
-  tx.afterCommit(() => tx.live.refresh({ userIds: rows.map(({ userId }) => userId) }, ['notices']));
+  tx.live.refresh({ userIds: rows.map(({ userId }) => userId) }, ['notices']);
 }
 
 /**

@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import { sql } from 'drizzle-orm';
-
 import { NOTICE_EVENT, type Subject } from '@/contract/notices/shapes';
 import { after, MINUTE, type Moment } from '@/contract/time';
-
 import { enqueue } from '../platform/jobs';
 import type { Transaction } from '../platform/transaction';
 import { address, type Addressed } from './addressing';
@@ -85,9 +82,7 @@ export async function storeNotices(tx: Transaction, drafts: NoticeDraft[]): Prom
   const drafted = (await address(tx, drafts)).flatMap((addressed) => noticesOf(addressed, tx.now));
   const rows = mergeNotices(drafted).map((notice) => ({ ...notice, id: randomUUID() }));
   await insertNotices(tx, rows);
-  tx.afterCommit(() => {
-    for (const row of rows) {
-      tx.live.emit({ userIds: [row.userId] }, NOTICE_EVENT, presentNotice(row, row.personName));
-    }
-  });
+  for (const row of rows) {
+    tx.live.emit({ userIds: [row.userId] }, NOTICE_EVENT, presentNotice(row, row.personName));
+  }
 }

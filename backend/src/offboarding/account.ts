@@ -1,12 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
-
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Organisation, TeamMember } from '@/contract/teams/shapes';
-
-import { closeOrganisation } from './closing';
-import { leave } from './departure';
-import { eraseMedia } from './erase-media';
 import { requireMember } from '../access/rights';
 import { users } from '../database/schema/accounts';
 import { memberships } from '../database/schema/teams';
@@ -17,6 +12,9 @@ import type { Member, Viewer } from '../platform/viewer';
 import { forgetPerson, listMembers, lockTeam } from '../teams/members';
 import { listOrganisations, renameOrganisation } from '../teams/organisations';
 import { changeRole } from '../teams/roles';
+import { closeOrganisation } from './closing';
+import { leave } from './departure';
+import { eraseMedia } from './erase-media';
 
 type Handovers = CallRequest<typeof calls.deleteAccount>['body']['handovers'];
 
@@ -71,5 +69,5 @@ export async function deleteAccount(tx: Transaction, viewer: Viewer, handovers: 
   await forgetPerson(tx, viewer);
   await tx.db.delete(users).where(eq(users.id, userId));
   await eraseMedia(tx, { of: 'users', id: userId });
-  tx.afterCommit(() => tx.live.disconnect({ userIds: [userId] }));
+  tx.live.disconnect({ userIds: [userId] });
 }

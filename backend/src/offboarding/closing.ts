@@ -1,7 +1,4 @@
 import { and, eq } from 'drizzle-orm';
-
-import { isLastOwner } from './departure';
-import { eraseMedia } from './erase-media';
 import { memberships } from '../database/schema/teams';
 import { storeNotices } from '../notices/store';
 import { Refusal } from '../platform/refusal';
@@ -9,6 +6,8 @@ import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
 import { inTeam, lockTeam } from '../teams/members';
 import { deleteOrganisation } from '../teams/organisations';
+import { isLastOwner } from './departure';
+import { eraseMedia } from './erase-media';
 
 export async function closeOrganisation(tx: Transaction, viewer: Viewer, owner: Member): Promise<void> {
   const { organisationId } = owner;
@@ -31,5 +30,5 @@ export async function closeOrganisation(tx: Transaction, viewer: Viewer, owner: 
     })),
   );
   await eraseMedia(tx, { of: 'organisations', id: organisationId });
-  tx.afterCommit(() => tx.live.disconnect({ userIds }));
+  tx.live.disconnect({ userIds });
 }

@@ -1,7 +1,5 @@
 import type { Server } from 'socket.io';
-
-import type { Topic } from '@/contract/topics';
-
+import { CHANGED_EVENT, type Topic } from '@/contract/topics';
 import type { Viewer } from './viewer';
 
 /** Whose sockets, on any process. */
@@ -14,11 +12,11 @@ export interface Audience {
   rooms?: readonly string[];
 }
 
-/** Reaches open apps. Within a transaction, call it from `afterCommit`. */
+/** Reaches open apps. */
 export interface Live {
   emit(audience: Audience, event: string, payload: unknown): void;
   /** Has apps read these topics again. */
-  refresh(audience: Audience, topics: Topic[]): void;
+  refresh(audience: Audience, topics: readonly Topic[]): void;
   /** Ends sockets. An app that is still signed in connects again with its new rights, and catches up. */
   disconnect(audience: Audience): void;
 }
@@ -49,7 +47,20 @@ export function liveOn(io: Server): Live {
   }
   return {
     emit: (audience, event, payload) => reach(audience)?.emit(event, payload),
-    refresh: (audience, topics) => reach(audience)?.emit('changed', { topics }),
+    refresh: (audience, topics) => reach(audience)?.emit(CHANGED_EVENT, { topics }),
     disconnect: (audience) => reach(audience)?.disconnectSockets(true),
+  };
+}
+
+/** A `Live` that sends nothing until it is released. */
+export function heldBack({ emit, refresh, disconnect }: Live): { live: Live; release(): void } {
+  const waiting: (() => void)[] = [];
+  return {
+    live: {
+      emit: (...event) => waiting.push(() => emit(...event)),
+      refresh: (audience, topics) => waiting.push(() => refresh(audience, topics)),
+      disconnect: (audience) => waiting.push(() => disconnect(audience)),
+    },
+    release: () => waiting.forEach((send) => send()),
   };
 }

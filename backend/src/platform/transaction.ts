@@ -1,14 +1,12 @@
 import type pg from 'pg';
-
 import { type Database, databaseOn } from '../database/connection';
 import type { Context } from './context';
+import { heldBack } from './live';
 
-/** A context whose `db` is one transaction. */
+/** A context whose `db` is one transaction, and whose `live` events go out only once that commits. */
 export interface Transaction extends Context {
   /** One reading of the clock, so that all rows written together agree. */
   now: Date;
-  /** Runs only if the transaction commits: the place for socket events. */
-  afterCommit(effect: () => void): void;
 }
 
 const DEADLOCK = '40P01';
@@ -31,11 +29,11 @@ async function attempt<Result>(ctx: Context, work: (tx: Transaction) => Promise<
   const client = await ctx.pool.connect();
   const db = databases.get(client) ?? databaseOn(client);
   databases.set(client, db);
-  const effects: (() => void)[] = [];
+  const { live, release } = heldBack(ctx.live);
   let result: Result;
   try {
     await client.query('begin');
-    result = await work({ ...ctx, db, now: ctx.clock.now(), afterCommit: (effect) => effects.push(effect) });
+    result = await work({ ...ctx, db, live, now: ctx.clock.now() });
     await client.query('commit');
     client.release();
   } catch (error) {
@@ -45,13 +43,13 @@ async function attempt<Result>(ctx: Context, work: (tx: Transaction) => Promise<
     );
     throw error;
   }
-  for (const effect of effects) effect();
+  release();
   return result;
 }
 
 /** Runs `work` in one transaction, and again if it loses a deadlock. So `work` touches only the database. */
 export async function transact<Result>(
-  ctx: Context & { afterCommit?: never },
+  ctx: Context & { now?: never },
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   for (let attempts = 1; ; attempts += 1) {

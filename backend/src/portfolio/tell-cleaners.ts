@@ -1,5 +1,4 @@
 import { and, eq } from 'drizzle-orm';
-
 import { cleanings } from '../database/schema/cleanings';
 import type { PropertyRow } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';
@@ -37,5 +36,5 @@ export async function tellCleaners(
     organisationIds: [property.organisationId],
     userIds: nextJobs.flatMap(({ userId }) => userId ?? []),
   };
-  tx.afterCommit(() => tx.live.refresh(audience, ['cleanings']));
+  tx.live.refresh(audience, ['cleanings']);
 }

@@ -1,17 +1,15 @@
 import tzLookup from '@photostructure/tz-lookup';
 import { eq } from 'drizzle-orm';
-
 import { inSameArea } from '@/contract/places/distance';
 import { usualDuration } from '@/contract/properties/duration';
 import type { NewProperty } from '@/contract/properties/shapes';
-
-import { keysOf } from './search';
 import { backupCleaners, properties, type PropertyRow } from '../database/schema/properties';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
+import { keysOf } from './search';
 
 function announce(tx: Transaction, property: PropertyRow): PropertyRow {
-  tx.afterCommit(() => tx.live.refresh({ organisationIds: [property.organisationId] }, ['properties']));
+  tx.live.refresh({ organisationIds: [property.organisationId] }, ['properties']);
   return property;
 }
 

@@ -1,7 +1,5 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-
 import type { Reply } from '@/contract/recruiting/shapes';
-
 import { requireOrganiser } from '../access/rights';
 import { loadUser } from '../accounts/profile';
 import { changeThreads } from '../chat/threads';
@@ -71,7 +69,7 @@ async function endRequest(
 ): Promise<void> {
   await tx.db.update(recruitRequests).set({ status }).where(eq(recruitRequests.id, requestId));
   await turnDown(tx, property, eq(recruitReplies.requestId, requestId));
-  tx.afterCommit(() => tx.live.refresh({ organisationIds: [property.organisationId] }, ['recruiting']));
+  tx.live.refresh({ organisationIds: [property.organisationId] }, ['recruiting']);
 }
 
 export async function closeRequest(tx: Transaction, viewer: Viewer, requestId: string): Promise<void> {

@@ -1,8 +1,6 @@
 import { and, eq, isNull, not, notInArray, type SQL, sql } from 'drizzle-orm';
-
 import { replyEvent } from '@/contract/chat/events';
 import type { Opening } from '@/contract/recruiting/shapes';
-
 import { changeThreads, organiserUserIds, startThread } from '../chat/threads';
 import { threads } from '../database/schema/chat';
 import { properties } from '../database/schema/properties';
@@ -95,6 +93,6 @@ export async function showInterest(tx: Transaction, viewer: Viewer, requestId: s
     { kind: 'recruitInterest', to: 'organisers', actorId: userId, propertyId, threadId },
   ]);
   const userIds = await organiserUserIds(tx, thread);
-  tx.afterCommit(() => tx.live.emit({ userIds }, replyEvent.name, { requestId, threadId }));
+  tx.live.emit({ userIds }, replyEvent.name, { requestId, threadId });
   return threadId;
 }

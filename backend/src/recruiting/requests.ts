@@ -1,8 +1,6 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
-
 import type { RecruitRequest, Reply, RequestInput } from '@/contract/recruiting/shapes';
 import { DAY } from '@/contract/time';
-
 import { threads } from '../database/schema/chat';
 import type { PropertyRow } from '../database/schema/properties';
 import {
@@ -61,7 +59,7 @@ export async function sendRequest(
     tx,
     cleaners.map((to) => ({ kind: 'recruitRequest', to, organisationId, label: town })),
   );
-  tx.afterCommit(() => tx.live.refresh({ organisationIds: [organisationId] }, ['recruiting']));
+  tx.live.refresh({ organisationIds: [organisationId] }, ['recruiting']);
   return { id: request.id, reached: cleaners.length };
 }
 

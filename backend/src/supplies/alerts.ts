@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
-
 import type { UsualSupply } from '@/contract/supplies/usual';
 import { after, DAY } from '@/contract/time';
-
 import { storeNotices } from '../notices/store';
 import type { Context } from '../platform/context';
 import { transact, type Transaction } from '../platform/transaction';
@@ -60,9 +58,7 @@ async function reviewAlerts(tx: Transaction, propertyId?: string): Promise<void>
         supply: { usual, name },
       })),
   );
-  tx.afterCommit(() =>
-    tx.live.refresh({ organisationIds: rows.map(({ organisationId }) => organisationId) }, ['supplies']),
-  );
+  tx.live.refresh({ organisationIds: rows.map(({ organisationId }) => organisationId) }, ['supplies']);
 }
 
 /** Cleanings come, go and change their guests without touching a supply. */
@@ -75,5 +71,5 @@ export async function suppliesChanged(
   { organisationId, propertyId }: { organisationId: string; propertyId: string },
 ): Promise<void> {
   await reviewAlerts(tx, propertyId);
-  tx.afterCommit(() => tx.live.refresh({ organisationIds: [organisationId] }, ['supplies']));
+  tx.live.refresh({ organisationIds: [organisationId] }, ['supplies']);
 }

@@ -1,8 +1,5 @@
 import { and, eq, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
-
 import type { TeamMember } from '@/contract/teams/shapes';
-
-import { colleagueName } from './colleagues';
 import { users } from '../database/schema/accounts';
 import { managerScopes } from '../database/schema/properties';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
@@ -10,6 +7,7 @@ import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
+import { colleagueName } from './colleagues';
 
 /** Joined or invited: either can be given jobs. */
 export const inTeam = ne(memberships.status, 'removed');
@@ -96,9 +94,7 @@ export async function announceRights(
   // An invited number may have an account, whose app shows the invitation.
   const invitees =
     !userId && invitedPhone ? await tx.db.select().from(users).where(eq(users.phone, invitedPhone)) : [];
-  tx.afterCommit(() => {
-    tx.live.refresh({ organisationIds: [organisationId] }, ['team', 'properties', 'cleanings']);
-    tx.live.refresh({ userIds: invitees.map(({ id }) => id) }, ['organisations']);
-    if (userId) tx.live.disconnect({ userIds: [userId] });
-  });
+  tx.live.refresh({ organisationIds: [organisationId] }, ['team', 'properties', 'cleanings']);
+  tx.live.refresh({ userIds: invitees.map(({ id }) => id) }, ['organisations']);
+  if (userId) tx.live.disconnect({ userIds: [userId] });
 }
