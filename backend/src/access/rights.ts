@@ -1,12 +1,13 @@
-// The one place that decides who may do what. Each `require…` returns the membership that gives the right.
+// This folder alone decides who may do what. Each `require…` returns the membership that gives the right.
 
-import { and, type Column, eq, inArray, type SQL } from 'drizzle-orm';
-
+import type { CleaningStatus } from '@/contract/cleanings/state';
+import { managersDetails, type PropertyDetails } from '@/contract/properties/shapes';
+import type { PropertyRow } from '../database/schema/properties';
 import { Refusal } from '../platform/refusal';
 import type { Member, Viewer } from '../platform/viewer';
 
 /** A property, or anything that belongs to one. */
-interface AtProperty {
+export interface AtProperty {
   organisationId: string;
   propertyId: string;
 }
@@ -15,8 +16,12 @@ interface Assigned extends AtProperty {
   cleanerId: string | null;
 }
 
+export function forbidden(): Refusal {
+  return new Refusal(403, 'server.forbidden');
+}
+
 function granted(member: Member | undefined): Member {
-  if (!member) throw new Refusal(403, 'server.forbidden');
+  if (!member) throw forbidden();
   return member;
 }
 
@@ -28,13 +33,21 @@ function membershipIn(
   return viewer.memberships.find((member) => member.organisationId === organisationId && qualifies(member));
 }
 
+export function membershipIdsOf({ memberships }: Viewer): string[] {
+  return memberships.map(({ id }) => id);
+}
+
+export function isOwner({ role }: Member): boolean {
+  return role === 'owner';
+}
+
 export function requireMember(viewer: Viewer, organisationId: string): Member {
   return granted(membershipIn(viewer, organisationId, () => true));
 }
 
 /** Entry codes, feed links, billing, adding properties and making managers are for owners alone. */
 export function requireOwner(viewer: Viewer, organisationId: string): Member {
-  return granted(membershipIn(viewer, organisationId, ({ role }) => role === 'owner'));
+  return granted(membershipIn(viewer, organisationId, isOwner));
 }
 
 /** An owner, or a manager of any part. Narrow what they are then shown with `withinScope`. */
@@ -54,6 +67,20 @@ export function requireOrganiserOf(viewer: Viewer, place: AtProperty): Member {
   return granted(organiserOf(viewer, place));
 }
 
+export function requireOrganiserAt(viewer: Viewer, { id, organisationId }: PropertyRow): Member {
+  return requireOrganiserOf(viewer, { organisationId, propertyId: id });
+}
+
+/** A manager changes only some of a property's details. */
+export function requireEditorOf(
+  viewer: Viewer,
+  property: PropertyRow,
+  changes: Partial<PropertyDetails>,
+): Member {
+  const forManagers = Object.keys(changes).every((detail) => detail in managersDetails.shape);
+  return forManagers ? requireOrganiserAt(viewer, property) : requireOwner(viewer, property.organisationId);
+}
+
 /** Whoever has a job is its cleaner, whatever their role. */
 export function cleanerOf(viewer: Viewer, { cleanerId }: Assigned): Member | undefined {
   return viewer.memberships.find(({ id }) => id === cleanerId);
@@ -68,22 +95,19 @@ export function requireOrganiserOrCleanerOf(viewer: Viewer, cleaning: Assigned):
   return granted(organiserOf(viewer, cleaning) ?? cleanerOf(viewer, cleaning));
 }
 
-/** The rows that an organiser may list, given a table's organisation and property columns. */
-export function withinScope(organiser: Member, columns: Record<keyof AtProperty, Column>): SQL | undefined {
-  return and(
-    eq(columns.organisationId, organiser.organisationId),
-    organiser.role === 'owner' ? undefined : inArray(columns.propertyId, organiser.propertyIds),
-  );
-}
-
 /** A job gives its cleaner the entry code on its own day at the property, unless it is cancelled. */
 export function requireDoorAccess(
   viewer: Viewer,
-  job: Assigned & { status: string; day: string },
+  job: Assigned & { status: CleaningStatus; day: string },
   today: string,
 ): Member {
   const cleaner = requireCleanerOf(viewer, job);
   if (job.status === 'cancelled') throw new Refusal(403, 'entryCodes.cancelled');
   if (job.day !== today) throw new Refusal(403, 'entryCodes.notToday');
   return cleaner;
+}
+
+/** Any organiser invites cleaners, and only an owner invites managers. */
+export function requireInviter(viewer: Viewer, organisationId: string, role: Member['role']): Member {
+  return (role === 'cleaner' ? requireOrganiser : requireOwner)(viewer, organisationId);
 }

@@ -1,9 +1,14 @@
 import { eq } from 'drizzle-orm';
-
 import * as calls from '@/contract/calls';
 import { localDay } from '@/contract/time';
-
-import { requireOrganiser, requireOrganiserOf, requireOwner, withinScope } from '../access/rights';
+import {
+  isOwner,
+  requireOrganiser,
+  requireOrganiserAt,
+  requireOrganiserOf,
+  requireOwner,
+} from '../access/rights';
+import { withinScope } from '../access/scopes';
 import { calendarQuestions, calendarSources } from '../database/schema/calendars';
 import type { Capability } from '../platform/capability';
 import { handle } from '../platform/jobs';
@@ -27,7 +32,7 @@ export const calendarsCapability: Capability = {
   routes: [
     route(calls.listCalendars, async ({ ctx, viewer, params: { propertyId } }) => {
       const property = await loadProperty(ctx, propertyId);
-      const canEdit = requireOrganiserOf(viewer, { ...property, propertyId }).role === 'owner';
+      const canEdit = isOwner(requireOrganiserAt(viewer, property));
       return {
         canEdit,
         today: localDay(ctx.clock.now(), property.timeZone),

@@ -1,13 +1,13 @@
 import * as calls from '@/contract/calls';
 import { joinEvent, messageEvent } from '@/contract/chat/events';
-
+import { memberThread } from '../access/threads';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';
 import { transact } from '../platform/transaction';
 import { answerEvent } from './events';
 import { countUnread, describeThread, listThreads } from './lists';
 import { listMessages, markRead, roomOf, sendMessage } from './messages';
-import { leaveThread, memberThread, openTeamThread } from './threads';
+import { leaveThread, openTeamThread } from './threads';
 
 export const chatCapability: Capability = {
   routes: [

@@ -4,6 +4,7 @@ import type * as calls from '@/contract/calls';
 import { messageEvent } from '@/contract/chat/events';
 import type { Message, MessageInput } from '@/contract/chat/shapes';
 import { MINUTE } from '@/contract/time';
+import { memberThread } from '../access/threads';
 import { users } from '../database/schema/accounts';
 import { chatMessages, threadReads, type ThreadRow, threads } from '../database/schema/chat';
 import { dropChatNotices } from '../notices/inbox';
@@ -14,7 +15,7 @@ import { enforceRate, type Rate } from '../platform/rate-limit';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Viewer } from '../platform/viewer';
-import { memberThread, organiserUserIds, threadState } from './threads';
+import { organiserUserIds, threadState } from './threads';
 
 const PAGE_SIZE = 50;
 const MESSAGES: Rate = { name: 'chat', limit: 60, period: MINUTE };

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Thread } from '@/contract/chat/shapes';
-import { requireOrganiser } from '../access/rights';
-import { organisersIn, threadsOf } from '../access/threads';
+import { forbidden, requireOrganiser } from '../access/rights';
+import { organisersIn } from '../access/threads';
 import { type ThreadRow, threads } from '../database/schema/chat';
 import { managerScopes } from '../database/schema/properties';
 import { type MembershipRow, memberships } from '../database/schema/teams';
@@ -17,17 +17,6 @@ export const threadState = sql<Thread['state']>`case
     select from memberships where memberships.id = threads.membership_id and status <> 'active') then 'closed'
   when threads.cleaner_left then 'left'
   else 'open' end`;
-
-/** The thread, for its members only. */
-export async function memberThread(ctx: Context, viewer: Viewer, threadId: string): Promise<ThreadRow> {
-  const [row] = await ctx.db
-    .select({ thread: threads, isMember: sql<boolean | null>`${threadsOf(viewer)}` })
-    .from(threads)
-    .where(eq(threads.id, threadId));
-  const { thread, isMember } = found(row);
-  if (!isMember) throw new Refusal(403, 'server.forbidden');
-  return thread;
-}
 
 export async function organiserUserIds(ctx: Context, thread: ThreadRow): Promise<string[]> {
   const organisers = await ctx.db.select().from(memberships).where(organisersIn(thread));
@@ -68,7 +57,7 @@ export async function changeThreads(
 }
 
 export async function leaveThread(tx: Transaction, viewer: Viewer, thread: ThreadRow): Promise<void> {
-  if (thread.cleanerUserId !== viewer.userId) throw new Refusal(403, 'server.forbidden');
+  if (thread.cleanerUserId !== viewer.userId) throw forbidden();
   await changeThreads(tx, [thread.id], { cleanerLeft: true });
 }
 

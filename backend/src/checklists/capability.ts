@@ -1,7 +1,6 @@
 import * as calls from '@/contract/calls';
 import type { Room } from '@/contract/checklists/shapes';
-
-import { requireOrganiserOf } from '../access/rights';
+import { requireOrganiserAt } from '../access/rights';
 import type { PropertyRow } from '../database/schema/properties';
 import type { Capability } from '../platform/capability';
 import type { Context } from '../platform/context';
@@ -26,7 +25,7 @@ function asOrganiser<Result>(
 ): Promise<Result> {
   return transact(ctx, async (tx) => {
     const property = await lockProperty(tx, params.propertyId);
-    requireOrganiserOf(viewer, { ...params, organisationId: property.organisationId });
+    requireOrganiserAt(viewer, property);
     const result = await act(tx, property);
     await announceChange(tx, property);
     return result;

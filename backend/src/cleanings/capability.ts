@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
 import * as calls from '@/contract/calls';
-
-import { requireOrganiserOf } from '../access/rights';
+import { membershipIdsOf, requireOrganiserOf } from '../access/rights';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';
 import { transact } from '../platform/transaction';
@@ -59,10 +57,9 @@ const cleanerRoutes = [
       answerOffer(tx, { cleanerId: cleaner.id, language: viewer.language }, job.id, body),
     );
   }),
-  route(calls.acceptOffers, ({ ctx, viewer, body }) => {
-    const cleanerIds = viewer.memberships.map(({ id }) => id);
-    return transact(ctx, (tx) => acceptOffers(tx, cleanerIds, body.offers));
-  }),
+  route(calls.acceptOffers, ({ ctx, viewer, body }) =>
+    transact(ctx, (tx) => acceptOffers(tx, membershipIdsOf(viewer), body.offers)),
+  ),
 ];
 
 export const cleaningsCapability: Capability = { routes: [...organiserRoutes, ...cleanerRoutes] };

@@ -1,8 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-
 import { type Cleaning, OPEN_STATUSES } from '@/contract/cleanings/state';
-
-import { cleanerOf, requireCleanerOf, requireOrganiserOf } from '../access/rights';
+import { cleanerOf, membershipIdsOf, requireCleanerOf, requireOrganiserOf } from '../access/rights';
 import { prepared } from '../database/prepared';
 import { cleaningHistory, cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
@@ -30,11 +28,7 @@ export async function loadCleaning(ctx: Context, cleaningId: string): Promise<Cl
 }
 
 /** Whether the job is, or once was, with one of these memberships. */
-export async function everHadJob(
-  ctx: Context,
-  cleaningId: string,
-  membershipIds: string[],
-): Promise<boolean> {
+async function everHadJob(ctx: Context, cleaningId: string, membershipIds: string[]): Promise<boolean> {
   const theirs = and(
     eq(cleaningHistory.cleaningId, cleaningId),
     inArray(cleaningHistory.cleanerId, membershipIds),
@@ -61,8 +55,8 @@ export async function ownJob(
   cleaningId: string,
 ): Promise<{ job: Cleaning; cleaner: Member }> {
   const job = await loadCleaning(ctx, cleaningId);
-  const membershipIds = viewer.memberships.map(({ id }) => id);
-  if (!cleanerOf(viewer, job) && (await everHadJob(ctx, cleaningId, membershipIds))) {
+
+  if (!cleanerOf(viewer, job) && (await everHadJob(ctx, cleaningId, membershipIdsOf(viewer)))) {
     throw new Refusal(403, 'cleanings.notYours');
   }
   return { job, cleaner: requireCleanerOf(viewer, job) };

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-
 import type { CallRequest } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Command } from '@/contract/cleanings/commands';
 import type { BulkResult, CleaningSummary } from '@/contract/cleanings/shapes';
 import { atLocalTime, localDay } from '@/contract/time';
-
-import { requireOrganiserOf } from '../access/rights';
+import { requireOrganiserAt, requireOrganiserOf } from '../access/rights';
 import { ONE_CLEANING_A_CHECKOUT } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
@@ -42,8 +40,9 @@ export async function createCleaning(
   viewer: Viewer,
   { params: { propertyId }, body: { day, time, ...details } }: CallRequest<typeof calls.createCleaning>,
 ): Promise<CleaningSummary> {
-  const { organisationId, timeZone } = await loadProperty(ctx, propertyId);
-  const organiser = requireOrganiserOf(viewer, { organisationId, propertyId });
+  const property = await loadProperty(ctx, propertyId);
+  const organiser = requireOrganiserAt(viewer, property);
+  const { timeZone } = property;
   if (day < localDay(ctx.clock.now(), timeZone)) throw new Refusal(409, 'cleanings.inPast');
   const start = atLocalTime(day, time, timeZone);
   return act(ctx, organiser, { ...details, type: 'create', cleaningId: randomUUID(), propertyId, start });

@@ -1,11 +1,10 @@
 import { and, eq, inArray } from 'drizzle-orm';
-
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Action, ActionResult, Work } from '@/contract/job-runs/actions';
 import { changesStatus } from '@/contract/job-runs/reducer';
 import { after, MINUTE } from '@/contract/time';
-
+import { requireSender, type Sender } from '../access/senders';
 import { loadCleaning } from '../cleanings/load';
 import { lockCleaning } from '../cleanings/lock';
 import { jobActions } from '../database/schema/job-runs';
@@ -18,7 +17,7 @@ import { keepLateWork } from './addenda';
 import { reportIssue } from './issues';
 import { revisionOf } from './records';
 import { checkIn, type Dating, finish, tick, undoCheckIn, updateRun } from './run';
-import { requireSender, type Sender, showOrganisers } from './sender';
+import { showOrganisers } from './tell-organisers';
 
 interface Deed extends Dating {
   id: string;

@@ -1,11 +1,10 @@
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-
 import type { Work } from '@/contract/job-runs/actions';
-
+import type { Sender } from '../access/senders';
 import { lateWork } from '../database/schema/job-runs';
 import type { Transaction } from '../platform/transaction';
 import { unsealChecklist } from './checklist';
-import { type Sender, tellOrganisers } from './sender';
+import { tellOrganisers } from './tell-organisers';
 
 export function addendumExists(
   cleaningId: SQLWrapper | string,

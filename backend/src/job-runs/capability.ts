@@ -1,6 +1,5 @@
 import * as calls from '@/contract/calls';
 import { metresBetween } from '@/contract/places/distance';
-
 import { requireOrganiserOf } from '../access/rights';
 import { applyCommand } from '../cleanings/apply';
 import { loadCleaning, ownJob } from '../cleanings/load';
@@ -13,7 +12,7 @@ import { recordActions } from './actions';
 import { resolveIssue } from './issues';
 import { jobsAhead, readJob } from './jobs';
 import { readProgress } from './progress';
-import { showOrganisers } from './sender';
+import { showOrganisers } from './tell-organisers';
 import { receiveJobMedia } from './uploads';
 
 export const jobRunsCapability: Capability = {

@@ -1,10 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import * as calls from '@/contract/calls';
 import type { Cleaning } from '@/contract/cleanings/state';
+import type { Sender } from '../access/senders';
 import { type IssueRow, issues } from '../database/schema/job-runs';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import { type Sender, tellOrganisers } from './sender';
+import { tellOrganisers } from './tell-organisers';
 
 const MAX_ISSUES = 100;
 

@@ -1,8 +1,7 @@
 import { and, between, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
-
 import type { Job } from '@/contract/job-runs/shapes';
 import { localDay, shiftDay } from '@/contract/time';
-
+import { jobsOf } from '../access/scopes';
 import { findSummaries } from '../cleanings/summaries';
 import { cleanings } from '../database/schema/cleanings';
 import { entryCodes } from '../database/schema/entry-codes';
@@ -48,15 +47,7 @@ async function findJobs(ctx: Context, viewer: Viewer, where: SQL | undefined): P
     .from(cleanings)
     .innerJoin(properties, eq(properties.id, cleanings.propertyId))
     .leftJoin(entryCodes, eq(entryCodes.propertyId, properties.id))
-    .where(
-      and(
-        inArray(
-          cleanings.cleanerId,
-          viewer.memberships.map(({ id }) => id),
-        ),
-        where,
-      ),
-    )
+    .where(and(jobsOf(viewer), where))
     .orderBy(desc(eq(cleanings.status, 'in_progress')), cleanings.scheduledStart)
     .limit(MAX_JOBS_AHEAD);
   if (jobs.length === 0) return [];

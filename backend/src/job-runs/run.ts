@@ -1,5 +1,4 @@
 import { eq, sql } from 'drizzle-orm';
-
 import type { WorkOf } from '@/contract/job-runs/actions';
 import { withTick } from '@/contract/job-runs/reducer';
 import { nothingRecorded, placeOfCheckIn, tasksLackingPhoto } from '@/contract/job-runs/rules';
@@ -7,7 +6,7 @@ import type { JobTask } from '@/contract/job-runs/shapes';
 import { localDay } from '@/contract/time';
 import { taskTitle } from '@/locales/checklist-words';
 import { translatorFor } from '@/locales/translator';
-
+import type { Sender } from '../access/senders';
 import { loadUser } from '../accounts/profile';
 import { markTasksDone } from '../checklists/due';
 import { applyCommand, applyCommands } from '../cleanings/apply';
@@ -18,7 +17,6 @@ import type { Transaction } from '../platform/transaction';
 import { loadProperty } from '../properties/load';
 import { tasksAsThingsStand, unsealChecklist } from './checklist';
 import { describeRecord, rowsOfJob } from './records';
-import type { Sender } from './sender';
 
 export interface Dating {
   at: Date;

@@ -1,9 +1,9 @@
 import { and, arrayContains, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
-
+import { forbidden } from '../access/rights';
+import { requireSender, type Sender } from '../access/senders';
 import { loadCleaning } from '../cleanings/load';
 import { lockCleaning } from '../cleanings/lock';
 import { jobRuns } from '../database/schema/job-runs';
@@ -16,7 +16,7 @@ import { transact, type Transaction } from '../platform/transaction';
 import type { Viewer } from '../platform/viewer';
 import { announceAddendum } from './addenda';
 import { describeMedia, revisionOf } from './records';
-import { requireSender, type Sender, showOrganisers } from './sender';
+import { showOrganisers } from './tell-organisers';
 
 const MAX_MEDIA = 1000;
 
@@ -94,7 +94,7 @@ export async function receiveJobMedia(
   const { viewer, params } = upload;
   const sender = await requireSender(ctx, viewer, await loadCleaning(ctx, params.cleaningId));
   const row = (await findMedia(ctx, params)) ?? (await receive(ctx, sender, upload));
-  if (row.cleanerId !== sender.membershipId) throw new Refusal(403, 'server.forbidden');
+  if (row.cleanerId !== sender.membershipId) throw forbidden();
   return {
     media: describeMedia(ctx, row, sender.membershipId),
     late: row.late,

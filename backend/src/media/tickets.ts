@@ -1,13 +1,11 @@
 import { and, eq } from 'drizzle-orm';
-
 import { type CallRequest, pathOf } from '@/contract/call';
 import * as calls from '@/contract/calls';
 import type { Media } from '@/contract/media/shapes';
 import { MINUTE } from '@/contract/time';
-
+import { forbidden } from '../access/rights';
 import { memberships } from '../database/schema/teams';
 import type { Context } from '../platform/context';
-import { Refusal } from '../platform/refusal';
 import { keyOf, type StoredUpload } from './stored-upload';
 
 /** An address stays the same for this long, so that it is cached, and then works for as long again. */
@@ -49,13 +47,12 @@ export async function redeemTicket(
   { clock, db, vault }: Context,
   { ticket, signature }: CallRequest<typeof calls.getFile>['query'],
 ): Promise<Ticket> {
-  const forbidden = new Refusal(403, 'server.forbidden');
-  if (!vault.verify(signedText(ticket), signature)) throw forbidden;
+  if (!vault.verify(signedText(ticket), signature)) throw forbidden();
   const redeemed: Ticket = JSON.parse(Buffer.from(ticket, 'base64url').toString());
-  if (redeemed.expires <= clock.now().getTime()) throw forbidden;
+  if (redeemed.expires <= clock.now().getTime()) throw forbidden();
   if (redeemed.membershipId) {
     const stillMember = and(eq(memberships.id, redeemed.membershipId), eq(memberships.status, 'active'));
-    if ((await db.$count(memberships, stillMember)) === 0) throw forbidden;
+    if ((await db.$count(memberships, stillMember)) === 0) throw forbidden();
   }
   return redeemed;
 }

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-
+import { mayRemove } from '../access/removal';
 import { releaseJobs } from '../cleanings/upkeep';
 import { type MembershipRow, memberships } from '../database/schema/teams';
 import { propertiesWithCodeSeenBy } from '../entry-codes/log';
@@ -11,7 +11,6 @@ import { clearPlacesOf } from '../properties/store';
 import { tellInviter, waitingFor } from '../teams/invitations';
 import { loadMember, lockTeam } from '../teams/members';
 import { listOrganisations } from '../teams/organisations';
-import { mayRemove } from '../teams/removable';
 import { endMembership } from '../teams/roles';
 
 /** What every way out of a team has in common. */

@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-
-import type { Whereabouts } from './town-ranking';
+import { isOwner } from '../access/rights';
 import { prepared } from '../database/prepared';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Viewer } from '../platform/viewer';
+import type { Whereabouts } from './town-ranking';
 
 const anyPropertyOf = prepared((db) =>
   db
@@ -18,7 +18,7 @@ const anyPropertyOf = prepared((db) =>
 
 /** The country of the viewer's number, and the position of a property that they already have. */
 export async function whereaboutsOf(ctx: Context, viewer: Viewer): Promise<Whereabouts> {
-  const owned = viewer.memberships.find(({ role }) => role === 'owner');
+  const owned = viewer.memberships.find(isOwner);
   const [position] = owned
     ? await anyPropertyOf(ctx.db).execute({ organisationId: owned.organisationId })
     : [];

@@ -1,6 +1,6 @@
 import type { Server } from 'socket.io';
 import { CHANGED_EVENT, type Topic } from '@/contract/topics';
-import type { Viewer } from './viewer';
+import { organiserRolesOf, type Viewer } from './viewer';
 
 /** Whose sockets, on any process. */
 export interface Audience {
@@ -31,7 +31,7 @@ function roomsOf({ userIds = [], organisationIds = [], sessionIds = [], rooms = 
 }
 
 export function roomsFor(viewer: Viewer): string[] {
-  const organised = viewer.memberships.filter(({ role }) => role !== 'cleaner');
+  const organised = organiserRolesOf(viewer);
   return roomsOf({
     userIds: [viewer.userId],
     sessionIds: [viewer.sessionId],

@@ -1,5 +1,4 @@
 import type { Language } from '@/contract/shapes';
-
 import type { MembershipRow } from '../database/schema/teams';
 
 /** One of the viewer's active memberships. */
@@ -16,6 +15,11 @@ export interface Viewer {
   phone: string;
   language: Language;
   memberships: Member[];
+}
+
+/** The memberships in which the viewer is an owner or a manager. */
+export function organiserRolesOf({ memberships }: Viewer): Member[] {
+  return memberships.filter(({ role }) => role !== 'cleaner');
 }
 
 export type FindViewer = (token: string) => Promise<Viewer | undefined>;

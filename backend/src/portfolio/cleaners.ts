@@ -1,6 +1,6 @@
 import type { PropertyCleaners } from '@/contract/properties/shapes';
 import type { InvitationInput, TeamMember } from '@/contract/teams/shapes';
-
+import { requireAllOrganised } from '../access/scopes';
 import { offerUnassigned } from '../cleanings/upkeep';
 import type { PropertyRow } from '../database/schema/properties';
 import type { Transaction } from '../platform/transaction';
@@ -10,7 +10,6 @@ import { lockProperty } from '../properties/load';
 import { storeBackups, updateProperty } from '../properties/store';
 import { invite } from '../teams/invitations';
 import { describeMember, holdTeamMembers } from '../teams/members';
-import { requireAllOrganised } from '../teams/scopes';
 
 /** Changes what is given and keeps the rest. The default cleaner is never a backup as well. */
 export async function setCleaners(

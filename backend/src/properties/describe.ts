@@ -1,11 +1,8 @@
 import { eq } from 'drizzle-orm';
-
 import type { Property } from '@/contract/properties/shapes';
-
-import { requireOrganiserOf } from '../access/rights';
 import { backupCleaners, type PropertyRow } from '../database/schema/properties';
 import type { Context } from '../platform/context';
-import type { Viewer } from '../platform/viewer';
+import type { Member } from '../platform/viewer';
 
 export async function backupCleanerIdsOf(ctx: Context, propertyId: string): Promise<string[]> {
   const backups = await ctx.db
@@ -19,13 +16,9 @@ export async function backupCleanerIdsOf(ctx: Context, propertyId: string): Prom
 /** The property as one of its organisers reads it. */
 export async function describeProperty(
   ctx: Context,
-  viewer: Viewer,
+  reader: Member,
   property: PropertyRow,
 ): Promise<Property> {
-  const reader = requireOrganiserOf(viewer, {
-    organisationId: property.organisationId,
-    propertyId: property.id,
-  });
   return {
     ...property,
     archived: property.archivedAt !== null,

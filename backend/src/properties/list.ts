@@ -1,10 +1,8 @@
 import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
-
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { ListedProperty } from '@/contract/properties/listed';
-
-import { matchingProperties } from './search';
+import { organisedBy } from '../access/scopes';
 import { asInstant } from '../database/as-instant';
 import { calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
@@ -12,8 +10,8 @@ import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
 import { colleague } from '../teams/colleagues';
-import { organisedBy } from '../teams/scopes';
 import { stillToDo } from '../teams/still-to-do';
+import { matchingProperties } from './search';
 
 const PAGE_SIZE = 20;
 

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
-
-import { requireOrganiserOf, requireOwner } from '../access/rights';
+import { requireOrganiserAt, requireOwner } from '../access/rights';
 import { properties, type PropertyRow } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
@@ -29,7 +28,7 @@ export async function organisedProperty(
   propertyId: string,
 ): Promise<PropertyRow> {
   const property = await loadProperty(ctx, propertyId);
-  requireOrganiserOf(viewer, { organisationId: property.organisationId, propertyId });
+  requireOrganiserAt(viewer, property);
   return property;
 }
 

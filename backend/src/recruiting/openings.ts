@@ -10,7 +10,7 @@ import { storeNotices } from '../notices/store';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import type { Viewer } from '../platform/viewer';
+import { organiserRolesOf, type Viewer } from '../platform/viewer';
 import { loadProperty } from '../properties/load';
 import { findProfile } from './profiles';
 import { BLUR_KM, boxAround, kmFrom, wholeKm } from './reach';
@@ -25,9 +25,7 @@ const MOST_OPENINGS = 200;
 export async function findOpenings(ctx: Context, viewer: Viewer, where?: SQL): Promise<Opening[]> {
   const profile = await findProfile(ctx, viewer.userId);
   if (!profile) return [];
-  const organised = viewer.memberships
-    .filter(({ role }) => role !== 'cleaner')
-    .map(({ organisationId }) => organisationId);
+  const organised = organiserRolesOf(viewer).map(({ organisationId }) => organisationId);
   const { id, message, createdAt } = recruitRequests;
   const { town, kind, bedrooms, bathrooms } = properties;
   const km = kmFrom(profile.home, recruitRequests);

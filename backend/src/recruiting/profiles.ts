@@ -1,8 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-
 import type { CleanerProfile, ProfileInput } from '@/contract/recruiting/shapes';
-
+import { jobsOf } from '../access/scopes';
 import { notStarted } from '../cleanings/load';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
@@ -57,11 +56,11 @@ export async function receivePhoto(ctx: Context, userId: string, request: Fastif
 export async function distancesFromHome(ctx: Context, viewer: Viewer): Promise<Record<string, number>> {
   const profile = await findProfile(ctx, viewer.userId);
   if (!profile) return {};
-  const ownIds = viewer.memberships.map(({ id }) => id);
+
   const awaiting = ctx.db
     .select({ id: cleanings.propertyId })
     .from(cleanings)
-    .where(and(inArray(cleanings.cleanerId, ownIds), notStarted));
+    .where(and(jobsOf(viewer), notStarted));
   const places = await ctx.db
     .select({ id: properties.id, km: kmFrom(profile.home, properties) })
     .from(properties)

@@ -1,10 +1,9 @@
 import { and, desc, eq, isNull, not, sql } from 'drizzle-orm';
-
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Report } from '@/contract/reports/shapes';
-
+import { isOwner } from '../access/rights';
 import { cleanings } from '../database/schema/cleanings';
 import { issues, jobRuns } from '../database/schema/job-runs';
 import { media } from '../database/schema/media';
@@ -55,8 +54,7 @@ export async function readReport(ctx: Context, reader: Member, cleaning: Cleanin
   ]);
   const { property, awaitedIds, ...names } = found(row);
   const { stayStartDay, checkoutDay, reservationCode, checkInLat: lat, checkInLng: lng } = cleaning;
-  const canAdopt =
-    reader.role === 'owner' && times.checkIn.place === 'unconfirmed' && !property.positionExact;
+  const canAdopt = isOwner(reader) && times.checkIn.place === 'unconfirmed' && !property.positionExact;
   const arrived = new Set(progress.media.map(({ id }) => id));
 
   return {

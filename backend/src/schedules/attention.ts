@@ -1,5 +1,4 @@
 import { and, type SQL, sql } from 'drizzle-orm';
-
 import {
   type Concern,
   type ConcernGroup,
@@ -8,15 +7,13 @@ import {
   mostUrgentFirst,
 } from '@/contract/schedules/attention';
 import type { CleaningsPage, Cursor } from '@/contract/schedules/shapes';
-
-import { withinScope } from '../access/rights';
+import { scopeOf, withinPreparedScope, withinScope } from '../access/scopes';
 import { prepared } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
 import { CONCERNS } from './concerns';
 import { findPage } from './pages';
-import { scopeOf, withinPreparedScope } from './prepared-scope';
 
 const MAX_LISTED = 200;
 

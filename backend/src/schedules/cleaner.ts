@@ -1,5 +1,4 @@
-import { and, between, desc, eq, gt, gte, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
-
+import { and, between, desc, eq, gt, gte, inArray, ne, not, or, sql } from 'drizzle-orm';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import {
   type Agenda,
@@ -9,7 +8,7 @@ import {
   type Cursor,
 } from '@/contract/schedules/shapes';
 import { after, DAY, localDay, shiftDay } from '@/contract/time';
-
+import { jobsOf } from '../access/scopes';
 import { notStarted } from '../cleanings/load';
 import { findSummaries } from '../cleanings/summaries';
 import { cleanings } from '../database/schema/cleanings';
@@ -22,13 +21,6 @@ import { findPage } from './pages';
 // The agenda is saved on the phone, and has to leave room there for the checklists.
 const MAX_AGENDA_JOBS = 150;
 const MAX_OFFERS = 100;
-
-export function jobsOf({ memberships }: Viewer): SQL {
-  return inArray(
-    cleanings.cleanerId,
-    memberships.map(({ id }) => id),
-  );
-}
 
 /** The earliest day that is still today somewhere. */
 export function earliestToday(ctx: Context): string {

@@ -1,15 +1,14 @@
 import { and, eq, gte, inArray, lt } from 'drizzle-orm';
-
 import type { DaysOff } from '@/contract/schedules/shapes';
 import { shiftDay } from '@/contract/time';
-
+import { jobsOf } from '../access/scopes';
 import { notStarted } from '../cleanings/load';
 import { findSummaries } from '../cleanings/summaries';
 import { cleanings, daysOff } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import type { Viewer } from '../platform/viewer';
-import { earliestToday, jobsOf } from './cleaner';
+import { earliestToday } from './cleaner';
 
 const FURTHEST_DAYS = 2 * 366;
 const MAX_CONFLICTS = 100;

@@ -13,7 +13,6 @@ import {
   type SQL,
   sql,
 } from 'drizzle-orm';
-
 import type {
   CleaningsPage,
   Cursor,
@@ -21,15 +20,13 @@ import type {
   ScheduleFilters,
   ScheduleQuery,
 } from '@/contract/schedules/shapes';
-
-import { withinScope } from '../access/rights';
+import { scopeOf, withinPreparedScope, withinScope } from '../access/scopes';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
 import { matchingProperties } from '../properties/search';
 import { findPage, preparedFirstPage } from './pages';
-import { scopeOf, withinPreparedScope } from './prepared-scope';
 
 /** What went with a whole series, calendar or property would only bury the cleanings that stand. */
 const worthListing = or(

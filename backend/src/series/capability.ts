@@ -1,6 +1,5 @@
 import * as calls from '@/contract/calls';
-
-import { requireOrganiserOf } from '../access/rights';
+import { requireOrganiserAt } from '../access/rights';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';
 import { transact } from '../platform/transaction';
@@ -12,8 +11,7 @@ import { keepSeriesAhead } from './planning';
 export const seriesCapability: Capability = {
   routes: [
     route(calls.createSeries, async ({ ctx, viewer, params: { propertyId }, body }) => {
-      const { organisationId } = await loadProperty(ctx, propertyId);
-      const organiser = requireOrganiserOf(viewer, { organisationId, propertyId });
+      const organiser = requireOrganiserAt(viewer, await loadProperty(ctx, propertyId));
       return transact(ctx, (tx) => createSeries(tx, organiser, propertyId, body));
     }),
     route(calls.listSeries, async ({ ctx, viewer, params }) => {

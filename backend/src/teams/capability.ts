@@ -1,14 +1,13 @@
 import * as calls from '@/contract/calls';
-
-import { acceptInvitation, listInvitations, requireInviter, resendInvitation } from './invitations';
+import { requireInviter, requireOrganiser, requireOwner } from '../access/rights';
+import type { Capability } from '../platform/capability';
+import { route } from '../platform/route';
+import { transact } from '../platform/transaction';
+import { acceptInvitation, listInvitations, resendInvitation } from './invitations';
 import { describeInDetail } from './member-detail';
 import { listMembers, loadMember } from './members';
 import { listOrganisations, ownOrganisation, renameOrganisation } from './organisations';
 import { changeRole } from './roles';
-import { requireOrganiser, requireOwner } from '../access/rights';
-import type { Capability } from '../platform/capability';
-import { route } from '../platform/route';
-import { transact } from '../platform/transaction';
 
 export const teamsCapability: Capability = {
   routes: [

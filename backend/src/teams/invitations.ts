@@ -1,13 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-
 import type { NoticeKind } from '@/contract/notices/kinds';
 import type { Invitation, InvitationInput, Organisation } from '@/contract/teams/shapes';
 import { DAY } from '@/contract/time';
-
-import { announceRights, listMembers, lockTeam } from './members';
-import { listOrganisations } from './organisations';
-import { storeScope } from './scopes';
-import { requireOrganiser, requireOwner } from '../access/rights';
 import { type UserRow, users } from '../database/schema/accounts';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
 import { sendInvitation } from '../notices/invitation';
@@ -17,13 +11,11 @@ import { enforceRate, type Rate } from '../platform/rate-limit';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
+import { announceRights, listMembers, lockTeam } from './members';
+import { listOrganisations } from './organisations';
+import { storeScope } from './roles';
 
 const INVITATIONS: Rate = { name: 'invitations', limit: 50, period: DAY };
-
-/** Any organiser invites cleaners, and only an owner invites managers. */
-export function requireInviter(viewer: Viewer, organisationId: string, role: MembershipRow['role']): Member {
-  return (role === 'cleaner' ? requireOrganiser : requireOwner)(viewer, organisationId);
-}
 
 export function waitingFor(phone: string): SQL | undefined {
   return and(eq(memberships.invitedPhone, phone), eq(memberships.status, 'invited'));

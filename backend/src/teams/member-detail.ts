@@ -1,16 +1,15 @@
 import { and, count, desc, eq, not, type SQL, sql } from 'drizzle-orm';
-
 import type { MemberDetail } from '@/contract/teams/member-detail';
-
-import { describeMember } from './members';
-import { mayRemove } from './removable';
-import { stillToDo } from './still-to-do';
-import { withinScope } from '../access/rights';
+import { mayRemove } from '../access/removal';
+import { isOwner } from '../access/rights';
+import { withinScope } from '../access/scopes';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { MembershipRow } from '../database/schema/teams';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
+import { describeMember } from './members';
+import { stillToDo } from './still-to-do';
 
 const JOBS_SHOWN = 30;
 const MONTHS_SHOWN = 24;
@@ -69,7 +68,7 @@ export async function describeInDetail(
     months: await workByMonth(ctx, theirs),
     organisationId: member.organisationId,
     isReader,
-    changeable: reader.role === 'owner' && !isReader,
+    changeable: isOwner(reader) && !isReader,
     removable: await mayRemove(ctx, reader, member),
   };
 }

@@ -1,5 +1,6 @@
 import { and, eq, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
 import type { TeamMember } from '@/contract/teams/shapes';
+import { forbidden, isOwner } from '../access/rights';
 import { users } from '../database/schema/accounts';
 import { managerScopes } from '../database/schema/properties';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
@@ -24,7 +25,7 @@ export async function listMembers(ctx: Context, reader: Member, only?: SQL): Pro
       propertyIds: sql<string[]>`array(
         select ${managerScopes.propertyId} from ${managerScopes} where ${and(
           eq(managerScopes.membershipId, memberships.id),
-          reader.role === 'owner' ? undefined : inArray(managerScopes.propertyId, reader.propertyIds),
+          isOwner(reader) ? undefined : inArray(managerScopes.propertyId, reader.propertyIds),
         )})`,
     })
     .from(memberships)
@@ -58,7 +59,7 @@ export async function lockTeam(tx: Transaction, actor: Member): Promise<void> {
     .where(eq(organisations.id, actor.organisationId))
     .for('no key update');
   const { role } = await loadMember(tx, actor.id);
-  if (role !== actor.role) throw new Refusal(403, 'server.forbidden');
+  if (role !== actor.role) throw forbidden();
 }
 
 /** Refuses unless all of them are in the team, and keeps them there until the transaction ends. */

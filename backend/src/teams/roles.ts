@@ -1,14 +1,13 @@
 import { and, eq } from 'drizzle-orm';
-
 import type { MemberRole } from '@/contract/teams/shapes';
-
-import { announceRights, loadMember, lockTeam } from './members';
-import { requireAllOrganised, storeScope } from './scopes';
+import { requireAllOrganised } from '../access/scopes';
+import { managerScopes } from '../database/schema/properties';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
 import { storeNotices } from '../notices/store';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Member } from '../platform/viewer';
+import { announceRights, loadMember, lockTeam } from './members';
 
 /** An owner changes only the others' roles, so an organisation always keeps an owner. */
 export async function changeRole(
@@ -52,4 +51,17 @@ export async function endMembership(tx: Transaction, membershipId: string): Prom
   }
   await announceRights(tx, member);
   return member;
+}
+
+export async function storeScope(
+  tx: Transaction,
+  membershipId: string,
+  propertyIds: string[],
+): Promise<void> {
+  await tx.db.delete(managerScopes).where(eq(managerScopes.membershipId, membershipId));
+  if (propertyIds.length === 0) return;
+  await tx.db
+    .insert(managerScopes)
+    .values(propertyIds.map((propertyId) => ({ membershipId, propertyId })))
+    .onConflictDoNothing();
 }

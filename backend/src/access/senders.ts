@@ -1,15 +1,10 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Cleaning } from '@/contract/cleanings/state';
-import type { Topic } from '@/contract/topics';
-import { cleanerOf } from '../access/rights';
 import { cleaningHistory } from '../database/schema/cleanings';
 import { memberships } from '../database/schema/teams';
-import type { NoticeDraft } from '../notices/draft';
-import { storeNotices } from '../notices/store';
 import type { Context } from '../platform/context';
-import { Refusal } from '../platform/refusal';
-import type { Transaction } from '../platform/transaction';
 import type { Viewer } from '../platform/viewer';
+import { cleanerOf, forbidden } from './rights';
 
 /** Somebody who sends work for a job. */
 export interface Sender {
@@ -33,23 +28,6 @@ export async function requireSender(ctx: Context, viewer: Viewer, cleaning: Clea
     .where(and(eq(cleaningHistory.cleaningId, cleaning.id), eq(memberships.userId, userId)))
     .orderBy(desc(cleaningHistory.sequence))
     .limit(1);
-  if (!former) throw new Refusal(403, 'server.forbidden');
+  if (!former) throw forbidden();
   return { cleaning, userId, ...former, hasJob: false };
-}
-
-export function tellOrganisers(
-  tx: Transaction,
-  { cleaning, membershipId }: Sender,
-  news: Pick<NoticeDraft, 'kind' | 'note'>,
-): Promise<unknown> {
-  const { id: cleaningId, propertyId, scheduledStart: start } = cleaning;
-  return storeNotices(tx, [
-    { ...news, to: 'organisers', actorId: membershipId, propertyId, cleaningId, start },
-  ]);
-}
-
-/** Brings organisers' open screens up to date. Until there is a report, only the job's progress is read again. */
-export function showOrganisers(tx: Transaction, { organisationId, status }: Cleaning): void {
-  const topics: Topic[] = status === 'done' ? ['job-progress', 'reports'] : ['job-progress'];
-  tx.live.refresh({ organisationIds: [organisationId] }, topics);
 }
