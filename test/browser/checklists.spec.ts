@@ -5,8 +5,7 @@ import * as calls from '@/contract/calls';
 import { setChecklist } from '../support/checklist';
 import { aHost } from '../support/host';
 import { expect, test } from './support/fixtures';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './support/taps';
 
 /** The grip sits just left of a task's words. */
 async function gripOf(page: Page, title: string) {
@@ -59,7 +58,7 @@ test('tasks are reordered by finger, by mouse and from their menu, and the list 
   await button(page, 'Move up').click();
   await expect.poll(stored).toEqual(['Mat,Mirror', 'Benches,Keys']);
 
-  await swipe(page, { x: 200, y: 700 }, -500);
+  await swipe(page, { x: 200, y: 620 }, -500);
   await expect(button(page, 'Add a room')).toBeInViewport();
 });
 
