@@ -41,3 +41,6 @@ export const refusalShape = z.object({
   values: z.record(z.string(), z.union([z.string(), z.number()])),
 });
 export type RefusalBody = z.infer<typeof refusalShape>;
+
+/** A place in a list, in a query. */
+export const listPlace = z.coerce.number<number>().pipe(z.int32().min(0));

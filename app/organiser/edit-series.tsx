@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useProperty } from '@/api/properties';
 import { useChangeSeries, useSeries } from '@/api/series';
 import { QueryState } from '@/components/query-state';
@@ -8,11 +7,10 @@ import { Screen } from '@/components/screen';
 import { CleaningForm } from '@/components/series/cleaning-form';
 import { toast } from '@/components/toast';
 import type { Property } from '@/contract/properties/shapes';
-import type { PlannedCleaning, Series } from '@/contract/series/inputs';
+import type { PlannedCleaning, Series } from '@/contract/series/shapes';
 import { localDay } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import type { ScreenProps } from '../navigation/routes';
 
 export function EditSeriesScreen({ route: { params } }: ScreenProps<'EditSeries'>): ReactElement {

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useCreateCleaning } from '@/api/cleanings';
 import { useProperty } from '@/api/properties';
 import { useCreateSeries } from '@/api/series';
@@ -11,11 +10,10 @@ import { PropertyChoice } from '@/components/series/property-choice';
 import { recurrenceFrom } from '@/components/series/use-cleaning-form';
 import { toast } from '@/components/toast';
 import type { Property } from '@/contract/properties/shapes';
-import type { PlannedCleaning } from '@/contract/series/inputs';
+import type { PlannedCleaning } from '@/contract/series/shapes';
 import { localClockTime, localDay, shiftDay } from '@/contract/time';
 import { showScheduleDay } from '@/store/schedule-day';
 import { useFormat } from '@/utils/use-format';
-
 import type { RootParams, ScreenProps } from '../navigation/routes';
 
 type Wishes = NonNullable<RootParams['NewCleaning']>;

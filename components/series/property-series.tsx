@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { usePropertySeries } from '@/api/series';
-import type { Series } from '@/contract/series/inputs';
+import type { Series } from '@/contract/series/shapes';
 import { useFormat } from '@/utils/use-format';
-
 import { Button } from '../button';
 import { RowsCard } from '../card';
 import { dotted } from '../cleanings/words';

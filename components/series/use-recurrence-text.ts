@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-
-import type { Recurrence } from '@/contract/series/shapes';
+import type { Recurrence } from '@/contract/series/recurrence';
 import { useFormat } from '@/utils/use-format';
 import { WEEKDAYS } from '@/utils/weeks';
 

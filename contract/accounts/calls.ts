@@ -1,6 +1,6 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { channelShape } from '../notices/settings';
 import { language, nothing } from '../shapes';
 import { phoneNumber } from './phone';
 import { emailAddress, oneTimeCode, personName, userRole, userShape } from './shapes';
@@ -13,7 +13,7 @@ export const requestCode = defineCall({
   body: z.object({
     phone: phoneNumber,
     language: language.default('en'),
-    channel: z.enum(['sms', 'email']).default('sms'),
+    channel: channelShape.default('sms'),
   }),
   response: nothing,
   topics: [],

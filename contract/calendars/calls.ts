@@ -1,6 +1,6 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofOrganisation, ofProperty } from '../params';
 import { day, id, nothing } from '../shapes';
 import { calendarLinkForm } from './link';
 import {
@@ -12,7 +12,6 @@ import {
   month,
 } from './shapes';
 
-const ofProperty = z.object({ propertyId: id });
 const ofCalendar = z.object({ calendarId: id });
 
 const SYNCED = ['calendars', 'cleanings', 'properties'] as const;
@@ -107,7 +106,7 @@ export const syncOrganisation = defineCall({
   path: '/organisations/:organisationId/sync',
   summary: 'Sync the calendars of all the caller’s properties: the stalest now, the rest in the background',
   slow: true,
-  params: z.object({ organisationId: id }),
+  params: ofOrganisation,
   response: nothing,
   topics: SYNCED,
 });

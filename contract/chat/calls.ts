@@ -1,10 +1,8 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
-import { id, nothing } from '../shapes';
-import { listPlace, messageShape, threadShape } from './shapes';
-
-const thread = z.object({ threadId: id });
+import { ofMembership, ofThread } from '../params';
+import { id, listPlace, nothing } from '../shapes';
+import { messageShape, threadShape } from './shapes';
 
 export const listThreads = defineCall({
   method: 'GET',
@@ -27,10 +25,10 @@ export const openTeamThread = defineCall({
   method: 'POST',
   path: '/members/:membershipId/thread',
   summary: 'Find or start the thread between a team’s cleaner and its organisers, as either side',
-  params: z.object({ membershipId: id }),
+  params: ofMembership,
   /** A cleaner who names a property reaches its manager as well as the owners. */
   body: z.object({ propertyId: id.optional() }),
-  response: thread,
+  response: z.object({ threadId: id }),
   topics: ['chat'],
 });
 
@@ -38,7 +36,7 @@ export const getThread = defineCall({
   method: 'GET',
   path: '/threads/:threadId',
   summary: 'Describe a thread',
-  params: thread,
+  params: ofThread,
   response: threadShape,
   topics: ['chat', 'team'],
 });
@@ -47,7 +45,7 @@ export const listMessages = defineCall({
   method: 'GET',
   path: '/threads/:threadId/messages',
   summary: 'List a thread’s messages, newest first',
-  params: thread,
+  params: ofThread,
   query: z.object({ before: listPlace.optional() }),
   response: z.object({ messages: z.array(messageShape), next: z.int().nullable() }),
   topics: ['chat', 'team'],
@@ -57,7 +55,7 @@ export const markThreadRead = defineCall({
   method: 'POST',
   path: '/threads/:threadId/read',
   summary: 'Mark a thread as read, up to one of its messages',
-  params: thread,
+  params: ofThread,
   body: z.object({ sequence: z.int32().min(0) }),
   response: nothing,
   topics: ['chat', 'notices'],
@@ -67,7 +65,7 @@ export const leaveThread = defineCall({
   method: 'POST',
   path: '/threads/:threadId/leave',
   summary: 'Leave a thread, as its cleaner. Nobody can write in it until they return',
-  params: thread,
+  params: ofThread,
   response: nothing,
   topics: ['chat', 'recruiting'],
 });

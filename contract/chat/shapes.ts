@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { id, instant, text } from '../shapes';
 
 const MAX_MESSAGE_LENGTH = 2_000;
@@ -39,6 +38,3 @@ export const threadShape = z.object({
   activeAt: instant,
 });
 export type Thread = z.infer<typeof threadShape>;
-
-/** A place in a list, in a query. */
-export const listPlace = z.coerce.number<number>().pipe(z.int32().min(0));

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofProperty } from '../params';
 import { id, nothing } from '../shapes';
 import { libraryKey } from './library';
 import { additionsShape, checklistShape, MAX_TASKS, roomDetails, taskDetails } from './shapes';
 
-const ofProperty = z.object({ propertyId: id });
 const ofRoom = ofProperty.extend({ roomId: id });
 const ofTask = ofProperty.extend({ taskId: id });
 const position = z.int().min(0).max(MAX_TASKS);

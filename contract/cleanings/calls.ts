@@ -1,6 +1,6 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofCleaning, ofProperty } from '../params';
 import { id, nothing } from '../shapes';
 import {
   answerShape,
@@ -21,14 +21,14 @@ import {
 
 const cleaningIds = z.array(id).min(1).max(MAX_AT_ONCE);
 
-const aboutOne = { params: z.object({ cleaningId: id }), topics: ['cleanings'] } as const;
+const aboutOne = { params: ofCleaning, topics: ['cleanings'] } as const;
 const changesOne = { ...aboutOne, response: cleaningSummaryShape } as const;
 
 export const createCleaning = defineCall({
   method: 'POST',
   path: '/properties/:propertyId/cleanings',
   summary: 'Add a one-off cleaning, and offer it',
-  params: z.object({ propertyId: id }),
+  params: ofProperty,
   body: newCleaningInput,
   response: cleaningSummaryShape,
   topics: ['cleanings'],

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-
+import { channelShape } from '../notices/settings';
 import { instant } from '../shapes';
 import { cancelReason } from './state';
 
@@ -38,7 +38,7 @@ export const historyDetails = z
     /** The start that was proposed, approved or moved to. */
     start: instant,
     note: z.string(),
-    channel: z.enum(['sms', 'email']),
+    channel: channelShape,
     reason: cancelReason,
   })
   .partial();

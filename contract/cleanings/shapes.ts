@@ -1,8 +1,7 @@
 import { z } from 'zod';
-
 import { dueTaskShape } from '../checklists/shapes';
 import { propertyKind } from '../properties/shapes';
-import { recurrenceShape } from '../series/shapes';
+import { recurrenceShape } from '../series/recurrence';
 import { clockTime, day, id, instant, text } from '../shapes';
 import { colleagueShape } from '../teams/shapes';
 import { historyDetails, historyKind } from './history';

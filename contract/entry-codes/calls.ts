@@ -1,16 +1,14 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
-import { id, instant, nothing } from '../shapes';
+import { ofCleaning, ofProperty } from '../params';
+import { instant, nothing } from '../shapes';
 import { codeLogEntryShape, codeLogKind, entryCodeInput } from './shapes';
-
-const property = z.object({ propertyId: id });
 
 export const getEntryCodeState = defineCall({
   method: 'GET',
   path: '/properties/:propertyId/entry-code',
   summary: 'Read when the entry code was set, if there is one, and not the code itself',
-  params: property,
+  params: ofProperty,
   response: z.object({ setAt: instant.nullable() }),
   topics: ['entry-codes'],
 });
@@ -19,7 +17,7 @@ export const setEntryCode = defineCall({
   method: 'PUT',
   path: '/properties/:propertyId/entry-code',
   summary: 'Set, change or remove the entry code',
-  params: property,
+  params: ofProperty,
   body: entryCodeInput,
   response: nothing,
   topics: ['entry-codes'],
@@ -31,7 +29,7 @@ export const revealEntryCode = defineCall({
   method: 'POST',
   path: '/properties/:propertyId/entry-code/views',
   summary: 'Read the entry code as an owner. The view is logged',
-  params: property,
+  params: ofProperty,
   response: z.object({ code: z.string().nullable() }),
   topics: ['entry-codes'],
 });
@@ -40,7 +38,7 @@ export const readJobEntryCode = defineCall({
   method: 'POST',
   path: '/cleanings/:cleaningId/entry-code/views',
   summary: 'Read the entry code as the cleaner, on the day of the job. The read is logged',
-  params: z.object({ cleaningId: id }),
+  params: ofCleaning,
   body: z.object({ purpose: codeLogKind.extract(['view', 'offlineCopy']) }),
   response: z.object({
     code: z.string().nullable(),
@@ -54,7 +52,7 @@ export const listCodeLog = defineCall({
   method: 'GET',
   path: '/properties/:propertyId/entry-code/views',
   summary: 'List who has seen or changed the entry code, newest first',
-  params: property,
+  params: ofProperty,
   query: z.object({ before: z.coerce.number().int().optional() }),
   response: z.object({ items: z.array(codeLogEntryShape), next: z.int().nullable() }),
   topics: ['entry-codes'],

@@ -1,18 +1,16 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
 import { mediaShape, mediaStep } from '../media/shapes';
+import { ofCleaning } from '../params';
 import { id, nothing, position } from '../shapes';
 import { actionResultShape, actionShape, MAX_ACTIONS_AT_ONCE } from './actions';
 import { jobProgressShape, jobShape, revision } from './shapes';
-
-const params = z.object({ cleaningId: id });
 
 export const getJob = defineCall({
   method: 'GET',
   path: '/jobs/:cleaningId',
   summary: 'Read a job with its checklist and all that has been recorded, as its cleaner',
-  params,
+  params: ofCleaning,
   response: jobShape,
   topics: ['cleanings', 'properties', 'checklists', 'supplies', 'entry-codes'],
 });
@@ -30,7 +28,7 @@ export const measureJobDistance = defineCall({
   method: 'POST',
   path: '/jobs/:cleaningId/distance',
   summary: 'Read how far a position is from the job’s property. Nothing is stored',
-  params,
+  params: ofCleaning,
   body: position,
   response: z.object({ metres: z.number() }),
   topics: [],
@@ -40,7 +38,7 @@ export const recordJobActions = defineCall({
   method: 'POST',
   path: '/jobs/:cleaningId/actions',
   summary: 'Check in, tick, score, restock, report issues and finish, in order. Each action counts once',
-  params,
+  params: ofCleaning,
   body: z.object({ actions: z.array(actionShape).min(1).max(MAX_ACTIONS_AT_ONCE) }),
   response: z.object({ results: z.array(actionResultShape), revision }),
   topics: ['cleanings'],
@@ -51,7 +49,7 @@ export const uploadJobMedia = defineCall({
   path: '/jobs/:cleaningId/media/:mediaId',
   summary: 'Upload a photo or a video under an id made by the phone. A repeat answers with the first',
   multipart: true,
-  params: params.extend({ mediaId: id }),
+  params: ofCleaning.extend({ mediaId: id }),
   query: z
     .object({ step: mediaStep, taskId: id.optional() })
     .refine(({ step, taskId }) => (step === 'task') === (taskId !== undefined)),
@@ -63,7 +61,7 @@ export const getJobProgress = defineCall({
   method: 'GET',
   path: '/cleanings/:cleaningId/progress',
   summary: 'Read what the cleaner has recorded so far, and work that arrived late, as an organiser',
-  params,
+  params: ofCleaning,
   response: jobProgressShape,
   topics: ['cleanings', 'job-progress'],
 });
@@ -72,7 +70,7 @@ export const closeJob = defineCall({
   method: 'POST',
   path: '/cleanings/:cleaningId/close',
   summary: 'Close an abandoned job as done but incomplete',
-  params,
+  params: ofCleaning,
   response: nothing,
   topics: ['cleanings', 'reports'],
 });
@@ -81,7 +79,7 @@ export const resolveIssue = defineCall({
   method: 'PUT',
   path: '/cleanings/:cleaningId/issues/:issueId',
   summary: 'Mark an issue resolved, or open again',
-  params: params.extend({ issueId: id }),
+  params: ofCleaning.extend({ issueId: id }),
   body: z.object({ resolved: z.boolean() }),
   response: nothing,
   topics: ['cleanings', 'reports'],

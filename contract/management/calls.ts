@@ -1,10 +1,9 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofOrganisation } from '../params';
 import { id, nothing } from '../shapes';
 import { connectionShape, credentialsForm, importOutcomeShape, listingImport, listingShape } from './shapes';
 
-const ofOrganisation = z.object({ organisationId: id });
 const ofConnection = z.object({ connectionId: id });
 
 export const listConnections = defineCall({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The ways to reach somebody whose app is closed. */
-const channelShape = z.enum(['sms', 'email']);
+export const channelShape = z.enum(['sms', 'email']);
 export type Channel = z.infer<typeof channelShape>;
 
 export const noticeGroup = z.enum([

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofMembership, ofOrganisation } from '../params';
 import { id, nothing } from '../shapes';
 import { organisationShape, teamMemberShape } from '../teams/shapes';
 
-const ofOrganisation = z.object({ organisationId: id });
-const ofMembership = z.object({ membershipId: id });
 const topics = ['organisations', 'team', 'properties', 'cleanings', 'chat'] as const;
 
 export const removeMember = defineCall({

@@ -1,12 +1,8 @@
-import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofOrganisation, ofProperty } from '../params';
 import { newProperty, propertyCleaners, propertyDetails, propertyShape } from '../properties/shapes';
-import { id, nothing } from '../shapes';
+import { nothing } from '../shapes';
 import { invitationInput, teamMemberShape } from '../teams/shapes';
-
-const ofOrganisation = z.object({ organisationId: id });
-const ofProperty = z.object({ propertyId: id });
 
 export const addProperty = defineCall({
   method: 'POST',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofOrganisation, ofProperty } from '../params';
 import { id, text } from '../shapes';
 import { listedPropertyShape } from './listed';
 import { propertyShape } from './shapes';
@@ -9,7 +9,7 @@ export const getProperty = defineCall({
   method: 'GET',
   path: '/properties/:propertyId',
   summary: 'Read a property, with the caller’s role there',
-  params: z.object({ propertyId: id }),
+  params: ofProperty,
   response: propertyShape,
   topics: ['properties'],
 });
@@ -18,7 +18,7 @@ export const listPropertyNames = defineCall({
   method: 'GET',
   path: '/organisations/:organisationId/property-names',
   summary: 'Name every property in use that the caller organises, for pickers and filters',
-  params: z.object({ organisationId: id }),
+  params: ofOrganisation,
   response: z.object({
     properties: z.array(
       z.object({
@@ -37,7 +37,7 @@ export const listProperties = defineCall({
   method: 'GET',
   path: '/organisations/:organisationId/properties',
   summary: 'List the caller’s properties by name, each with its next cleaning, cleaner and calendar health',
-  params: z.object({ organisationId: id }),
+  params: ofOrganisation,
   query: z.object({
     search: text(200).default(''),
     shelf: z.enum(['inUse', 'archived']).default('inUse'),

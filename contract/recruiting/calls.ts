@@ -1,8 +1,7 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
-import { listPlace } from '../chat/shapes';
-import { id, nothing } from '../shapes';
+import { ofProperty, ofThread } from '../params';
+import { id, listPlace, nothing } from '../shapes';
 import {
   nearbyShape,
   openingShape,
@@ -13,9 +12,6 @@ import {
   requestInput,
   requestShape,
 } from './shapes';
-
-const property = z.object({ propertyId: id });
-const thread = z.object({ threadId: id });
 
 export const getCleanerProfile = defineCall({
   method: 'GET',
@@ -63,7 +59,7 @@ export const searchCleaners = defineCall({
   method: 'GET',
   path: '/properties/:propertyId/nearby-cleaners',
   summary: 'List the cleaners within a radius whose own radius covers the property, nearest first',
-  params: property,
+  params: ofProperty,
   query: z.object({ radiusKm: z.coerce.number<number>().pipe(radiusKm), from: listPlace.default(0) }),
   response: nearbyShape,
   topics: ['team', 'properties'],
@@ -73,7 +69,7 @@ export const getRecruitRequest = defineCall({
   method: 'GET',
   path: '/properties/:propertyId/recruit-request',
   summary: 'Read a property’s latest request, with the replies that still stand',
-  params: property,
+  params: ofProperty,
   response: z.object({ request: requestShape.nullable() }),
   topics: ['recruiting', 'team'],
 });
@@ -82,7 +78,7 @@ export const sendRecruitRequest = defineCall({
   method: 'POST',
   path: '/properties/:propertyId/recruit-request',
   summary: 'Send a request to every cleaner whom the search finds. A property has one open at a time',
-  params: property,
+  params: ofProperty,
   body: requestInput,
   slow: true,
   response: z.object({ id, reached: z.int() }),
@@ -111,7 +107,7 @@ export const getReply = defineCall({
   method: 'GET',
   path: '/threads/:threadId/reply',
   summary: 'Read the reply that started a thread, as an organiser',
-  params: thread,
+  params: ofThread,
   response: replyShape,
   topics: ['recruiting', 'team'],
 });
@@ -120,7 +116,7 @@ export const hireCleaner = defineCall({
   method: 'POST',
   path: '/threads/:threadId/reply/hire',
   summary: 'Add an interested cleaner to the team, fill the request and decline the others',
-  params: thread,
+  params: ofThread,
   /** A default cleaner is offered the property's cleanings that need one. */
   body: z.object({ makeDefault: z.boolean().default(false) }),
   response: z.object({ membershipId: id }),
@@ -131,7 +127,7 @@ export const declineReply = defineCall({
   method: 'POST',
   path: '/threads/:threadId/reply/decline',
   summary: 'Decline an interested cleaner, which closes their thread',
-  params: thread,
+  params: ofThread,
   response: nothing,
   topics: ['recruiting', 'chat'],
 });

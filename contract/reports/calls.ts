@@ -1,16 +1,14 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofCleaning, ofProperty } from '../params';
 import { id, language } from '../shapes';
 import { listedReportShape, printableShape, reportShape } from './shapes';
-
-const params = z.object({ cleaningId: id });
 
 export const listReports = defineCall({
   method: 'GET',
   path: '/properties/:propertyId/reports',
   summary: 'List a page of a property’s reports, newest first',
-  params: z.object({ propertyId: id }),
+  params: ofProperty,
   query: z.object({ cursor: id.optional() }),
   response: z.object({ reports: z.array(listedReportShape), next: id.nullable() }),
   topics: ['reports', 'team'],
@@ -20,7 +18,7 @@ export const getReport = defineCall({
   method: 'GET',
   path: '/reports/:cleaningId',
   summary: 'Read the report of a finished cleaning',
-  params,
+  params: ofCleaning,
   response: reportShape,
   topics: ['reports', 'team'],
 });
@@ -30,7 +28,7 @@ export const exportReport = defineCall({
   path: '/reports/:cleaningId/printable',
   summary: 'Read a report as one HTML page with its photos embedded, for the app to print as a PDF',
   slow: true,
-  params,
+  params: ofCleaning,
   query: z.object({ language }),
   response: printableShape,
   topics: [],

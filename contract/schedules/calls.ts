@@ -1,7 +1,7 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
-import { id, nothing } from '../shapes';
+import { ofOrganisation } from '../params';
+import { nothing } from '../shapes';
 import { concernGroupShape, concernKind, concernShape } from './attention';
 import {
   agendaShape,
@@ -15,14 +15,14 @@ import {
   setUpShape,
 } from './shapes';
 
-const ofOrganisation = { method: 'GET', params: z.object({ organisationId: id }) } as const;
+const readsOrganisation = { method: 'GET', params: ofOrganisation } as const;
 
 /** A card names its property, its organisation and its cleaner. */
 const CARD_TOPICS = ['cleanings', 'properties', 'organisations', 'team'] as const;
 const CONCERN_TOPICS = ['cleanings', 'properties', 'calendars', 'supplies', 'reports'] as const;
 
 export const listSchedule = defineCall({
-  ...ofOrganisation,
+  ...readsOrganisation,
   path: '/organisations/:organisationId/schedule',
   summary: 'List a page of the cleanings on some days, by time and property',
   query: scheduleQuery.extend(cursorQuery.shape),
@@ -31,7 +31,7 @@ export const listSchedule = defineCall({
 });
 
 export const countScheduleDays = defineCall({
-  ...ofOrganisation,
+  ...readsOrganisation,
   path: '/organisations/:organisationId/schedule/days',
   summary: 'Count the cleanings on each of some days',
   query: scheduleQuery,
@@ -40,7 +40,7 @@ export const countScheduleDays = defineCall({
 });
 
 export const getAttention = defineCall({
-  ...ofOrganisation,
+  ...readsOrganisation,
   path: '/organisations/:organisationId/attention',
   summary: 'Count what needs the organiser, kind by kind, most urgent first',
   response: z.object({ groups: z.array(concernGroupShape) }),
@@ -48,7 +48,7 @@ export const getAttention = defineCall({
 });
 
 export const listConcerns = defineCall({
-  ...ofOrganisation,
+  ...readsOrganisation,
   path: '/organisations/:organisationId/attention/concerns',
   summary: 'List the 200 most urgent things of one kind that need the organiser',
   query: z.object({ kind: concernKind }),
@@ -57,7 +57,7 @@ export const listConcerns = defineCall({
 });
 
 export const listUnstaffed = defineCall({
-  ...ofOrganisation,
+  ...readsOrganisation,
   path: '/organisations/:organisationId/attention/unstaffed',
   summary: 'List a page of the cleanings that need a cleaner, or whose cleaner has not answered in time',
   query: cursorQuery.extend({ kind: z.enum(['unassigned', 'unanswered']) }),
@@ -66,7 +66,7 @@ export const listUnstaffed = defineCall({
 });
 
 export const getSetUp = defineCall({
-  ...ofOrganisation,
+  ...readsOrganisation,
   path: '/organisations/:organisationId/set-up',
   summary: 'Read how far an owner has come with the first steps',
   response: setUpShape,

@@ -1,18 +1,18 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofCleaning, ofProperty } from '../params';
 import { day, id, nothing } from '../shapes';
-import { seriesInput, seriesShape } from './inputs';
+import { seriesInput, seriesShape } from './shapes';
 
 const atProperty = {
   path: '/properties/:propertyId/series',
-  params: z.object({ propertyId: id }),
+  params: ofProperty,
   topics: ['cleanings'],
 } as const;
 
 const fromDate = {
   path: '/cleanings/:cleaningId/series',
-  params: z.object({ cleaningId: id }),
+  params: ofCleaning,
   topics: ['cleanings'],
 } as const;
 

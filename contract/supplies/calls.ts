@@ -1,17 +1,16 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
+import { ofProperty } from '../params';
 import { id, nothing } from '../shapes';
 import { stockEntryInput, supplyInput, supplyShape } from './shapes';
 
-const property = z.object({ propertyId: id });
-const supply = z.object({ supplyId: id });
+const ofSupply = z.object({ supplyId: id });
 
 export const listSupplies = defineCall({
   method: 'GET',
   path: '/properties/:propertyId/supplies',
   summary: 'List a property’s supplies',
-  params: property,
+  params: ofProperty,
   response: z.array(supplyShape),
   topics: ['supplies'],
 });
@@ -20,7 +19,7 @@ export const addSupply = defineCall({
   method: 'POST',
   path: '/properties/:propertyId/supplies',
   summary: 'Add a supply',
-  params: property,
+  params: ofProperty,
   body: supplyInput,
   response: z.object({ id }),
   topics: ['supplies'],
@@ -30,7 +29,7 @@ export const editSupply = defineCall({
   method: 'PATCH',
   path: '/supplies/:supplyId',
   summary: 'Change a supply. A stock of null stops tracking it',
-  params: supply,
+  params: ofSupply,
   body: supplyInput.partial(),
   response: nothing,
   topics: ['supplies'],
@@ -40,7 +39,7 @@ export const enterStock = defineCall({
   method: 'POST',
   path: '/supplies/:supplyId/stock',
   summary: 'Record a purchase or a recount',
-  params: supply,
+  params: ofSupply,
   body: stockEntryInput,
   response: nothing,
   topics: ['supplies'],
@@ -50,7 +49,7 @@ export const removeSupply = defineCall({
   method: 'DELETE',
   path: '/supplies/:supplyId',
   summary: 'Remove a supply. Reports keep its restocks',
-  params: supply,
+  params: ofSupply,
   response: nothing,
   topics: ['supplies'],
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
-import { id, nothing } from '../shapes';
+import { ofMembership, ofOrganisation } from '../params';
+import { nothing } from '../shapes';
 import { memberDetailShape } from './member-detail';
 import {
   invitationShape,
@@ -11,9 +11,6 @@ import {
   organisationShape,
   teamMemberShape,
 } from './shapes';
-
-const ofOrganisation = z.object({ organisationId: id });
-const ofMembership = z.object({ membershipId: id });
 
 export const listOrganisations = defineCall({
   method: 'GET',

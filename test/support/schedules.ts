@@ -2,7 +2,7 @@ import type { CallInput } from '@/contract/call';
 import * as calls from '@/contract/calls';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import type { Cursor, ScheduleQuery } from '@/contract/schedules/shapes';
-import type { Recurrence } from '@/contract/series/shapes';
+import type { Recurrence } from '@/contract/series/recurrence';
 import type { Person } from '@/dev/api-client';
 
 export type SeriesBody = CallInput<typeof calls.createSeries>['body'];

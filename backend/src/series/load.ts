@@ -1,7 +1,5 @@
 import { and, eq, gt } from 'drizzle-orm';
-
-import type { Series } from '@/contract/series/inputs';
-
+import type { Series } from '@/contract/series/shapes';
 import { requireOrganiserOf } from '../access/rights';
 import { loadCleaning, notStarted } from '../cleanings/load';
 import { cleanings } from '../database/schema/cleanings';

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-
 import { daysOfSeries } from '@/backend/src/series/recurrence';
-import type { Recurrence } from '@/contract/series/shapes';
+import type { Recurrence } from '@/contract/series/recurrence';
 import { shiftDay } from '@/contract/time';
-import { weekly } from '@/test/support/schedules';
+import { weekly } from '../../support/schedules';
 
 const monthly = (dayOfMonth: number): Recurrence => ({ every: 'month', dayOfMonth });
 const days = (recurrence: Recurrence, firstDay: string, to: string, lastDay: string | null = null) =>
