@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { propertyKind } from '../properties/shapes';
 import { id, instant, language, position, text } from '../shapes';
 
@@ -54,9 +53,11 @@ export type Reply = z.infer<typeof replyShape>;
 export const requestInput = z.object({ radiusKm, message: text(1_000) });
 export type RequestInput = z.infer<typeof requestInput>;
 
+export const requestStatus = z.enum(['open', 'filled', 'closed']);
+
 export const requestShape = requestInput.extend({
   id,
-  status: z.enum(['open', 'filled', 'closed']),
+  status: requestStatus,
   createdAt: instant,
   replies: z.array(replyShape),
 });

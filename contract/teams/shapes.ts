@@ -1,10 +1,11 @@
 import { z } from 'zod';
-
 import { phoneNumber } from '../accounts/phone';
 import { id, text } from '../shapes';
 
 export const memberRole = z.enum(['owner', 'manager', 'cleaner']);
 export type MemberRole = z.infer<typeof memberRole>;
+
+export const memberStatus = z.enum(['invited', 'active', 'removed']);
 
 export const organisationName = text(80).min(1);
 
@@ -38,7 +39,7 @@ export const colleagueShape = z.object({
   id,
   /** Their own name once they have joined, and before that what the inviter typed. Null for a deleted account. */
   name: z.string().nullable(),
-  status: z.enum(['invited', 'active', 'removed']),
+  status: memberStatus,
 });
 export type Colleague = z.infer<typeof colleagueShape>;
 

@@ -1,4 +1,4 @@
-import { timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 // Drizzle infers a table's row type from these builders, so their return types stay inferred.
 
@@ -6,3 +6,5 @@ export const primaryId = () => uuid().primaryKey().defaultRandom();
 
 /** No column defaults to the database's `now()`: every time comes from the backend's clock. */
 export const moment = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const insertionOrder = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();

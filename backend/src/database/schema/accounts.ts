@@ -1,8 +1,6 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-
 import type { UserRole } from '@/contract/accounts/shapes';
 import type { Language } from '@/contract/shapes';
-
 import { moment, primaryId } from '../columns';
 
 export const users = pgTable('users', {
@@ -18,13 +16,17 @@ export const users = pgTable('users', {
 });
 export type UserRow = typeof users.$inferSelect;
 
+/** A column for a row that belongs to a user and goes with them. */
+export const userReference = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
 export const sessions = pgTable(
   'sessions',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     tokenHash: text().notNull().unique(),
     expiresAt: moment().notNull(),
   },

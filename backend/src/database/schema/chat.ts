@@ -1,19 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-
 import { moment, primaryId } from '../columns';
-import { users } from './accounts';
+import { userReference, users } from './accounts';
 import { properties } from './properties';
-import { memberships, organisations } from './teams';
+import { memberships, organisationReference } from './teams';
 
 /** A conversation between one cleaner and an organisation. */
 export const threads = pgTable(
   'threads',
   {
     id: primaryId(),
-    organisationId: uuid()
-      .notNull()
-      .references(() => organisations.id, { onDelete: 'cascade' }),
+    organisationId: organisationReference(),
     cleanerUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** The cleaner's, once they are in the team. Their part in the thread ends with it. */
     membershipId: uuid().references(() => memberships.id, { onDelete: 'cascade' }),
@@ -67,9 +64,7 @@ export const threadReads = pgTable(
   'thread_reads',
   {
     threadId: threadReference(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     sequence: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.threadId, table.userId] }), index().on(table.userId)],

@@ -1,12 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-
-import type { RoomKind } from '@/contract/checklists/shapes';
-
+import { frequency, type RoomKind } from '@/contract/checklists/shapes';
 import { moment, primaryId } from '../columns';
 import { propertyReference } from './properties';
 
-export const taskFrequency = pgEnum('task_frequency', ['every', 'weekly', 'monthly', 'pet', 'baby']);
+export const taskFrequencyEnum = pgEnum('task_frequency', frequency.enum);
 
 export const checklistRooms = pgTable(
   'checklist_rooms',
@@ -36,7 +34,7 @@ export const checklistTasks = pgTable(
     libraryKey: text(),
     /** Null while a library task has the library's words. */
     title: text(),
-    frequency: taskFrequency().notNull(),
+    frequency: taskFrequencyEnum().notNull(),
     photoRequired: boolean().notNull(),
     lastDoneAt: moment(),
     position: integer().notNull(),

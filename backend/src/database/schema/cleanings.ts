@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   boolean,
   check,
   date,
@@ -15,31 +14,23 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-
 import type { HistoryDetails, HistoryKind } from '@/contract/cleanings/history';
-import type {
-  Alarm,
-  CancelReason,
-  CheckInPlace,
-  CleaningOrigin,
-  ExtraTask,
-  HandSet,
+import {
+  type Alarm,
+  type CancelReason,
+  type CheckInPlace,
+  type CleaningOrigin,
+  cleaningStatus,
+  type ExtraTask,
+  type HandSet,
 } from '@/contract/cleanings/state';
-
-import { moment } from '../columns';
-import { users } from './accounts';
+import { insertionOrder, moment } from '../columns';
+import { userReference } from './accounts';
 import { propertyReference } from './properties';
 import { series } from './series';
 import { memberships } from './teams';
 
-export const cleaningStatus = pgEnum('cleaning_status', [
-  'pending',
-  'accepted',
-  'proposed',
-  'in_progress',
-  'done',
-  'cancelled',
-]);
+export const cleaningStatusEnum = pgEnum('cleaning_status', cleaningStatus.enum);
 
 export const ONE_CLEANING_A_CHECKOUT = 'cleanings_one_a_checkout_day';
 
@@ -52,7 +43,7 @@ export const cleanings = pgTable(
     organisationId: uuid().notNull(),
     propertyId: propertyReference(),
     origin: text().$type<CleaningOrigin>().notNull(),
-    status: cleaningStatus().notNull(),
+    status: cleaningStatusEnum().notNull(),
     version: integer().notNull(),
     createdAt: moment().notNull(),
 
@@ -150,7 +141,7 @@ export const cleaningHistory = pgTable(
   'cleaning_history',
   {
     cleaningId: cleaningReference(),
-    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    sequence: insertionOrder(),
     at: moment().notNull(),
     kind: text().$type<HistoryKind>().notNull(),
     /** Null for sync and the clock. */
@@ -165,9 +156,7 @@ export const cleaningHistory = pgTable(
 export const daysOff = pgTable(
   'days_off',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     day: date().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.day] })],

@@ -1,8 +1,6 @@
-import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { CodeLogKind } from '@/contract/entry-codes/shapes';
-
-import { moment } from '../columns';
+import { insertionOrder, moment } from '../columns';
 import { propertyReference } from './properties';
 
 /** Apart from the property's row, so that no query for a property ever carries its code. */
@@ -18,7 +16,7 @@ export const codeLog = pgTable(
   'code_log',
   {
     propertyId: propertyReference(),
-    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    sequence: insertionOrder(),
     kind: text().$type<CodeLogKind>().notNull(),
     membershipId: uuid().notNull(),
     /** Of the code that the person learned. */

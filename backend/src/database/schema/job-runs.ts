@@ -1,21 +1,8 @@
 import { sql } from 'drizzle-orm';
-import {
-  bigint,
-  boolean,
-  check,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
-
+import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { Work } from '@/contract/job-runs/actions';
 import type { IssueKind, JobTask } from '@/contract/job-runs/shapes';
-
-import { moment } from '../columns';
+import { insertionOrder, moment } from '../columns';
 import { cleaningReference } from './cleanings';
 import { propertyReference } from './properties';
 
@@ -48,7 +35,7 @@ export const lateWork = pgTable(
   'late_work',
   {
     cleaningId: cleaningReference(),
-    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    sequence: insertionOrder(),
     /** The membership that sent it. */
     cleanerId: uuid().notNull(),
     work: jsonb().$type<Work>().notNull(),

@@ -1,20 +1,16 @@
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-
 import { ACCOUNT_ERRORS, VENDORS } from '@/contract/management/shapes';
 import type { Position } from '@/contract/shapes';
-
 import { moment, primaryId } from '../columns';
 import { calendarSources } from './calendars';
-import { organisations } from './teams';
+import { organisationReference } from './teams';
 
 /** An account in management software. */
 export const connections = pgTable(
   'connections',
   {
     id: primaryId(),
-    organisationId: uuid()
-      .notNull()
-      .references(() => organisations.id, { onDelete: 'cascade' }),
+    organisationId: organisationReference(),
     vendor: text({ enum: VENDORS }).notNull(),
     /** The owner's keys and the tokens got with them, encrypted. */
     keys: text().notNull(),

@@ -1,12 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-
+import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { NoticeKind } from '@/contract/notices/kinds';
 import type { Channel, ChosenChannels } from '@/contract/notices/settings';
 import type { Subject } from '@/contract/notices/shapes';
-
-import { moment, primaryId } from '../columns';
-import { users } from './accounts';
+import { insertionOrder, moment, primaryId } from '../columns';
+import { userReference, users } from './accounts';
 import { memberships, organisations } from './teams';
 
 export const notices = pgTable(
@@ -14,10 +12,8 @@ export const notices = pgTable(
   {
     id: primaryId(),
     /** Orders the inbox, also among notices of one moment. */
-    serial: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    serial: insertionOrder(),
+    userId: userReference(),
     kind: text().$type<NoticeKind>().notNull(),
     organisationId: uuid().references(() => organisations.id, { onDelete: 'cascade' }),
     organisationName: text(),
@@ -46,9 +42,7 @@ export const notices = pgTable(
 export type NoticeRow = typeof notices.$inferSelect;
 
 export const noticeSettings = pgTable('notice_settings', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: userReference().primaryKey(),
   channels: jsonb().$type<ChosenChannels>().notNull(),
   quietForAll: boolean().notNull().default(false),
 });

@@ -9,20 +9,18 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-
+import { propertyKind } from '@/contract/properties/shapes';
 import { moment, primaryId } from '../columns';
-import { memberships, organisations } from './teams';
+import { memberships, organisationReference } from './teams';
 
-export const propertyKind = pgEnum('property_kind', ['rental', 'home', 'office']);
+export const propertyKindEnum = pgEnum('property_kind', propertyKind.enum);
 
 export const properties = pgTable(
   'properties',
   {
     id: primaryId(),
-    organisationId: uuid()
-      .notNull()
-      .references(() => organisations.id, { onDelete: 'cascade' }),
-    kind: propertyKind().notNull(),
+    organisationId: organisationReference(),
+    kind: propertyKindEnum().notNull(),
     name: text().notNull(),
     clientName: text().notNull().default(''),
     cleanerNotes: text().notNull().default(''),

@@ -12,18 +12,16 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-
-import type { Experience } from '@/contract/recruiting/shapes';
+import { type Experience, requestStatus } from '@/contract/recruiting/shapes';
 import type { Language } from '@/contract/shapes';
-
 import { moment, primaryId } from '../columns';
-import { users } from './accounts';
+import { userReference } from './accounts';
 import { threadReference } from './chat';
 import type { MediaRow } from './media';
 import { propertyReference } from './properties';
 
-export const requestStatus = pgEnum('recruit_request_status', ['open', 'filled', 'closed']);
-export const replyStatus = pgEnum('recruit_reply_status', ['interested', 'hired', 'declined']);
+export const requestStatusEnum = pgEnum('recruit_request_status', requestStatus.enum);
+export const replyStatusEnum = pgEnum('recruit_reply_status', ['interested', 'hired', 'declined']);
 
 export type Portrait = Pick<
   MediaRow,
@@ -40,9 +38,7 @@ const area = () => ({
 export const cleanerProfiles = pgTable(
   'cleaner_profiles',
   {
-    userId: uuid()
-      .primaryKey()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference().primaryKey(),
     town: text().notNull(),
     ...area(),
     languages: text().array().$type<Language[]>().notNull(),
@@ -65,7 +61,7 @@ export const recruitRequests = pgTable(
     propertyId: propertyReference(),
     ...area(),
     message: text().notNull(),
-    status: requestStatus().notNull().default('open'),
+    status: requestStatusEnum().notNull().default('open'),
     createdAt: moment().notNull(),
   },
   (table) => [
@@ -90,7 +86,7 @@ export const recruitReplies = pgTable(
       .notNull()
       .references(() => cleanerProfiles.userId, { onDelete: 'cascade' }),
     threadId: threadReference().unique(),
-    status: replyStatus().notNull().default('interested'),
+    status: replyStatusEnum().notNull().default('interested'),
   },
   (table) => [primaryKey({ columns: [table.requestId, table.userId] }), index().on(table.userId)],
 );

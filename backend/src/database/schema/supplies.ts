@@ -1,9 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bigint, check, index, integer, numeric, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-
 import type { UsualSupply } from '@/contract/supplies/usual';
-
-import { moment, primaryId } from '../columns';
+import { insertionOrder, moment, primaryId } from '../columns';
 import { cleaningReference } from './cleanings';
 import { propertyReference } from './properties';
 
@@ -23,7 +21,7 @@ export const supplies = pgTable(
     /** A copy of the property's, so that alerts are read from one index. */
     organisationId: uuid().notNull(),
     propertyId: propertyReference(),
-    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    sequence: insertionOrder(),
     ...labelColumns(),
     stock: amount(),
     perGuest: amount().notNull(),

@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { check, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-
+import { memberRole, memberStatus } from '@/contract/teams/shapes';
 import { moment, primaryId } from '../columns';
 import { users } from './accounts';
 
-export const memberRole = pgEnum('member_role', ['owner', 'manager', 'cleaner']);
-export const memberStatus = pgEnum('member_status', ['invited', 'active', 'removed']);
+export const memberRoleEnum = pgEnum('member_role', memberRole.enum);
+export const memberStatusEnum = pgEnum('member_status', memberStatus.enum);
 
 export const organisations = pgTable('organisations', {
   id: primaryId(),
@@ -17,6 +17,12 @@ export const organisations = pgTable('organisations', {
   createdAt: moment().notNull(),
 });
 
+/** A column for a row that belongs to an organisation and goes with it. */
+export const organisationReference = () =>
+  uuid()
+    .notNull()
+    .references(() => organisations.id, { onDelete: 'cascade' });
+
 /**
  * Jobs, history and evidence point at a membership and not at a user. So a number can be given jobs
  * before it joins, and a deleted account leaves a nameless row that reads as "former member".
@@ -25,13 +31,11 @@ export const memberships = pgTable(
   'memberships',
   {
     id: primaryId(),
-    organisationId: uuid()
-      .notNull()
-      .references(() => organisations.id, { onDelete: 'cascade' }),
+    organisationId: organisationReference(),
     /** Null until the person joins, even for a registered number, and again once they delete their account. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    role: memberRole().notNull(),
-    status: memberStatus().notNull(),
+    role: memberRoleEnum().notNull(),
+    status: memberStatusEnum().notNull(),
     invitedPhone: text(),
     invitedName: text(),
     invitedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
