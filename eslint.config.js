@@ -33,7 +33,7 @@ const zones = [
 ];
 
 export default defineConfig([
-  globalIgnores(['dist', '**/.expo', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', 'test-results']),
   expo,
   {
     settings: {

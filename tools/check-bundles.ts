@@ -14,7 +14,7 @@ const bundles = [
     folder: `${APP}/_expo/static/js/${name}`,
     entry: 'index.ts',
   })),
-  { name: 'backend', folder: 'dist/backend', entry: join('backend', 'src', 'backend.ts') },
+  { name: 'backend', folder: 'backend/dist', entry: join('backend', 'src', 'backend.ts') },
 ];
 
 /** The files that a folder's bundles were made from, as paths from the project's root. */

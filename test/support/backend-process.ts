@@ -1,9 +1,13 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
+
+import { build } from 'esbuild';
 
 import { localEnvironment } from '@/dev/environment';
 import { LOOPBACK } from '@/dev/loopback';
+import { BACKEND_BUNDLE } from '@/tools/backend-bundle';
 
 import type { TestBackend } from './backend';
 
@@ -12,23 +16,40 @@ interface ProcessOptions {
   work?: boolean;
   /** Where its SMS and mail go: see `startInbox`. */
   smtpUrl?: string;
+  /** Whether it logs each request as in production, to an output that is thrown away. */
+  logging?: boolean;
   settings?: Record<string, string>;
 }
+
+/** From here Node finds the backend's own libraries. */
+const BUNDLE = 'backend/node_modules/.cache/backend-child.mjs';
+
+async function bundle() {
+  // Another test worker may be starting from the file just now.
+  const outfile = `${BUNDLE}.${process.pid}`;
+  await build({ ...BACKEND_BUNDLE, entryPoints: [join(import.meta.dirname, 'backend-child.ts')], outfile });
+  await rename(outfile, BUNDLE);
+}
+
+let bundling: Promise<void> | undefined;
 
 /** Another backend process on the same database and media folder. Its clock runs on from where `beside`'s stands. */
 export async function startBackendProcess(
   beside: TestBackend,
-  { work = false, smtpUrl, settings }: ProcessOptions = {},
+  { work = false, logging = false, smtpUrl, settings }: ProcessOptions = {},
 ) {
   const { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir, PUBLIC_URL } = beside.ctx.settings;
   const clockOffset = beside.clock.now().getTime() - Date.now();
   const given = { clockOffset, work, vendorUrls: beside.vendors.urls };
-  const child = fork(join(import.meta.dirname, 'backend-child.ts'), [JSON.stringify(given)], {
-    execArgv: ['--import', 'tsx'],
+  await (bundling ??= bundle());
+  const child = fork(BUNDLE, [JSON.stringify(given)], {
+    execArgv: [],
+    stdio: ['ignore', logging ? 'ignore' : 'inherit', 'inherit', 'ipc'],
     env: {
       ...process.env,
       ...localEnvironment({ databaseUrl, mediaDir, port: 0, smtpUrl }),
       PUBLIC_URL,
+      ...(logging && { LOG_LEVEL: 'info' }),
       ...settings,
     },
   });

@@ -8,11 +8,11 @@ type Settings = Record<string, string | undefined>;
 
 /** Runs a built entry point to its end, with no environment but `settings`. */
 export const runBuilt = (entry: 'main' | 'operator', settings: Settings, ...args: string[]) =>
-  promisify(execFile)(process.execPath, [`dist/backend/${entry}.js`, ...args], { env: settings });
+  promisify(execFile)(process.execPath, [`backend/dist/${entry}.js`, ...args], { env: settings });
 
 /** What `npm start` runs, with no environment but `settings`. */
 export async function startProduction(settings: Settings) {
-  const child = spawn(process.execPath, ['dist/backend/main.js'], {
+  const child = spawn(process.execPath, ['backend/dist/main.js'], {
     env: settings,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
