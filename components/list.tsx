@@ -48,7 +48,7 @@ export function List<Item>({
   ref,
 }: ListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const refresh = useRefresh(onRefresh);
+  const refreshControl = useRefresh(onRefresh);
   const paddingBottom = useBottomInset() + space.sm;
 
   const headingAbove = (item: Item, index: number): string | undefined => {
@@ -94,11 +94,10 @@ export function List<Item>({
             />
           )}
           {footer}
-          {refresh.button}
         </Stack>
       }
       onEndReached={loadMore}
-      refreshControl={refresh.control}
+      refreshControl={refreshControl}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, styles[layout], { paddingBottom }]}

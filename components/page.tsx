@@ -31,7 +31,7 @@ export function Page({
 }: PageProps): ReactElement {
   const styles = useStyles();
   const clearOfHomeBar = { paddingBottom: useBottomInset() };
-  const refresh = useRefresh(onRefresh);
+  const refreshControl = useRefresh(onRefresh);
   return (
     <View style={[styles.page, layout === 'form' && styles.white]}>
       {strip}
@@ -42,13 +42,10 @@ export function Page({
           ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          refreshControl={refresh.control}
+          refreshControl={refreshControl}
           contentContainerStyle={[styles.scrolled, !footer && clearOfHomeBar]}
         >
-          <View style={[column, styles.scrolled, styles[layout]]}>
-            {children}
-            {refresh.button}
-          </View>
+          <View style={[column, styles.scrolled, styles[layout]]}>{children}</View>
         </ScrollView>
       )}
       {footer ? (

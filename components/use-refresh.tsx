@@ -1,21 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
 
-import { Button } from './button';
+import { RefreshControl } from './refresh-control';
 import { useTheme } from './theme';
 
-interface Refresher {
-  control?: ReactElement<RefreshControlProps>;
-  button?: ReactElement;
-}
-
-/** Pull-to-refresh on a phone, and a button in a browser, which has no such gesture. */
-export function useRefresh(onRefresh: (() => unknown) | undefined): Refresher {
-  const { t } = useTranslation();
+/** A scroll view's pull-to-refresh. */
+export function useRefresh(
+  onRefresh: (() => unknown) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
   const { color } = useTheme();
   const [refreshing, setRefreshing] = useState(false);
-  if (!onRefresh) return {};
+  if (!onRefresh) return undefined;
 
   const refresh = async (): Promise<void> => {
     setRefreshing(true);
@@ -23,26 +18,12 @@ export function useRefresh(onRefresh: (() => unknown) | undefined): Refresher {
     await Promise.allSettled([onRefresh()]);
     setRefreshing(false);
   };
-  return Platform.OS === 'web'
-    ? {
-        button: (
-          <Button
-            variant="link"
-            icon="refresh"
-            label={t('common.refresh')}
-            loading={refreshing}
-            onPress={refresh}
-          />
-        ),
-      }
-    : {
-        control: (
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={refresh}
-            tintColor={color.muted}
-            colors={[color.primary]}
-          />
-        ),
-      };
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={color.muted}
+      colors={[color.primary]}
+    />
+  );
 }

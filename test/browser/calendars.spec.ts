@@ -74,3 +74,25 @@ test('an owner settles a question, edits a stay, repairs a link and removes the 
   await expect(page.getByText('No calendar yet')).toBeVisible();
   expect(await rental.days()).toEqual([]);
 });
+
+test('pulling down syncs, and so does the button that a wide window shows', async ({ backend, open }) => {
+  const rental = await aRental(backend, feedHost);
+  await rental.sync({ airbnb: [booked('a', 5, 10)] });
+  const page = await open(rental.owner, `/properties/${rental.property.id}/calendars`);
+  await expect(page.getByText('1 stay')).toBeVisible();
+
+  rental.serve('airbnb', [booked('a', 5, 10), booked('b', 12, 15)]);
+  const finger = await page.context().newCDPSession(page);
+  await finger.send('Input.synthesizeScrollGesture', {
+    x: 150,
+    y: 100,
+    yDistance: 200,
+    gestureSourceType: 'touch',
+  });
+  await expect(page.getByText('2 stays')).toBeVisible();
+
+  rental.serve('airbnb', [booked('a', 5, 10), booked('b', 12, 15), booked('c', 18, 20)]);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await button(page, 'Refresh').click();
+  await expect(page.getByText('3 stays')).toBeVisible();
+});

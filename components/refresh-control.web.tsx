@@ -1,0 +1,67 @@
+import { type ReactElement, type TouchEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type RefreshControlProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { size, space } from './theme';
+
+/** How far the button has come down when letting go refreshes. It moves half as far as the finger. */
+const PULLED = 56;
+const MARGIN = size.target + space.lg;
+
+/**
+ * react-native-web's own control does nothing. This one wraps the scroll view as that one does: a finger pulls
+ * its button down, and on a wide window the button stands beside the column.
+ */
+export function RefreshControl({ refreshing, onRefresh, children }: RefreshControlProps): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useWindowDimensions().width >= size.column + 2 * MARGIN;
+  const pulledFrom = useRef(Infinity);
+  const [pull, setPull] = useState(0);
+
+  const start = (event: TouchEvent): void => {
+    const scroller = event.currentTarget.firstElementChild;
+    // React also hands up the touches on a sheet, which lies elsewhere in the document.
+    const isAtTop = scroller?.scrollTop === 0 && event.nativeEvent.composedPath().includes(scroller);
+    pulledFrom.current = isAtTop ? heightOf(event) : Infinity;
+  };
+  const move = (event: TouchEvent): void =>
+    setPull(Math.min(PULLED, Math.max(0, heightOf(event) - pulledFrom.current) / 2));
+  const end = (): void => {
+    if (pull === PULLED && !refreshing) onRefresh?.();
+    setPull(0);
+  };
+
+  const lowered = refreshing ? PULLED : pull;
+  return (
+    <div style={frame} onTouchStart={start} onTouchMove={move} onTouchEnd={end} onTouchCancel={end}>
+      {children}
+      {(isWide || lowered > 0) && (
+        <View
+          style={[styles.button, isWide ? styles.beside : [styles.pulled, { top: lowered - size.target }]]}
+        >
+          <IconButton
+            icon="refresh"
+            variant="filled"
+            tone={pull === PULLED ? 'link' : 'secondary'}
+            label={t('common.refresh')}
+            loading={refreshing}
+            onPress={() => onRefresh?.()}
+          />
+        </View>
+      )}
+    </div>
+  );
+}
+
+function heightOf({ touches }: TouchEvent): number {
+  return touches.item(0).clientY;
+}
+
+const frame = { position: 'relative', display: 'flex', flex: 'auto', overflow: 'hidden' } as const;
+
+const styles = StyleSheet.create({
+  button: { position: 'absolute', left: '50%' },
+  pulled: { marginLeft: -size.target / 2 },
+  beside: { top: space.lg, marginLeft: size.column / 2 + space.sm },
+});
