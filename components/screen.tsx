@@ -36,7 +36,7 @@ interface ScreenProps extends FrameProps {
 export function TabScreen({ title, subtitle, actions, ...frame }: TabScreenProps): ReactElement {
   const styles = useStyles();
   const titleBar = (
-    <Row style={styles.tabTitleBar}>
+    <Row gap="xs" style={styles.tabTitleBar}>
       <Stack gap="none" grow>
         <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
           {title}
@@ -47,7 +47,7 @@ export function TabScreen({ title, subtitle, actions, ...frame }: TabScreenProps
           </Text>
         ) : null}
       </Stack>
-      {actions}
+      <Row gap="xs">{actions}</Row>
     </Row>
   );
   return <Frame titleBar={titleBar} {...frame} />;

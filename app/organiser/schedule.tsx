@@ -58,8 +58,8 @@ function Schedule({ organisation }: { organisation: Organisation }): ReactElemen
   const params = { organisationId };
   const period = usePeriod();
   const selection = useSelection();
-  const [filters, setFilters] = useState<ScheduleFilters>({});
-  const { counts, isFiltered, ...listing } = useScheduleView(organisationId, period, filters);
+  const [filters, setFilters] = useState<ScheduleFilters>();
+  const { counts, isFiltered, ...listing } = useScheduleView(organisationId, period, filters ?? {});
   const subtitle = useSubtitle(period, counts);
   const sync = useSyncOrganisation();
   const setUp = useSetUp({ params }, { enabled: role === 'owner' }).data;
@@ -67,6 +67,14 @@ function Schedule({ organisation }: { organisation: Organisation }): ReactElemen
 
   const actions = (
     <>
+      {(propertyCount >= COMPANY_PROPERTIES || filters) && (
+        <IconButton
+          icon={filters ? 'close' : 'search'}
+          variant="filled"
+          label={t(filters ? 'schedules.filters.close' : 'schedules.filters.open')}
+          onPress={() => setFilters(filters ? undefined : {})}
+        />
+      )}
       <InboxButton />
       {propertyCount > 0 && (
         <IconButton
@@ -82,7 +90,7 @@ function Schedule({ organisation }: { organisation: Organisation }): ReactElemen
     <>
       <OrganisationSwitcher />
       <InvitationCards />
-      {(propertyCount >= COMPANY_PROPERTIES || isFiltered) && (
+      {filters && (
         <FilterBar
           organisationId={organisationId}
           filters={filters}
@@ -104,7 +112,7 @@ function Schedule({ organisation }: { organisation: Organisation }): ReactElemen
       layout="fill"
     >
       <CleaningList
-        key={period.span + period.day}
+        key={[period.span, period.day, !filters].join()}
         listing={listing}
         selection={selection}
         byDay={period.span === 'week'}

@@ -14,7 +14,7 @@ import { size } from '../theme';
 import { Touchable } from '../touchable';
 import { CONCERN_LOOKS, ConcernRow } from './concern-row';
 
-/** On a screen below this height, three rows would push the day's cleanings out of sight. */
+/** On a screen below this height, two rows would push the day's cleanings out of sight. */
 const ROOMY_HEIGHT = 700;
 const ICONS_SHOWN = 3;
 
@@ -22,7 +22,7 @@ const ICONS_SHOWN = 3;
 export function AttentionBanner({ organisationId }: { organisationId: string }): ReactElement | null {
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(false);
-  const rowsShown = useWindowDimensions().height < ROOMY_HEIGHT ? 1 : 3;
+  const rowsShown = useWindowDimensions().height < ROOMY_HEIGHT ? 1 : 2;
   // A job becomes late by the clock alone, of which no event tells.
   const refetchInterval = useIsFocused() && MINUTE;
   const groups = useAttention({ params: { organisationId } }, { refetchInterval }).data?.groups ?? [];

@@ -45,17 +45,14 @@ interface FilterBarProps {
 export function FilterBar({ organisationId, filters, onChange, onSelect }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
   const options = useOptions(organisationId);
-  const { search } = filters;
   return (
-    <Stack gap="sm" style={styles.bar}>
+    <Stack gap="xs" style={styles.bar}>
+      <SearchField
+        label={t('schedules.filters.search')}
+        value={filters.search ?? ''}
+        onChange={(search) => onChange({ ...filters, search })}
+      />
       <ChipRow>
-        <Chip
-          role="button"
-          icon={search === undefined ? 'search' : 'close'}
-          label={t('common.search')}
-          selected={search !== undefined}
-          onPress={() => onChange({ ...filters, search: search === undefined ? '' : undefined })}
-        />
         <Chip icon="checkmark-circle-outline" label={t('schedules.selection.start')} onPress={onSelect} />
         {FILTERS.filter((name) => options[name].length > 0).map((name) => (
           <FilterChip
@@ -67,19 +64,11 @@ export function FilterBar({ organisationId, filters, onChange, onSelect }: Filte
           />
         ))}
       </ChipRow>
-      {search !== undefined && (
-        <SearchField
-          autoFocus={search === ''}
-          label={t('schedules.filters.search')}
-          value={search}
-          onChange={(typed) => onChange({ ...filters, search: typed })}
-        />
-      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   // A chip's target is taller than it looks.
-  bar: { marginTop: -space.sm, marginBottom: -space.xs },
+  bar: { marginBottom: -space.xs },
 });

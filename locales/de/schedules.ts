@@ -26,6 +26,8 @@ export default {
     none: 'Jede Abreise in Ihren Kalendern wird hier zur Reinigung. Sie können auch selbst eine hinzufügen.',
   },
   filters: {
+    open: 'Suchen und filtern',
+    close: 'Suche schließen',
     search: 'Objekt, Kunde oder Ort',
     propertyId: 'Objekt',
     client: 'Kunde',

@@ -26,6 +26,8 @@ export default {
     none: 'Each checkout in your calendars becomes a cleaning here. You can also add one yourself.',
   },
   filters: {
+    open: 'Search and filter',
+    close: 'Close the search',
     search: 'Search by property, client or town',
     propertyId: 'Property',
     client: 'Client',

@@ -26,6 +26,8 @@ export default {
     none: 'Cada salida de tus calendarios se convierte aquí en una limpieza. También puedes añadir una.',
   },
   filters: {
+    open: 'Buscar y filtrar',
+    close: 'Cerrar la búsqueda',
     search: 'Propiedad, cliente o localidad',
     propertyId: 'Propiedad',
     client: 'Cliente',

@@ -26,6 +26,8 @@ export default {
     none: 'Chaque départ de vos calendriers devient un ménage ici. Vous pouvez aussi en ajouter un.',
   },
   filters: {
+    open: 'Rechercher et filtrer',
+    close: 'Fermer la recherche',
     search: 'Logement, client ou ville',
     propertyId: 'Logement',
     client: 'Client',

@@ -26,6 +26,8 @@ export default {
     none: 'Ogni partenza dei tuoi calendari diventa qui una pulizia. Puoi anche aggiungerne una tu.',
   },
   filters: {
+    open: 'Cerca e filtra',
+    close: 'Chiudi la ricerca',
     search: 'Immobile, cliente o località',
     propertyId: 'Immobile',
     client: 'Cliente',

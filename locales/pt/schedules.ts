@@ -26,6 +26,8 @@ export default {
     none: 'Cada saída nos seus calendários torna-se aqui uma limpeza. Também pode adicionar uma.',
   },
   filters: {
+    open: 'Pesquisar e filtrar',
+    close: 'Fechar a pesquisa',
     search: 'Propriedade, cliente ou localidade',
     propertyId: 'Propriedade',
     client: 'Cliente',

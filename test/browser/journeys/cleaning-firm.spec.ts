@@ -20,6 +20,7 @@ test('a cleaning firm sorts its work by client, and sends its staff to a host as
   await host.invite({ phone: firm.owner.phone, role: 'manager', propertyIds: [loft.id] });
   const [office, phone] = await Promise.all([open(firm.owner), open(marek)]);
 
+  await tap(office, 'Search and filter');
   await tap(office, 'Client');
   await choose(office, 'Dr Sousa');
   await expect(button(office, /^18:00/)).toHaveText([/Sousa house/, /Surgery.*Dr Sousa/]);

@@ -47,6 +47,7 @@ test('the manager of 80 properties staffs a Saturday of 35 turnovers', async ({ 
     expect(page.getByRole('radio', { name: `Saturday 6 March, ${count} cleanings` })).toBeChecked();
 
   await choose(page, 'Saturday 6 March, 35 cleanings');
+  await tap(page, 'Search and filter');
   await tap(page, 'Status');
   await choose(page, 'Needs a cleaner');
 
@@ -55,14 +56,13 @@ test('the manager of 80 properties staffs a Saturday of 35 turnovers', async ({ 
   await offerTo('Sofia Reis', 2);
   await leftToStaff(33);
 
-  await tap(page, 'Search');
   await page.getByRole('searchbox').fill('cascais');
   await leftToStaff(15);
   await tap(page, 'Select');
   await tap(page, 'Select all');
   await offerTo('Marek Kowalski', 15);
 
-  await tap(page, 'Search');
+  await tap(page, 'Clear');
   await leftToStaff(18);
   await tap(page, 'Select');
   await tap(page, 'Select all');
