@@ -9,7 +9,7 @@ import {
   pathOf,
 } from '@/contract/call';
 import { refusalShape } from '@/contract/shapes';
-import { MINUTE } from '@/contract/time';
+import { HOUR, MINUTE } from '@/contract/time';
 
 import { ApiError, UNREACHABLE } from './errors';
 
@@ -33,7 +33,8 @@ interface UploadOptions {
 }
 
 const GATEWAY_FAILURES = [502, 503, 504];
-const UPLOAD_TIMEOUT = 30 * MINUTE;
+/** Android and browsers count this over the whole upload, and a video on a weak signal takes hours. */
+const UPLOAD_TIMEOUT = 6 * HOUR;
 
 const http = axios.create({ timeout: MINUTE, paramsSerializer: { indexes: null } });
 

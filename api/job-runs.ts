@@ -1,6 +1,6 @@
 import { hashKey, replaceEqualDeep, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/job-runs/calls';
 import type { Job } from '@/contract/job-runs/shapes';
 
 import { queryClient } from './cache';
@@ -34,7 +34,7 @@ export function updateJob(cleaningId: string, revision: number, change: (job: Jo
 }
 
 /** A job that is past, or is no longer the user's, leaves the phone. */
-function saveOnly(jobs: readonly Job[]): void {
+export function saveOnly(jobs: readonly Job[]): void {
   const ahead = new Set(jobs.map(({ id }) => hashKey(jobKey(id))));
   queryClient.removeQueries({
     queryKey: [calls.getJob.path],

@@ -15,3 +15,6 @@ export function declareLanguage(_language: string): void {}
 
 /** A screen that failed can be drawn again without a restart. */
 export function restartIfNeeded(): void {}
+
+/** A phone runs one copy of the app, so nothing else removes what it has stored. */
+export function restartWhenRemoved(_key: string): void {}

@@ -21,3 +21,11 @@ export function declareLanguage(language: string): void {
 export function restartIfNeeded(): void {
   location.reload();
 }
+
+/** Starts afresh when another tab removes this key from the site's storage. */
+export function restartWhenRemoved(key: string): void {
+  addEventListener(
+    'storage',
+    (change) => change.key === key && change.newValue === null && location.reload(),
+  );
+}

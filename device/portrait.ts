@@ -17,7 +17,7 @@ export async function choosePortrait(): Promise<ChosenPortrait | undefined> {
   if (!assets?.[0]) return undefined;
   const { uri, file } = assets[0];
   const form = new FormData();
-  // A browser hands over a file, and React Native streams a part from its `uri`.
+  // A browser hands over a file, and React Native reads a part from its `uri`.
   form.append(
     'file',
     file ?? ({ uri, name: 'portrait', type: 'application/octet-stream' } as unknown as Blob),

@@ -6,7 +6,8 @@ import { create } from 'zustand';
 import { send } from '@/api/client';
 import { openOfflineCache, wipeCache } from '@/api/offline-cache';
 import { type User, userShape } from '@/contract/accounts/shapes';
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/accounts/calls';
+import { restartWhenRemoved } from '@/device/host';
 import { secureStorage } from '@/device/secure-storage';
 
 const SESSION_KEY = 'session';
@@ -56,6 +57,8 @@ async function enter({ token, user }: Credentials): Promise<void> {
 
 /** Picks up the session of the last launch, without the network. One that cannot be read means signing in again. */
 export async function restoreSession(): Promise<void> {
+  // Without signal, nothing else tells this tab of a sign-out in another.
+  restartWhenRemoved(SESSION_KEY);
   const saved = await secureStorage
     .getItem(SESSION_KEY)
     .then((text) => (text ? credentialsShape.parse(JSON.parse(text)) : null))

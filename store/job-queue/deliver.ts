@@ -3,7 +3,7 @@ import { request, upload } from '@/api/client';
 import { ApiError, isRefusal } from '@/api/errors';
 import { updateJob } from '@/api/job-runs';
 import type { AnyInput, CallResponse } from '@/contract/call';
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/job-runs/calls';
 import { changesStatus, withDeeds, withMedia } from '@/contract/job-runs/reducer';
 import { sizeRefusal } from '@/contract/media/shapes';
 import type { RefusalBody } from '@/contract/shapes';

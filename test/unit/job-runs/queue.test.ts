@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { actionShape } from '@/contract/job-runs/actions';
 import { asSent, type Entry, nextParcels, withResults, withUploaded } from '@/store/job-queue/entries';
 
 let order = 0;
@@ -88,4 +89,12 @@ test('an action is sent with its age, which a clock that was put back cannot mak
   const tick = action('a', 'tick', { madeAt: 5000 });
   expect(asSent(tick, 65_000)).toEqual({ id: 'a', work: tick.work, offline: true, ageMs: 60_000 });
   expect(asSent(tick, 1000).ageMs).toBe(0);
+});
+
+test('work done while a flat battery had reset the clock is still fit to send', () => {
+  const { ageMs } = asSent(
+    action('a', 'tick', { madeAt: Date.parse('2010-01-01') }),
+    Date.parse('2027-03-10'),
+  );
+  expect(actionShape.shape.ageMs.safeParse(ageMs).success).toBe(true);
 });
