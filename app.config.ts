@@ -70,6 +70,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     android: {
       package: IDENTIFIER,
       allowBackup: false,
+      // Expo adds these by default. Sound is recorded by the phone's own camera app.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECORD_AUDIO'],
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },
     },
     web: { output: 'single', favicon: './assets/favicon.png' },

@@ -36,7 +36,7 @@ export function HomeQuestion({ control }: QuestionProps): ReactElement {
 
   async function locateHome(): Promise<void> {
     setLocating(true);
-    const { position } = await locate();
+    const { position } = await locate({ withinMetres: Infinity });
     setLocating(false);
     if (position) field.onChange({ ...position, town: '' });
     else toast(t('recruiting.profile.notLocated'), { error: true });

@@ -5,6 +5,7 @@ import type * as Location from 'expo-location';
 import { Linking } from 'react-native';
 
 import { SAMPLE_PEOPLE } from '@/dev/samples/people';
+import { shoot } from '@/device/camera';
 import { locate } from '@/device/location';
 
 import { phoneWithServer, press } from './support/app';
@@ -20,7 +21,7 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual<object>('expo-location'),
   getForegroundPermissionsAsync: async () => ({ granted: false }),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
-  getCurrentPositionAsync: () => new Promise(() => undefined),
+  getCurrentPositionAsync: jest.fn(() => new Promise(() => undefined)),
 }));
 
 const camera = jest.mocked(jest.requireMock<typeof ImagePicker>('expo-image-picker'));
@@ -73,4 +74,21 @@ test('a position that takes over ten seconds is given up', async () => {
   await jest.advanceTimersByTimeAsync(1);
   expect(answered).toHaveBeenCalledWith({ position: null, problem: 'unavailable' });
   jest.useRealTimers();
+});
+
+test('with precise location off, a position serves for a home area and not for a check-in', async () => {
+  location.requestForegroundPermissionsAsync.mockResolvedValue({
+    status: 'granted',
+  } as Location.PermissionResponse);
+  location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 38.72, longitude: -9.13, accuracy: 2000 },
+  } as Location.LocationObject);
+
+  expect(await locate()).toEqual({ position: null, problem: 'unavailable' });
+  expect(await locate({ withinMetres: Infinity })).toEqual({ position: { lat: 38.72, lng: -9.13 } });
+});
+
+test('refusing storage to an old Android’s camera counts as refusing the camera', async () => {
+  camera.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  expect(await shoot('photo')).toBe('denied');
 });
