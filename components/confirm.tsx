@@ -55,7 +55,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, danger }: Question)
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="alertdialog" aria-modal aria-label={title} style={styles.scrim}>
+    <View role="alertdialog" aria-modal accessibilityViewIsModal aria-label={title} style={styles.scrim}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
         <Stack gap="sm" tabIndex={-1} style={styles.words}>
           <Text variant="cardTitle" role="heading">

@@ -23,7 +23,8 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled }: Swit
       icon={icon}
       action={
         <Switch
-          aria-label={label}
+          // A phone's switch does not read `aria-label`.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
