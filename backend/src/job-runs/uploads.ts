@@ -7,9 +7,9 @@ import { requireSender, type Sender } from '../access/senders';
 import { loadCleaning } from '../cleanings/load';
 import { lockCleaning } from '../cleanings/lock';
 import { jobRuns } from '../database/schema/job-runs';
-import { media, type MediaRow } from '../database/schema/media';
+import { media, type MediaRow, type StoredUpload } from '../database/schema/media';
+import { folderOf } from '../media/layout';
 import { receiveUpload } from '../media/receive';
-import type { StoredUpload } from '../media/stored-upload';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import { transact, type Transaction } from '../platform/transaction';
@@ -79,7 +79,7 @@ async function receive(ctx: Context, { cleaning, membershipId }: Sender, upload:
   const file = await receiveUpload(
     ctx,
     upload.request,
-    `organisations/${cleaning.organisationId}/${cleaning.id}`,
+    `${folderOf('organisations', cleaning.organisationId)}${cleaning.id}/`,
   );
   // After a failure the file stays: a commit whose answer was lost may have stored its row.
   const row = await transact(ctx, (tx) => storeRow(tx, upload, file));

@@ -1,14 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { finished } from 'node:stream/promises';
-
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
-
 import { type MediaKind, sizeRefusal } from '@/contract/media/shapes';
-
+import type { StoredUpload } from '../database/schema/media';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
-import { keyOf, type StoredUpload } from './stored-upload';
+import { fileKey } from './layout';
 import { saveThumbnail } from './thumbnail';
 
 const KIND_OF_TYPE: Record<string, MediaKind> = {
@@ -73,7 +71,7 @@ export async function receiveUpload(
   if (!kind) throw new Refusal(415, 'media.notMedia');
   refuseOversize(kind, Number(request.headers['content-length'] ?? 0) - ENVELOPE_BYTES);
 
-  const folder = `${parent}/${randomUUID()}/`;
+  const folder = `${parent}${randomUUID()}/`;
   const hash = createHash('sha256').update(sample);
   let bytes = sample.length;
   const measured = async function* (): AsyncGenerator<Buffer> {
@@ -87,7 +85,7 @@ export async function receiveUpload(
   };
 
   try {
-    await ctx.mediaStore.save(keyOf(folder, 'original'), measured());
+    await ctx.mediaStore.save(fileKey(folder, 'original'), measured());
     const thumbnailBytes = kind === 'photo' ? await saveThumbnail(ctx, folder) : null;
     return { folder, kind, contentType, bytes, thumbnailBytes, sha256: hash.digest('hex') };
   } catch (error) {

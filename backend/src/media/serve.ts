@@ -1,8 +1,8 @@
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
-
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
+import { isMissingFile } from './layout';
 import { type Ticket, TICKET_PERIOD } from './tickets';
 
 const UNSATISFIABLE = -1;
@@ -19,8 +19,8 @@ export async function sendFile(
     throw new Refusal(416, 'server.unreadable');
   }
   const range = Array.isArray(asked) && asked.type === 'bytes' && asked.length === 1 ? asked[0] : undefined;
-  const content = await mediaStore.read(key, range).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ENOENT' ? new Refusal(404, 'server.notFound') : error;
+  const content = await mediaStore.read(key, range).catch((error: unknown) => {
+    throw isMissingFile(error) ? new Refusal(404, 'server.notFound') : error;
   });
 
   if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${bytes}`);

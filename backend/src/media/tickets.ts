@@ -4,9 +4,10 @@ import * as calls from '@/contract/calls';
 import type { Media } from '@/contract/media/shapes';
 import { MINUTE } from '@/contract/time';
 import { forbidden } from '../access/rights';
+import type { StoredUpload } from '../database/schema/media';
 import { memberships } from '../database/schema/teams';
 import type { Context } from '../platform/context';
-import { keyOf, type StoredUpload } from './stored-upload';
+import { fileKey } from './layout';
 
 /** An address stays the same for this long, so that it is cached, and then works for as long again. */
 export const TICKET_PERIOD = 30 * MINUTE;
@@ -36,9 +37,9 @@ export function signedPaths(
     return `${pathOf(calls.getFile)}?ticket=${ticket}&signature=${vault.sign(signedText(ticket))}`;
   };
   return {
-    path: pathTo({ key: keyOf(folder, 'original'), contentType, bytes }),
+    path: pathTo({ key: fileKey(folder, 'original'), contentType, bytes }),
     thumbnailPath: thumbnailBytes
-      ? pathTo({ key: keyOf(folder, 'thumbnail'), contentType: 'image/jpeg', bytes: thumbnailBytes })
+      ? pathTo({ key: fileKey(folder, 'thumbnail'), contentType: 'image/jpeg', bytes: thumbnailBytes })
       : null,
   };
 }

@@ -4,11 +4,12 @@ import type { CleanerProfile, ProfileInput } from '@/contract/recruiting/shapes'
 import { jobsOf } from '../access/scopes';
 import { notStarted } from '../cleanings/load';
 import { cleanings } from '../database/schema/cleanings';
+import type { StoredUpload } from '../database/schema/media';
 import { properties } from '../database/schema/properties';
-import { cleanerProfiles, type Portrait } from '../database/schema/recruiting';
+import { cleanerProfiles } from '../database/schema/recruiting';
+import { fileKey, folderOf } from '../media/layout';
 import { portraitPath } from '../media/portraits';
 import { receiveUpload } from '../media/receive';
-import { keyOf } from '../media/stored-upload';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import { transact } from '../platform/transaction';
@@ -35,7 +36,7 @@ export async function saveProfile(
 }
 
 /** Replaces or removes the photo, and erases the one before. */
-export async function setPhoto(ctx: Context, userId: string, photo: Portrait | null): Promise<void> {
+export async function setPhoto(ctx: Context, userId: string, photo: StoredUpload | null): Promise<void> {
   const theirs = eq(cleanerProfiles.userId, userId);
   const replaced = await transact(ctx, async (tx) => {
     const [before] = await tx.db.select().from(cleanerProfiles).where(theirs).for('no key update');
@@ -47,9 +48,9 @@ export async function setPhoto(ctx: Context, userId: string, photo: Portrait | n
 
 export async function receivePhoto(ctx: Context, userId: string, request: FastifyRequest): Promise<void> {
   found(await findProfile(ctx, userId));
-  const photo = await receiveUpload(ctx, request, `users/${userId}`, { photoOnly: true });
+  const photo = await receiveUpload(ctx, request, folderOf('users', userId), { photoOnly: true });
   // A picture taken at home may carry the home's exact position.
-  await ctx.mediaStore.remove(keyOf(photo.folder, 'original'));
+  await ctx.mediaStore.remove(fileKey(photo.folder, 'original'));
   await setPhoto(ctx, userId, photo);
 }
 

@@ -1,14 +1,11 @@
 import { buffer } from 'node:stream/consumers';
-
 import { and, eq } from 'drizzle-orm';
-
 import type { Printable, Report } from '@/contract/reports/shapes';
 import type { Language } from '@/contract/shapes';
 import { formatterFor } from '@/locales/format';
 import { translatorFor } from '@/locales/translator';
-
 import { media } from '../database/schema/media';
-import { keyOf } from '../media/stored-upload';
+import { fileKey, isMissingFile } from '../media/layout';
 import type { Context } from '../platform/context';
 import { reportPage } from './printable/page';
 import type { Writing } from './printable/parts';
@@ -25,10 +22,10 @@ async function readPictures({ db, mediaStore }: Context, cleaningId: string): Pr
   const pictures = new Map<string, string>();
   for (const { id, folder } of photos) {
     try {
-      const picture = await buffer(await mediaStore.read(keyOf(folder, 'thumbnail')));
+      const picture = await buffer(await mediaStore.read(fileKey(folder, 'thumbnail')));
       pictures.set(id, `data:image/jpeg;base64,${picture.toString('base64')}`);
     } catch (error) {
-      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+      if (!isMissingFile(error)) throw error;
     }
   }
   return pictures;

@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-
 import type { MediaKind, MediaStep } from '@/contract/media/shapes';
-
 import { moment } from '../columns';
 import { cleaningReference } from './cleanings';
 
@@ -32,3 +30,9 @@ export const media = pgTable(
   ],
 );
 export type MediaRow = typeof media.$inferSelect;
+
+/** An upload in the media store. Removing its `folder` removes all of it. A video has no thumbnail. */
+export type StoredUpload = Pick<
+  MediaRow,
+  'folder' | 'kind' | 'contentType' | 'bytes' | 'sha256' | 'thumbnailBytes'
+>;

@@ -17,16 +17,11 @@ import type { Language } from '@/contract/shapes';
 import { moment, primaryId } from '../columns';
 import { userReference } from './accounts';
 import { threadReference } from './chat';
-import type { MediaRow } from './media';
+import type { StoredUpload } from './media';
 import { propertyReference } from './properties';
 
 export const requestStatusEnum = pgEnum('recruit_request_status', requestStatus.enum);
 export const replyStatusEnum = pgEnum('recruit_reply_status', ['interested', 'hired', 'declined']);
-
-export type Portrait = Pick<
-  MediaRow,
-  'folder' | 'kind' | 'contentType' | 'bytes' | 'sha256' | 'thumbnailBytes'
->;
 
 /** A position rounded to about a kilometre, and how far around it somebody looks. */
 const area = () => ({
@@ -43,7 +38,7 @@ export const cleanerProfiles = pgTable(
     ...area(),
     languages: text().array().$type<Language[]>().notNull(),
     experience: text().$type<Experience>(),
-    photo: jsonb().$type<Portrait>(),
+    photo: jsonb().$type<StoredUpload>(),
     listed: boolean().notNull(),
   },
   // It holds all that a search filters and sorts by, so only the page that is shown reads the table.
