@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
+import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import type { IconName } from './icon';
 import { Pill } from './pill';
 import { Strip } from './strip';
@@ -35,4 +35,8 @@ export function StatusStrip({ status, label }: StatusProps): ReactElement {
   const { t } = useTranslation();
   const look = STATUS_LOOKS[status];
   return <Strip {...look} label={label ?? t(look.label)} />;
+}
+
+export function shownStatus({ status, cleaner }: Pick<CleaningSummary, 'status' | 'cleaner'>): ShownStatus {
+  return status === 'pending' && !cleaner ? 'unassigned' : status;
 }

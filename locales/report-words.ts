@@ -1,13 +1,12 @@
 // What a report says on the screen and in its PDF alike.
 
 import type { TFunction } from 'i18next';
-
 import type { JobProgress } from '@/contract/job-runs/shapes';
 import type { Media } from '@/contract/media/shapes';
 import type { Report } from '@/contract/reports/shapes';
 import { MINUTE } from '@/contract/time';
-
 import { roomName, taskTitle } from './checklist-words';
+import { dotted } from './common-words';
 import type { Formatter } from './format';
 
 /** What a photo or a video shows, where that is known. */
@@ -20,7 +19,7 @@ export function mediaSubject(
   const issue = issues.find(({ mediaId }) => mediaId === id);
   if (issue) return t(`jobRuns.issues.kind.${issue.kind}`);
   const task = tasks.find((listed) => listed.id === taskId);
-  return task && `${roomName(t, task.room)} · ${taskTitle(t, task.title)}`;
+  return task && dotted(roomName(t, task.room), taskTitle(t, task.title));
 }
 
 /** "On site · 22 m from the property". */
@@ -32,7 +31,10 @@ export function checkInWhere(
   const verdict = t(`reports.place.${place}`);
   if (distanceM === null) return verdict;
   const distance = format.distance(distanceM);
-  return `${verdict} · ${t(place === 'unconfirmed' ? 'reports.fromTown' : 'reports.fromProperty', { distance })}`;
+  return dotted(
+    verdict,
+    t(place === 'unconfirmed' ? 'reports.fromTown' : 'reports.fromProperty', { distance }),
+  );
 }
 
 export function timeTaken(

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useLeaveThread, useMarkThreadRead, useThread } from '@/api/chat';
 import { useReply } from '@/api/recruiting';
 import { ActionMenu } from '@/components/action-menu';
@@ -17,7 +16,7 @@ import { QueryState } from '@/components/query-state';
 import { ReplyActions } from '@/components/recruiting/reply-actions';
 import { Screen } from '@/components/screen';
 import type { Thread } from '@/contract/chat/shapes';
-
+import { nameOf } from '@/locales/common-words';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>): ReactElement {
@@ -28,7 +27,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>): Reac
   const decides = thread?.side === 'organiser' && thread.request && thread.state === 'open';
   const reply = useReply(decides ? { params } : undefined).data;
   const leaving = useLeaveThread();
-  const title = thread ? (thread.name ?? t('common.formerMember')) : t('shell.titles.thread');
+  const title = thread ? nameOf(t, thread) : t('shell.titles.thread');
 
   async function leave(): Promise<void> {
     const meant = await confirm({

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Callout } from '@/components/callout';
 import { OfferCard } from '@/components/cleanings/offer-card';
 import { UnsentLine } from '@/components/job-runs/unsent-line';
@@ -15,6 +14,7 @@ import { TabScreen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { InvitationCards } from '@/components/teams/invitation-cards';
 import type { DayPlan } from '@/contract/schedules/day-plan';
+import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useToday } from '@/utils/use-today';
 
@@ -28,7 +28,7 @@ export function TodayScreen(): ReactElement {
   const minutes = today.reduce((total, { durationMin }) => total + durationMin, 0);
   const load =
     today.length > 0 ? [t('schedules.jobs', { count: today.length }), format.duration(minutes)] : [];
-  const subtitle = [format.capitalise(format.day(useToday())), ...load].join(' · ');
+  const subtitle = dotted(format.capitalise(format.day(useToday())), ...load);
 
   return (
     <TabScreen title={t('shell.tabs.today')} subtitle={subtitle} actions={<InboxButton />} layout="fill">

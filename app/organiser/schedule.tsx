@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useSyncOrganisation } from '@/api/calendars';
 import { useSetUp } from '@/api/schedules';
 import { IconButton } from '@/components/icon-button';
@@ -22,6 +21,7 @@ import { InvitationCards } from '@/components/teams/invitation-cards';
 import { OrganisationSwitcher } from '@/components/teams/organisation-switcher';
 import type { DayCounts, ScheduleFilters } from '@/contract/schedules/shapes';
 import type { Organisation } from '@/contract/teams/shapes';
+import { dotted } from '@/locales/common-words';
 import { useOrganisation } from '@/store/organisation';
 import { useFormat } from '@/utils/use-format';
 
@@ -48,7 +48,7 @@ function useSubtitle({ day, today, week }: Period, counts: DayCounts | undefined
   if (!counts?.days.length) return month;
   const count = counts.days.reduce((total, counted) => total + counted.count, 0);
   const isThisWeek = week.from <= today && today <= week.to;
-  return `${month} · ${t(isThisWeek ? 'schedules.thisWeek' : 'schedules.cleanings', { count })}`;
+  return dotted(month, t(isThisWeek ? 'schedules.thisWeek' : 'schedules.cleanings', { count }));
 }
 
 function Schedule({ organisation }: { organisation: Organisation }): ReactElement {

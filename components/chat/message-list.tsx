@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-
 import type { Message, Thread } from '@/contract/chat/shapes';
+import { dotted, nameOf } from '@/locales/common-words';
 import { useUser } from '@/store/session';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import { Button } from '../button';
 import { Callout } from '../callout';
-import { dotted } from '../cleanings/words';
 import { Fact } from '../fact';
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
@@ -64,7 +62,7 @@ export function MessageList({
   const sentBubble = ({ text, senderId, senderName, sentAt }: Message): ReactElement => (
     <Bubble text={text} mine={senderId === user.id}>
       {dotted(
-        senderId !== user.id && (senderName ?? t('common.formerMember')),
+        senderId !== user.id && nameOf(t, { name: senderName }),
         format.capitalise(format.relativeDayTime(sentAt, now)),
       )}
     </Bubble>

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { backendUrl } from '@/api/client';
 import type { Thread } from '@/contract/chat/shapes';
+import { nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
-
 import { Avatar } from '../avatar';
 import { Badge } from '../badge';
 import { Card } from '../card';
@@ -18,7 +17,7 @@ export function ThreadCard({ thread, now }: { thread: Thread; now: Date }): Reac
   const format = useFormat();
   const navigation = useNavigation();
   const { photoPath, unread, activeAt } = thread;
-  const name = thread.name ?? t('common.formerMember');
+  const name = nameOf(t, thread);
   const subject = subjectOf(t, thread);
 
   return (

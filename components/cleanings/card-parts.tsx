@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { endOf } from '@/contract/cleanings/timing';
+import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
-
 import { Fact } from '../fact';
 import { Icon } from '../icon';
 import { Row } from '../layout';
 import { useRecurrenceText } from '../series/use-recurrence-text';
-import { StatusPill } from '../status';
+import { shownStatus, StatusPill } from '../status';
 import { Text } from '../text';
-import { dotted, shownStatus } from './words';
 import { ZoneNote } from './zone-note';
 
 /** When, how it stands and where: the top of every cleaning's card. */

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import type { JobOffer } from '@/contract/cleanings/shapes';
 import { roomName, taskTitle } from '@/locales/checklist-words';
-
+import { dotted } from '@/locales/common-words';
 import { Icon } from '../icon';
 import { InfoRow } from '../info-row';
 import { Row } from '../layout';
@@ -12,7 +11,6 @@ import { List } from '../list';
 import { Sheet } from '../sheet';
 import { Text } from '../text';
 import { space } from '../theme';
-import { dotted } from './words';
 
 /** How much work a job is, and on a tap each of its tasks. */
 export function ChecklistPreview({ offer }: { offer: JobOffer }): ReactElement | null {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
-
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
+import { nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
-
 import type { MenuAction } from '../action-menu';
 import { Avatar } from '../avatar';
 import { Button } from '../button';
@@ -14,7 +13,6 @@ import { Columns, Row, Stack } from '../layout';
 import { Section } from '../section';
 import { Text } from '../text';
 import { toast } from '../toast';
-import { nameOf } from './words';
 
 interface CleanerSectionProps {
   cleaning: CleaningDetail;

@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
-
+import { dotted } from '@/locales/common-words';
 import { Card } from '../card';
 import { Fact } from '../fact';
 import { Row } from '../layout';
 import { useRecurrenceText } from '../series/use-recurrence-text';
 import { CardFlags, CardHead } from './card-parts';
-import { dotted } from './words';
 
 interface JobCardProps {
   job: CleaningSummary;

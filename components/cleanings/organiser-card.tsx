@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
-
+import { dotted, nameOf } from '@/locales/common-words';
 import { Avatar } from '../avatar';
 import { Button } from '../button';
 import { Card } from '../card';
 import { Fact } from '../fact';
 import { Row } from '../layout';
+import { shownStatus } from '../status';
 import { Text } from '../text';
 import { space } from '../theme';
 import { CardFlags, CardHead } from './card-parts';
-import { dotted, nameOf, shownStatus } from './words';
 
 interface OrganiserCardProps {
   cleaning: CleaningSummary;

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { type Diary, suggestTimes } from '@/contract/cleanings/diary';
 import { type CleaningSummary, proposalInput } from '@/contract/cleanings/shapes';
 import { localTimeOf, momentOf, proposalProblem } from '@/contract/cleanings/timing';
 import { localDay } from '@/contract/time';
+import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Chip, ChipRow } from '../chip';
@@ -21,7 +20,6 @@ import { Sheet } from '../sheet';
 import { Text } from '../text';
 import { DiaryNote, MarginNote } from './time-notes';
 import { type OnAnswer, useAnswer } from './use-answer';
-import { dotted } from './words';
 import { ZoneNote } from './zone-note';
 
 interface ProposeSheetProps {

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { clashesWith, type Diary } from '@/contract/cleanings/diary';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { endOf, minutesToSpare, roundUp, type Slot } from '@/contract/cleanings/timing';
 import { DAY, localDay, MINUTE } from '@/contract/time';
+import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import { Callout } from '../callout';
-import { dotted } from './words';
 
 const MINUTES_A_DAY = DAY / MINUTE;
 

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { useRescheduleCleaning } from '@/api/cleanings';
 import { type CleaningDetail, rescheduleInput } from '@/contract/cleanings/shapes';
 import { localTimeOf, momentOf } from '@/contract/cleanings/timing';
 import { localDay } from '@/contract/time';
+import { nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import { Callout } from '../callout';
 import { DateField, TimeField } from '../fields/date-time-fields';
 import { StepperField } from '../fields/stepper-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';
 import { MarginNote } from './time-notes';
-import { nameOf } from './words';
 import { ZoneNote } from './zone-note';
 
 const DURATION_STEP = 15;

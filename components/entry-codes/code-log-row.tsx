@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { CodeLogEntry } from '@/contract/entry-codes/shapes';
+import { dotted, nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
-
 import { Avatar } from '../avatar';
 import { Card } from '../card';
 import { Row, Stack } from '../layout';
@@ -25,12 +24,12 @@ export function CodeLogRow({
       <Row gap="md">
         <Avatar name={entry.person?.name} size={40} />
         <Stack gap="none" grow>
-          <Text variant="strong">{entry.person?.name ?? t('common.formerMember')}</Text>
+          <Text variant="strong">{nameOf(t, entry.person)}</Text>
           <Text variant="small" tone="secondary">
             {t(`entryCodes.log.${entry.kind}`)}
           </Text>
           <Text variant="caption" tone="muted">
-            {[format.dateTime(entry.at, timeZone), zone].filter(Boolean).join(' · ')}
+            {dotted(format.dateTime(entry.at, timeZone), zone)}
           </Text>
         </Stack>
       </Row>

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Listing } from '@/contract/management/shapes';
-
+import { dotted } from '@/locales/common-words';
 import { Button } from '../button';
 import { RowsCard } from '../card';
 import { CheckRow } from '../check-row';
@@ -39,7 +38,7 @@ export function LinkedListing({ name, link }: { name: string; link: Link }): Rea
       <ListRow
         {...look}
         title={name}
-        subtitle={propertyName === name ? words : `${propertyName} · ${words}`}
+        subtitle={dotted(propertyName !== name && propertyName, words)}
         onPress={() => navigation.navigate('Property', { propertyId, screen: 'PropertyCalendars' })}
       />
     </RowsCard>

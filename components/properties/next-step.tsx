@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useProperty } from '@/api/properties';
 import { useSetUp } from '@/api/schedules';
 import type { Property } from '@/contract/properties/shapes';
-
+import { dotted } from '@/locales/common-words';
 import { Button } from '../button';
-import { dotted } from '../cleanings/words';
 import { STEPS, stepsLeft } from '../schedules/set-up-card';
 import { useSetUpActions } from '../schedules/use-set-up-actions';
 import { Text } from '../text';

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { ListedProperty } from '@/contract/properties/listed';
+import { addressLine, dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import { Avatar } from '../avatar';
 import { Card } from '../card';
-import { dotted, shownStatus } from '../cleanings/words';
 import { Fact } from '../fact';
 import { IconTile } from '../icon-tile';
 import { Divider, Row, Stack } from '../layout';
-import { StatusPill } from '../status';
+import { shownStatus, StatusPill } from '../status';
 import { Text } from '../text';
 import { KIND_ICONS } from './kinds';
 
@@ -97,7 +95,7 @@ export function PropertyCard({
             {name}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={2}>
-            {dotted(clientName, street ? `${street}, ${town}` : town)}
+            {dotted(clientName, addressLine({ street, town }))}
           </Text>
         </Stack>
       </Row>

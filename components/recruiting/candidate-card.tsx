@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { backendUrl } from '@/api/client';
 import type { Candidate } from '@/contract/recruiting/shapes';
-
+import { dotted } from '@/locales/common-words';
 import { Avatar } from '../avatar';
 import { Card } from '../card';
-import { dotted } from '../cleanings/words';
 import { Fact } from '../fact';
 import { Icon } from '../icon';
 import { Row, Stack } from '../layout';

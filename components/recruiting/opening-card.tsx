@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useShowInterest } from '@/api/chat';
 import type { Opening } from '@/contract/recruiting/shapes';
+import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
-
 import { Button } from '../button';
 import { Card } from '../card';
-import { dotted, sizeOf } from '../cleanings/words';
+import { sizeOf } from '../cleanings/words';
 import { Fact } from '../fact';
 import { Row } from '../layout';
 import { Text } from '../text';

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Report } from '@/contract/reports/shapes';
+import { dotted, nameOf } from '@/locales/common-words';
 import { stayFact } from '@/locales/report-words';
 import { useFormat } from '@/utils/use-format';
-
 import { Card } from '../card';
-import { dotted, nameOf } from '../cleanings/words';
 import { Fact } from '../fact';
 import { InfoRow } from '../info-row';
 import { JobFigures } from '../job-runs/job-figures';

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Concern, ConcernKind } from '@/contract/schedules/attention';
 import { DAY } from '@/contract/time';
+import { dotted, nameOf } from '@/locales/common-words';
 import type { Formatter } from '@/locales/format';
 import { supplyName } from '@/locales/supply-wording';
 import { useFormat } from '@/utils/use-format';
-
 import type { IconName } from '../icon';
 import { ListRow } from '../list-row';
 import type { Tone } from '../theme';
@@ -43,7 +42,7 @@ function titleOf(t: TFunction, format: Formatter, concern: Concern): string {
   if ('note' in concern) return t(`schedules.attention.one.${concern.kind}`);
   if ('calendarName' in concern)
     return t(`schedules.attention.one.${concern.kind}`, { name: concern.calendarName });
-  const cleaner = concern.cleanerName ?? t('common.formerMember');
+  const cleaner = nameOf(t, { name: concern.cleanerName });
   return t(`schedules.attention.one.${concern.kind}`, {
     // A first name leaves room on the line for the proposed time.
     name: concern.kind === 'proposal' ? cleaner.split(' ')[0] : cleaner,
@@ -60,7 +59,7 @@ function placeOf(format: Formatter, concern: Concern): string {
     const letters = [...concern.note.replace(/\s+/g, ' ')];
     parts.push(letters.slice(0, NOTE_SHOWN).join('') + (letters.length > NOTE_SHOWN ? '…' : ''));
   }
-  return parts.join(' · ');
+  return dotted(...parts);
 }
 
 /** One thing that needs the organiser, a tap from its fix. With a `count`, it stands for all of its kind. */

@@ -1,13 +1,12 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useDaysOff, useMyJobs } from '@/api/schedules';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { clashingIds } from '@/contract/schedules/clashes';
+import { dotted } from '@/locales/common-words';
 import { useUnsentStatuses } from '@/store/job-queue/hooks';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import { List } from '../list';
 import { QueryState } from '../query-state';
 import { MyJobCard } from './my-job-card';
@@ -30,7 +29,7 @@ export function MyJobs({ when, header, empty }: MyJobsProps): ReactElement {
 
   const headingOf = ({ day, property }: CleaningSummary): string => {
     const heading = format.capitalise(format.relativeDay(day, now, property.timeZone));
-    return daysOff?.includes(day) ? `${heading} · ${t('schedules.daysOff.one')}` : heading;
+    return dotted(heading, daysOff?.includes(day) && t('schedules.daysOff.one'));
   };
   return (
     <List

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { usePropertyNames } from '@/api/properties';
+import { dotted } from '@/locales/common-words';
 import { useOrganisation } from '@/store/organisation';
 import { matchesSearch } from '@/utils/matches-search';
-
 import { ChoiceCard } from '../choice-card';
 import { EmptyState } from '../empty-state';
 import { List } from '../list';
@@ -45,7 +44,7 @@ export function PropertyChoice({ onChoose }: { onChoose: (propertyId: string) =>
             <ChoiceCard
               icon="home-outline"
               title={name}
-              description={[clientName, town].filter(Boolean).join(' · ')}
+              description={dotted(clientName, town)}
               onPress={() => onChoose(id)}
             />
           )}

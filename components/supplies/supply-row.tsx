@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Supply } from '@/contract/supplies/shapes';
+import { dotted } from '@/locales/common-words';
 import { supplyName, supplyQuantity } from '@/locales/supply-wording';
 import { useFormat } from '@/utils/use-format';
-
 import { IconButton } from '../icon-button';
 import { ListRow } from '../list-row';
 
@@ -33,7 +32,7 @@ export function SupplyRow({ supply, onEnterStock, onEdit }: SupplyRowProps): Rea
       icon={low ? 'warning-outline' : 'cube-outline'}
       tone={stock === null ? 'neutral' : trackedTone}
       title={name}
-      subtitle={`${level} · ${outlook()}`}
+      subtitle={dotted(level, outlook())}
       onPress={onEnterStock}
       action={<IconButton icon="create-outline" label={t('supplies.edit', { name })} onPress={onEdit} />}
     />

@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { usePropertyNames } from '@/api/properties';
+import { dotted } from '@/locales/common-words';
 import { matchesSearch } from '@/utils/matches-search';
-
 import { Button } from '../button';
 import { CheckRow } from '../check-row';
-import { dotted } from '../cleanings/words';
 import { EmptyState } from '../empty-state';
 import { List } from '../list';
 import { NoMatches } from '../no-matches';

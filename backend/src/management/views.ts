@@ -1,8 +1,7 @@
 import { and, count, eq, gte, isNotNull, isNull, not, notExists, or, type SQL, sql } from 'drizzle-orm';
-
 import type { Connection, Listing } from '@/contract/management/shapes';
 import { localDay, shiftDay } from '@/contract/time';
-
+import { addressLine } from '@/locales/common-words';
 import { ownProperty } from '../calendars/due';
 import { bookings, calendarSources } from '../database/schema/calendars';
 import { type ConnectionRow, connections, type ListingRow, listings } from '../database/schema/management';
@@ -119,7 +118,7 @@ export async function describeConnection(
       .map((row) => ({
         id: row.id,
         name: row.name,
-        address: [row.details?.street, row.details?.town].filter(Boolean).join(', '),
+        address: addressLine(row.details ?? {}),
         link: links.get(row.id) ?? null,
         match: matches.get(row.id) ?? null,
       })),

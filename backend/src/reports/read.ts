@@ -3,6 +3,7 @@ import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Report } from '@/contract/reports/shapes';
+import { addressLine } from '@/locales/common-words';
 import { isOwner } from '../access/rights';
 import { cleanings } from '../database/schema/cleanings';
 import { issues, jobRuns } from '../database/schema/job-runs';
@@ -65,7 +66,7 @@ export async function readReport(ctx: Context, reader: Member, cleaning: Cleanin
     checkoutDay,
     reservationCode,
     propertyName: property.name,
-    address: [property.street, property.town].filter(Boolean).join(', '),
+    address: addressLine(property),
     restocks: restocks.filter(({ quantity }) => quantity > 0),
     awaitedMedia: awaitedIds?.filter((id) => !arrived.has(id)).length ?? 0,
     adoptablePosition: canAdopt && lat !== null && lng !== null ? { lat, lng } : null,

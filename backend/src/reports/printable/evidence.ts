@@ -1,8 +1,8 @@
 import type { Media } from '@/contract/media/shapes';
 import type { Report } from '@/contract/reports/shapes';
+import { dotted } from '@/locales/common-words';
 import { html, type Html } from '@/locales/html';
 import { mediaSubject } from '@/locales/report-words';
-
 import { row, table, type Writing } from './parts';
 
 type Evidence = Pick<Report, 'tasks' | 'issues' | 'media'>;
@@ -24,7 +24,7 @@ export function issueTable(writing: Writing, report: Report, { issues, media }: 
       photo && numbered(writing, report, photo),
       resolved && t('jobRuns.issues.resolved'),
     ];
-    return row(t(`jobRuns.issues.kind.${kind}`), note, facts.filter(Boolean).join(' · '));
+    return row(t(`jobRuns.issues.kind.${kind}`), note, dotted(...facts));
   });
   return table(t('jobRuns.issues.title'), rows);
 }

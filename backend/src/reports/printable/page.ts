@@ -1,9 +1,9 @@
 import type { Addendum } from '@/contract/job-runs/shapes';
 import type { Report } from '@/contract/reports/shapes';
 import { splitTasks } from '@/contract/reports/tasks';
+import { nameOf } from '@/locales/common-words';
 import { html, type Html } from '@/locales/html';
 import { checkInWhere, stayFact, timeTaken } from '@/locales/report-words';
-
 import { issueTable, mediaFigures } from './evidence';
 import { restockRows, row, scoreRow, table, taskRows, type Writing } from './parts';
 import { STYLES } from './styles';
@@ -17,7 +17,7 @@ function facts(writing: Writing, report: Report): Html {
   const rows = [
     stay && row(stay.caption, stay.value),
     row(t('reports.reservation'), report.reservationCode),
-    row(t('teams.roles.cleaner'), report.cleaner?.name ?? t('common.formerMember')),
+    row(t('teams.roles.cleaner'), nameOf(t, report.cleaner)),
     row(
       t('reports.arrived'),
       stamp(checkIn.at),
@@ -54,7 +54,7 @@ function addendumPage(writing: Writing, report: Report, addendum: Addendum): Htm
     mediaFigures(writing, report, evidence),
   ];
   return html`<section class="addendum">
-    <h2>${t('jobRuns.late.title', { name: cleaner.name ?? t('common.formerMember') })}</h2>
+    <h2>${t('jobRuns.late.title', { name: nameOf(t, cleaner) })}</h2>
     <p class="warning">${t('jobRuns.late.why', { time: stamp(addendum.receivedAt) })}</p>
     <table>
       ${rows}
