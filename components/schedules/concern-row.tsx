@@ -6,7 +6,7 @@ import type { Concern, ConcernKind } from '@/contract/schedules/attention';
 import { DAY } from '@/contract/time';
 import { dotted, nameOf } from '@/locales/common-words';
 import type { Formatter } from '@/locales/format';
-import { supplyName } from '@/locales/supply-wording';
+import { supplyName } from '@/locales/supply-words';
 import { useFormat } from '@/utils/use-format';
 import type { IconName } from '../icon';
 import { ListRow } from '../list-row';

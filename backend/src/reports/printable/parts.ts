@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-
 import { roomsOf } from '@/contract/job-runs/rules';
 import { BEST_SCORE, type JobTask } from '@/contract/job-runs/shapes';
 import type { Restock } from '@/contract/supplies/shapes';
@@ -7,7 +6,7 @@ import type { Moment } from '@/contract/time';
 import { roomName, taskTitle } from '@/locales/checklist-words';
 import type { Formatter } from '@/locales/format';
 import { html, type Html } from '@/locales/html';
-import { supplyName, supplyQuantity } from '@/locales/supply-wording';
+import { supplyName, supplyQuantity } from '@/locales/supply-words';
 
 /** What every part of the page is written with. */
 export interface Writing {
