@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { type Ink, radius, size, space, themed, useInk } from './theme';
@@ -16,7 +15,7 @@ const INKS = {
   dangerLink: 'red',
 } satisfies Record<string, Ink>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => unknown;
   variant?: keyof typeof INKS;

@@ -1,15 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Button } from './button';
-import { ErrorNote } from './error-note';
 import { Sheet } from './sheet';
-
-/** The part of a write's result that a form shows. */
-export interface Saving {
-  isPending: boolean;
-  error: unknown;
-}
+import { type Saving, SubmitButton } from './submit-button';
 
 interface FormSheetProps {
   title: string;
@@ -26,11 +18,6 @@ interface FormSheetProps {
 /** A sheet of fields, with its button and any failure pinned at the foot. */
 export function FormSheet({ saving, submitLabel, onSubmit, ...sheet }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const footer = (
-    <>
-      <ErrorNote error={saving.error} />
-      <Button label={submitLabel ?? t('common.save')} loading={saving.isPending} onPress={onSubmit} />
-    </>
-  );
+  const footer = <SubmitButton label={submitLabel ?? t('common.save')} saving={saving} onPress={onSubmit} />;
   return <Sheet footer={footer} {...sheet} />;
 }

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useCleanerProfile } from '@/api/recruiting';
 import { Button } from '@/components/button';
 import { useDiscardGuard } from '@/components/discard-guard';
-import { ErrorNote } from '@/components/error-note';
-import { TextField } from '@/components/fields/text-field';
+import { OwnNameField } from '@/components/fields/own-name-field';
 import { useZodForm } from '@/components/fields/use-zod-form';
 import { QueryState } from '@/components/query-state';
 import {
@@ -19,6 +17,7 @@ import {
 } from '@/components/recruiting/profile-questions';
 import { type PhotoChange, useSaveProfile } from '@/components/recruiting/use-save-profile';
 import { Screen } from '@/components/screen';
+import { SubmitButton } from '@/components/submit-button';
 import { toast } from '@/components/toast';
 import { Wizard } from '@/components/wizard';
 import type { CleanerProfile } from '@/contract/recruiting/shapes';
@@ -88,10 +87,9 @@ function ProfileWizard({ saved }: { saved: CleanerProfile | null }): ReactElemen
       hint={t(`recruiting.profile.hints.${topic}`)}
       footer={
         <>
-          <ErrorNote error={save.error} />
-          <Button
+          <SubmitButton
             label={t(topic === 'photo' ? 'recruiting.profile.save' : 'common.next')}
-            loading={save.isPending}
+            saving={save}
             onPress={next}
           />
           {!saved && (topic === 'name' || topic === 'home') && (
@@ -100,17 +98,7 @@ function ProfileWizard({ saved }: { saved: CleanerProfile | null }): ReactElemen
         </>
       }
     >
-      {topic === 'name' && (
-        <TextField
-          control={control}
-          name="name"
-          label={t('shell.welcome.name')}
-          icon="person-outline"
-          autoComplete="name"
-          autoCapitalize="words"
-          onSubmitEditing={next}
-        />
-      )}
+      {topic === 'name' && <OwnNameField control={control} name="name" onSubmitEditing={next} />}
       {topic === 'home' && <HomeQuestion control={control} />}
       {topic === 'radiusKm' && <RadiusQuestion control={control} />}
       {topic === 'languages' && <LanguagesQuestion control={control} />}

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAddCalendar } from '@/api/calendars';
 import { useProperty } from '@/api/properties';
 import { Button } from '@/components/button';
@@ -11,13 +10,12 @@ import { RowsCard } from '@/components/card';
 import { Chip, ChipRow } from '@/components/chip';
 import { useDiscardGuard } from '@/components/discard-guard';
 import { EmptyState } from '@/components/empty-state';
-import { ErrorNote } from '@/components/error-note';
 import { useZodForm } from '@/components/fields/use-zod-form';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
+import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { calendarLinkForm } from '@/contract/calendars/link';
-
 import type { ScreenProps } from '../navigation/routes';
 
 export function AddCalendarScreen({ route, navigation }: ScreenProps<'AddCalendar'>): ReactNode {
@@ -54,12 +52,7 @@ export function AddCalendarScreen({ route, navigation }: ScreenProps<'AddCalenda
     );
   }
 
-  const footer = (
-    <>
-      <ErrorNote error={add.error} />
-      <Button label={t('calendars.link.submit')} loading={add.isPending} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton label={t('calendars.link.submit')} saving={add} onPress={submit} />;
   return (
     <Screen {...frame} footer={footer}>
       <Text variant="cardTitle">{t('calendars.link.where')}</Text>

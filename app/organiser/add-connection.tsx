@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAddConnection } from '@/api/management';
-import { Button } from '@/components/button';
 import { useDiscardGuard } from '@/components/discard-guard';
-import { ErrorNote } from '@/components/error-note';
 import { useZodForm } from '@/components/fields/use-zod-form';
 import { KeyFields } from '@/components/management/key-fields';
 import { Screen } from '@/components/screen';
+import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { credentialsForm, VENDOR_NAMES } from '@/contract/management/shapes';
-
 import type { ScreenProps } from '../navigation/routes';
 
 export function AddConnectionScreen({ route, navigation }: ScreenProps<'AddConnection'>): ReactNode {
@@ -26,12 +23,7 @@ export function AddConnectionScreen({ route, navigation }: ScreenProps<'AddConne
   });
   const submit = form.handleSubmit((body) => add.mutate({ params: { organisationId }, body }));
 
-  const footer = (
-    <>
-      <ErrorNote error={add.error} />
-      <Button label={t('management.keys.submit')} loading={add.isPending} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton label={t('management.keys.submit')} saving={add} onPress={submit} />;
   return (
     <Screen title={t('management.connectTo', { name: VENDOR_NAMES[vendor] })} layout="form" footer={footer}>
       <Text variant="cardTitle">{t('management.keys.where')}</Text>

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { useProperty } from '@/api/properties';
 import { useHasSeveralProperties } from '@/api/teams';
-import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
-import { ErrorNote } from '@/components/error-note';
-import { StepperField } from '@/components/fields/stepper-field';
+import { changedFields } from '@/components/fields/changed-fields';
+import { DurationField } from '@/components/fields/duration-field';
 import { SwitchField } from '@/components/fields/switch-field';
 import { TextField } from '@/components/fields/text-field';
 import { useZodForm } from '@/components/fields/use-zod-form';
@@ -20,16 +18,14 @@ import { useSaveProperty } from '@/components/properties/use-save-property';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { SubmitButton } from '@/components/submit-button';
 import {
-  DURATION_STEP,
   MAX_DURATION,
   type Property,
   type PropertyDetails,
   propertyDetails,
 } from '@/contract/properties/shapes';
 import { useUser } from '@/store/session';
-import { useFormat } from '@/utils/use-format';
-
 import type { ScreenProps } from '../navigation/routes';
 
 /** A host with one place has no clients. */
@@ -40,30 +36,21 @@ function useHasClients({ organisationId, clientName }: Property): boolean {
 
 function DetailsForm({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const form = useZodForm(propertyDetails, property);
   const {
     control,
     formState: { isDirty, dirtyFields },
   } = form;
-  const { save, saving, error } = useSaveProperty(property.id, isDirty);
+  const { save, saving } = useSaveProperty(property.id, isDirty);
   const hasClients = useHasClients(property);
   const kind = useWatch({ control, name: 'kind' });
   const owns = property.role === 'owner';
 
   // Only what was changed is sent, so that a colleague's edit of something else stands.
-  const saveChanges = (details: PropertyDetails): void =>
-    save(
-      Object.fromEntries(
-        Object.entries(details).filter(([name]) => dirtyFields[name as keyof PropertyDetails]),
-      ),
-    );
+  const saveChanges = (details: PropertyDetails): void => save(changedFields(details, dirtyFields));
 
   const footer = (
-    <>
-      <ErrorNote error={error} />
-      <Button label={t('common.save')} loading={saving} onPress={form.handleSubmit(saveChanges)} />
-    </>
+    <SubmitButton label={t('common.save')} saving={saving} onPress={form.handleSubmit(saveChanges)} />
   );
 
   return (
@@ -113,14 +100,11 @@ function DetailsForm({ property }: { property: Property }): ReactElement {
           </Section>
         )}
         <Section title={t('properties.edit.forCleaners')}>
-          <StepperField
+          <DurationField
             control={control}
             name="durationMin"
             label={t('properties.fields.duration')}
-            min={DURATION_STEP}
             max={MAX_DURATION}
-            step={DURATION_STEP}
-            display={format.duration}
           />
           <TextField
             control={control}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { useProperty } from '@/api/properties';
 import { Button } from '@/components/button';
 import { ErrorNote } from '@/components/error-note';
@@ -12,7 +11,6 @@ import { useSaveProperty } from '@/components/properties/use-save-property';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { type Property, propertyAnswers } from '@/contract/properties/shapes';
-
 import type { ScreenProps } from '../navigation/routes';
 
 const formShape = propertyAnswers.pick({ address: true });
@@ -20,7 +18,7 @@ const formShape = propertyAnswers.pick({ address: true });
 function AddressForm({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(formShape, { address: property });
-  const { save, saving, error } = useSaveProperty(property.id, form.formState.isDirty);
+  const { save, saving } = useSaveProperty(property.id, form.formState.isDirty);
   return (
     <FormProvider {...form}>
       <Page
@@ -28,13 +26,13 @@ function AddressForm({ property }: { property: Property }): ReactElement {
         footer={
           <Button
             label={t('common.save')}
-            loading={saving}
+            loading={saving.isPending}
             onPress={form.handleSubmit(({ address }) => save(address))}
           />
         }
       >
         <AddressFields />
-        <ErrorNote error={error} />
+        <ErrorNote error={saving.error} />
       </Page>
     </FormProvider>
   );

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useRequestCode } from '@/api/accounts';
-import { Button } from '@/components/button';
-import { ErrorNote } from '@/components/error-note';
 import { PhoneField } from '@/components/fields/phone-field';
 import { useZodForm } from '@/components/fields/use-zod-form';
 import { CodeStep } from '@/components/shell/code-step';
 import { SignInFrame } from '@/components/shell/sign-in-frame';
+import { SubmitButton } from '@/components/submit-button';
 import * as calls from '@/contract/calls';
 import { useLanguage } from '@/utils/use-format';
 
@@ -36,8 +34,7 @@ export function SignInScreen(): ReactElement {
         autoComplete="tel"
         onSubmitEditing={() => submit()}
       />
-      <ErrorNote error={requestCode.error} />
-      <Button label={t('shell.signIn.sendCode')} loading={requestCode.isPending} onPress={() => submit()} />
+      <SubmitButton label={t('shell.signIn.sendCode')} saving={requestCode} onPress={() => submit()} />
     </SignInFrame>
   );
 }

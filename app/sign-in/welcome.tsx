@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { useUpdateAccount } from '@/api/accounts';
 import { Button } from '@/components/button';
 import { ChoiceCard } from '@/components/choice-card';
 import { ErrorNote } from '@/components/error-note';
 import { Field } from '@/components/fields/field';
-import { TextField } from '@/components/fields/text-field';
+import { OwnNameField } from '@/components/fields/own-name-field';
 import { useZodForm } from '@/components/fields/use-zod-form';
 import { Stack } from '@/components/layout';
 import { Screen } from '@/components/screen';
@@ -59,14 +58,10 @@ export function WelcomeScreen(): ReactElement {
           ))}
         </Stack>
       </Field>
-      <TextField
+      <OwnNameField
         control={form.control}
         name="name"
-        label={t('shell.welcome.name')}
         hint={t('shell.welcome.nameHint')}
-        icon="person-outline"
-        autoComplete="name"
-        autoCapitalize="words"
         onSubmitEditing={() => submit()}
       />
       <ErrorNote error={update.error} />

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { useUpdateCalendarEntry } from '@/api/calendars';
 import { type CalendarEntry, entryChangesShape, MAX_ENTRY_GUESTS } from '@/contract/calendars/shapes';
 import { useFormat } from '@/utils/use-format';
-
 import { confirmDiscard } from '../discard-guard';
+import { changedFields } from '../fields/changed-fields';
 import { StepperField } from '../fields/stepper-field';
 import { SwitchField } from '../fields/switch-field';
 import { useZodForm } from '../fields/use-zod-form';
@@ -73,7 +72,7 @@ export function EntrySheet({ entry, isOver, onOpenCleaning, ...sheet }: EntryShe
 
   // What was left alone goes on following the calendar.
   const save = form.handleSubmit((values) => {
-    const body = Object.fromEntries(Object.entries(values).filter(([field]) => field in dirtyFields));
+    const body = changedFields(values, dirtyFields);
     update.mutate({ params: { bookingId: entry.id }, body });
   });
 

@@ -1,16 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useCopyChecklist } from '@/api/checklists';
 import { useProperty, usePropertyNames } from '@/api/properties';
 import type { Additions } from '@/contract/checklists/shapes';
 import { roomName, taskTitle } from '@/locales/checklist-words';
 import { matchesSearch } from '@/utils/matches-search';
-
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { CheckRow } from '../check-row';
-import { ErrorNote } from '../error-note';
 import { Icon } from '../icon';
 import { Row, Stack } from '../layout';
 import { List } from '../list';
@@ -18,6 +15,7 @@ import { NoMatches } from '../no-matches';
 import { QueryState } from '../query-state';
 import { SearchField } from '../search-field';
 import { Sheet } from '../sheet';
+import { SubmitButton } from '../submit-button';
 import { Text } from '../text';
 
 const SEARCH_FROM = 8;
@@ -38,14 +36,11 @@ export function CopySheet({ propertyId, onClose }: CopySheetProps): ReactElement
 
   const others = names.data?.properties.filter(({ id }) => id !== propertyId) ?? [];
   const footer = fromPropertyId && (
-    <>
-      <ErrorNote error={copy.error} />
-      <Button
-        label={t('checklists.copy.action')}
-        loading={copy.isPending}
-        onPress={() => copy.mutate({ params: { propertyId }, body: { fromPropertyId } })}
-      />
-    </>
+    <SubmitButton
+      label={t('checklists.copy.action')}
+      saving={copy}
+      onPress={() => copy.mutate({ params: { propertyId }, body: { fromPropertyId } })}
+    />
   );
   return (
     <Sheet

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-
 import { frequency, type Room, taskDetails } from '@/contract/checklists/shapes';
 import { roomName } from '@/locales/checklist-words';
-
 import { PickerField } from '../fields/picker-field';
 import { SwitchField } from '../fields/switch-field';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
-import { FormSheet, type Saving } from '../form-sheet';
+import { FormSheet } from '../form-sheet';
+import type { Saving } from '../submit-button';
 
 /** Without a room, a library task goes to its usual ones. */
 const taskForm = taskDetails.extend({ roomId: taskDetails.shape.roomId.nullable() });

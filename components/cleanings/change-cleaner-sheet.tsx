@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAssignCleanings, useCandidates, useChangeCleaner } from '@/api/cleanings';
 import type { Candidate, CleaningSummary } from '@/contract/cleanings/shapes';
 import { clashingIds } from '@/contract/schedules/clashes';
 import { matchesSearch } from '@/utils/matches-search';
-
-import { Button } from '../button';
 import { Callout } from '../callout';
-import { ErrorNote } from '../error-note';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';
 import { QueryState } from '../query-state';
 import { SearchField } from '../search-field';
 import { Sheet } from '../sheet';
+import { type Saving, SubmitButton } from '../submit-button';
 import { toast } from '../toast';
 import { CandidateRow } from './candidate-row';
 
@@ -27,10 +24,8 @@ interface ChangeCleanerSheetProps {
   onAssigned?: () => void;
 }
 
-interface Assignment {
+interface Assignment extends Saving {
   assign: (candidate: Candidate) => void;
-  isPending: boolean;
-  error: unknown;
 }
 
 function useAssignment(
@@ -67,7 +62,7 @@ export function ChangeCleanerSheet(props: ChangeCleanerSheetProps): ReactElement
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<Candidate>();
   const query = useCandidates({ body: { cleaningIds: cleanings.map(({ id }) => id) } });
-  const { assign, isPending, error } = useAssignment(props, chosen);
+  const { assign, ...saving } = useAssignment(props, chosen);
   const only = cleanings.length === 1 ? cleanings[0] : undefined;
   const timeZone = cleanings[0]?.property.timeZone;
 
@@ -83,15 +78,12 @@ export function ChangeCleanerSheet(props: ChangeCleanerSheetProps): ReactElement
       onClose={onClose}
       header={(query.data?.length ?? 0) >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
       footer={
-        <>
-          <ErrorNote error={error} />
-          <Button
-            label={t(chosen?.isReader ? 'cleanings.myself' : 'cleanings.assign.send')}
-            disabled={!chosen}
-            loading={isPending}
-            onPress={() => chosen && assign(chosen)}
-          />
-        </>
+        <SubmitButton
+          label={t(chosen?.isReader ? 'cleanings.myself' : 'cleanings.assign.send')}
+          disabled={!chosen}
+          saving={saving}
+          onPress={() => chosen && assign(chosen)}
+        />
       }
     >
       {clashingIds(cleanings).size > 0 && (

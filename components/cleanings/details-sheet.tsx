@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useEditCleaning } from '@/api/cleanings';
 import { type CleaningDetail, detailsInput } from '@/contract/cleanings/shapes';
-
+import { changedFields } from '../fields/changed-fields';
 import { StepperField } from '../fields/stepper-field';
 import { SwitchField } from '../fields/switch-field';
 import { TextField } from '../fields/text-field';
@@ -23,10 +22,9 @@ export function DetailsSheet({
   const { control, formState, handleSubmit } = useZodForm(detailsInput, detailsInput.parse(cleaning));
   const { dirtyFields, isDirty } = formState;
   // Only what was changed is sent, since sync leaves alone whatever has been set by hand.
-  const submit = handleSubmit((details) => {
-    const changed = Object.entries(details).filter(([field]) => dirtyFields[field as keyof typeof details]);
-    save.mutate({ params: { cleaningId: cleaning.id }, body: Object.fromEntries(changed) });
-  });
+  const submit = handleSubmit((details) =>
+    save.mutate({ params: { cleaningId: cleaning.id }, body: changedFields(details, dirtyFields) }),
+  );
   return (
     <FormSheet
       title={t('cleanings.detail.editDetails')}

@@ -8,15 +8,14 @@ import { localDay } from '@/contract/time';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-import { Button } from '../button';
 import { Callout } from '../callout';
 import { Chip, ChipRow } from '../chip';
-import { ErrorNote } from '../error-note';
 import { DateField, TimeField } from '../fields/date-time-fields';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { Stack } from '../layout';
 import { Sheet } from '../sheet';
+import { SubmitButton } from '../submit-button';
 import { Text } from '../text';
 import { DiaryNote, MarginNote } from './time-notes';
 import { type OnAnswer, useAnswer } from './use-answer';
@@ -73,11 +72,10 @@ export function ProposeSheet({
             </Callout>
           )}
           {slot && <MarginNote cleaning={job} slot={slot} onlyIfLate />}
-          <ErrorNote error={answer.error} />
-          <Button
+          <SubmitButton
             icon="paper-plane-outline"
             label={t('cleanings.propose.send')}
-            loading={answer.isPending}
+            saving={answer}
             onPress={send}
           />
         </>

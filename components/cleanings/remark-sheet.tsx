@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-
 import { remarkInput } from '@/contract/cleanings/shapes';
-
 import { Button } from '../button';
 import { Chip, ChipRow } from '../chip';
 import { ErrorNote } from '../error-note';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
-import type { Saving } from '../form-sheet';
 import { Sheet } from '../sheet';
+import type { Saving } from '../submit-button';
 import { Text } from '../text';
 
 interface RemarkSheetProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRescheduleCleaning } from '@/api/cleanings';
-import { type CleaningDetail, rescheduleInput } from '@/contract/cleanings/shapes';
+import { type CleaningDetail, LONGEST_CLEANING, rescheduleInput } from '@/contract/cleanings/shapes';
 import { localTimeOf, momentOf } from '@/contract/cleanings/timing';
 import { localDay } from '@/contract/time';
 import { nameOf } from '@/locales/common-words';
@@ -10,13 +10,11 @@ import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
 import { Callout } from '../callout';
 import { DateField, TimeField } from '../fields/date-time-fields';
-import { StepperField } from '../fields/stepper-field';
+import { DurationField } from '../fields/duration-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';
 import { MarginNote } from './time-notes';
 import { ZoneNote } from './zone-note';
-
-const DURATION_STEP = 15;
 
 export function TimeSheet({
   cleaning,
@@ -52,13 +50,11 @@ export function TimeSheet({
       <DateField control={control} name="day" label={t('cleanings.date')} min={localDay(now, timeZone)} />
       <TimeField control={control} name="time" label={t('cleanings.time')} />
       <ZoneNote cleaning={cleaning} />
-      <StepperField
+      <DurationField
         control={control}
         name="durationMin"
         label={t('cleanings.detail.duration')}
-        min={DURATION_STEP}
-        step={DURATION_STEP}
-        display={format.duration}
+        max={LONGEST_CLEANING}
       />
       {scheduledStart && checkoutAt && scheduledStart < new Date(checkoutAt) ? (
         <Callout role="alert" tone="amber" icon="warning">

@@ -2,21 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '@/api/teams';
-import { DURATION_STEP, MAX_DURATION, type Property } from '@/contract/properties/shapes';
+import { MAX_DURATION, type Property } from '@/contract/properties/shapes';
 import type { PlannedCleaning } from '@/contract/series/shapes';
 import { localDay } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-import { Button } from '../button';
 import { Callout } from '../callout';
 import { useDiscardGuard } from '../discard-guard';
-import { ErrorNote } from '../error-note';
 import { DateField, TimeField } from '../fields/date-time-fields';
+import { DurationField } from '../fields/duration-field';
 import { PickerField } from '../fields/picker-field';
-import { StepperField } from '../fields/stepper-field';
 import { TextField } from '../fields/text-field';
 import { Page } from '../page';
 import { SegmentedSwitch } from '../segmented-switch';
+import { type Saving, SubmitButton } from '../submit-button';
 import { RecurrenceFields } from './recurrence-fields';
 import { type Frequency, useCleaningForm } from './use-cleaning-form';
 
@@ -25,7 +24,7 @@ interface CleaningFormProps {
   initial: PlannedCleaning;
   /** Set when a series is being changed: says which of its dates that touches. */
   scope?: string;
-  saving: { isPending: boolean; error: unknown };
+  saving: Saving;
   /** Calls `leave` once it has saved. */
   onSubmit: (values: PlannedCleaning, leave: () => void) => void;
 }
@@ -71,14 +70,11 @@ export function CleaningForm({
   };
 
   const footer = (
-    <>
-      <ErrorNote error={saving.error} />
-      <Button
-        label={scope ? t('common.save') : addLabel}
-        loading={saving.isPending}
-        onPress={form.handleSubmit((values) => onSubmit(values, leave))}
-      />
-    </>
+    <SubmitButton
+      label={scope ? t('common.save') : addLabel}
+      saving={saving}
+      onPress={form.handleSubmit((values) => onSubmit(values, leave))}
+    />
   );
   return (
     <Page layout="form" footer={footer}>
@@ -106,14 +102,11 @@ export function CleaningForm({
         label={t('cleanings.time')}
         hint={format.foreignZone(property.timeZone, now)}
       />
-      <StepperField
+      <DurationField
         control={control}
         name="durationMin"
         label={t('cleanings.detail.duration')}
-        min={DURATION_STEP}
         max={MAX_DURATION}
-        step={DURATION_STEP}
-        display={format.duration}
       />
       <PickerField
         control={control}

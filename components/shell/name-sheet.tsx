@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useUpdateAccount } from '@/api/accounts';
 import * as calls from '@/contract/calls';
 import { updateUser } from '@/store/session';
-
-import { TextField } from '../fields/text-field';
+import { OwnNameField } from '../fields/own-name-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';
 
@@ -25,16 +23,7 @@ export function NameSheet({ name, onClose }: { name: string; onClose: () => void
       saving={update}
       onSubmit={() => submit()}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('shell.welcome.name')}
-        icon="person-outline"
-        autoFocus
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={() => submit()}
-      />
+      <OwnNameField control={form.control} name="name" autoFocus onSubmitEditing={() => submit()} />
     </FormSheet>
   );
 }

@@ -6,6 +6,7 @@ import { supplyName, supplyUnit } from '@/locales/supply-words';
 import { Button } from '../button';
 import { confirm } from '../confirm';
 import { ErrorNote } from '../error-note';
+import { changedFields } from '../fields/changed-fields';
 import { NumberField } from '../fields/number-field';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
@@ -32,7 +33,7 @@ export function SupplySheet({ propertyId, supply, onClose }: SupplySheetProps): 
   const save = handleSubmit((values) => {
     if (!supply) return add.mutate({ params: { propertyId }, body: values });
     // An untouched name stays in each reader's language, and an untouched stock keeps a restock made meanwhile.
-    const body = Object.fromEntries(Object.entries(values).filter(([field]) => field in dirtyFields));
+    const body = changedFields(values, dirtyFields);
     edit.mutate({ params: { supplyId: supply.id }, body });
   });
 

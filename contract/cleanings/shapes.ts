@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dueTaskShape } from '../checklists/shapes';
-import { propertyKind } from '../properties/shapes';
+import { DURATION_STEP, propertyKind } from '../properties/shapes';
 import { recurrenceShape } from '../series/recurrence';
 import { clockTime, day, id, instant, text } from '../shapes';
 import { colleagueShape } from '../teams/shapes';
@@ -19,10 +19,9 @@ export const localTimeInput = z.object({
 });
 export type LocalTime = z.infer<typeof localTimeInput>;
 
-export const cleaningDuration = z
-  .int()
-  .min(15)
-  .max(24 * 60);
+/** In minutes. */
+export const LONGEST_CLEANING = 24 * 60;
+export const cleaningDuration = z.int().min(DURATION_STEP).max(LONGEST_CLEANING);
 
 export const rescheduleInput = localTimeInput.extend({ durationMin: cleaningDuration });
 
