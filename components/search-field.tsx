@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Input } from './fields/input';
 import { IconButton } from './icon-button';
+
+/** From this many on, a list of people or properties gets a search field. */
+export const WORTH_SEARCHING = 7;
 
 interface SearchFieldProps {
   value: string;

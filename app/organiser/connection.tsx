@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useConnection } from '@/api/management';
 import { useProperty } from '@/api/properties';
 import { ActionMenu, type MenuActions } from '@/components/action-menu';
@@ -14,12 +13,10 @@ import { useDisconnection } from '@/components/management/use-disconnection';
 import { useListingChoices } from '@/components/management/use-listing-choices';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { SearchField } from '@/components/search-field';
-import { WORTH_SEARCHING } from '@/components/teams/by-role';
+import { SearchField, WORTH_SEARCHING } from '@/components/search-field';
 import { toast } from '@/components/toast';
 import { type ImportOutcome, type ListingImport, VENDOR_NAMES } from '@/contract/management/shapes';
 import { useFormat } from '@/utils/use-format';
-
 import type { ScreenProps } from '../navigation/routes';
 
 export function ConnectionScreen({ route }: ScreenProps<'Connection'>): ReactNode {

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useMembers } from '@/api/teams';
 import { RowsCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -9,13 +8,12 @@ import { List } from '@/components/list';
 import { NoMatches } from '@/components/no-matches';
 import { QueryState } from '@/components/query-state';
 import { TabScreen } from '@/components/screen';
-import { SearchField } from '@/components/search-field';
-import { cleanersFirst, WORTH_SEARCHING } from '@/components/teams/by-role';
+import { SearchField, WORTH_SEARCHING } from '@/components/search-field';
+import { cleanersFirst } from '@/components/teams/by-role';
 import { MemberRow } from '@/components/teams/member-row';
 import { OrganisationSwitcher } from '@/components/teams/organisation-switcher';
 import { useOrganisation } from '@/store/organisation';
 import { matchesSearch } from '@/utils/matches-search';
-
 import type { TabProps } from '../navigation/routes';
 
 export function TeamScreen({ navigation }: TabProps<'Team'>): ReactElement {

@@ -4,7 +4,6 @@ import { useCopyChecklist } from '@/api/checklists';
 import { useProperty, usePropertyNames } from '@/api/properties';
 import type { Additions } from '@/contract/checklists/shapes';
 import { roomName, taskTitle } from '@/locales/checklist-words';
-import { matchesSearch } from '@/utils/matches-search';
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { CheckRow } from '../check-row';
@@ -12,13 +11,12 @@ import { Icon } from '../icon';
 import { Row, Stack } from '../layout';
 import { List } from '../list';
 import { NoMatches } from '../no-matches';
+import { searchProperties } from '../properties/search';
 import { QueryState } from '../query-state';
-import { SearchField } from '../search-field';
+import { SearchField, WORTH_SEARCHING } from '../search-field';
 import { Sheet } from '../sheet';
 import { SubmitButton } from '../submit-button';
 import { Text } from '../text';
-
-const SEARCH_FROM = 8;
 
 interface CopySheetProps {
   propertyId: string;
@@ -48,16 +46,14 @@ export function CopySheet({ propertyId, onClose }: CopySheetProps): ReactElement
       title={t('checklists.copy.title')}
       subtitle={t('checklists.copy.explanation')}
       onClose={onClose}
-      header={others.length >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
+      header={others.length >= WORTH_SEARCHING && <SearchField value={search} onChange={setSearch} />}
       footer={footer}
     >
       <QueryState query={names}>
         {() => (
           <List
             layout="rows"
-            items={others.filter(({ name, town, clientName }) =>
-              matchesSearch(search, name, town, clientName),
-            )}
+            items={searchProperties(others, search)}
             keyOf={({ id }) => id}
             renderItem={({ id, name, town }) => (
               <CheckRow

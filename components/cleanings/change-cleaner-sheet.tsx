@@ -9,13 +9,11 @@ import { Callout } from '../callout';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';
 import { QueryState } from '../query-state';
-import { SearchField } from '../search-field';
+import { SearchField, WORTH_SEARCHING } from '../search-field';
 import { Sheet } from '../sheet';
 import { type Saving, SubmitButton } from '../submit-button';
 import { toast } from '../toast';
 import { CandidateRow } from './candidate-row';
-
-const SEARCH_FROM = 8;
 
 interface ChangeCleanerSheetProps {
   /** One, or several of one organisation. */
@@ -76,7 +74,9 @@ export function ChangeCleanerSheet(props: ChangeCleanerSheetProps): ReactElement
       title={t(only?.cleaner ? 'cleanings.changeCleaner' : 'cleanings.chooseCleaner')}
       subtitle={only?.property.name ?? t('schedules.cleanings', { count: cleanings.length })}
       onClose={onClose}
-      header={(query.data?.length ?? 0) >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
+      header={
+        (query.data?.length ?? 0) >= WORTH_SEARCHING && <SearchField value={search} onChange={setSearch} />
+      }
       footer={
         <SubmitButton
           label={t(chosen?.isReader ? 'cleanings.myself' : 'cleanings.assign.send')}

@@ -1,15 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { usePropertyNames } from '@/api/properties';
-import { matchesSearch } from '@/utils/matches-search';
-
 import { CheckRow } from '../check-row';
 import { List } from '../list';
+import { searchProperties } from '../properties/search';
 import { QueryState } from '../query-state';
-import { SearchField } from '../search-field';
+import { SearchField, WORTH_SEARCHING } from '../search-field';
 import { Sheet } from '../sheet';
-import { WORTH_SEARCHING } from '../teams/by-role';
 import type { Target } from './use-listing-choices';
 
 interface TargetSheetProps {
@@ -37,9 +34,11 @@ export function TargetSheet({
       label: t('management.listings.newProperty'),
       hint: t('management.listings.newPropertyHint'),
     },
-    ...properties
-      .filter(({ name, town, clientName }) => matchesSearch(search, name, town, clientName))
-      .map((property) => ({ value: property, label: property.name, hint: property.town })),
+    ...searchProperties(properties, search).map((property) => ({
+      value: property,
+      label: property.name,
+      hint: property.town,
+    })),
   ];
 
   return (

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { usePropertyNames } from '@/api/properties';
 import { dotted } from '@/locales/common-words';
 import { useOrganisation } from '@/store/organisation';
-import { matchesSearch } from '@/utils/matches-search';
 import { ChoiceCard } from '../choice-card';
 import { EmptyState } from '../empty-state';
 import { List } from '../list';
 import { NoMatches } from '../no-matches';
+import { searchProperties } from '../properties/search';
 import { QueryState } from '../query-state';
-import { SearchField } from '../search-field';
-
-const SHORT_LIST = 6;
+import { SearchField, WORTH_SEARCHING } from '../search-field';
 
 /** Asks which property is meant, unless there is only one. */
 export function PropertyChoice({ onChoose }: { onChoose: (propertyId: string) => void }): ReactElement {
@@ -36,9 +34,7 @@ export function PropertyChoice({ onChoose }: { onChoose: (propertyId: string) =>
     <QueryState query={organisation ? names : query}>
       {() => (
         <List
-          items={properties.filter(({ name, clientName, town }) =>
-            matchesSearch(search, name, clientName, town),
-          )}
+          items={searchProperties(properties, search)}
           keyOf={({ id }) => id}
           renderItem={({ id, name, clientName, town }) => (
             <ChoiceCard
@@ -48,7 +44,7 @@ export function PropertyChoice({ onChoose }: { onChoose: (propertyId: string) =>
               onPress={() => onChoose(id)}
             />
           )}
-          header={properties.length > SHORT_LIST && <SearchField value={search} onChange={setSearch} />}
+          header={properties.length >= WORTH_SEARCHING && <SearchField value={search} onChange={setSearch} />}
           empty={
             search ? (
               <NoMatches />

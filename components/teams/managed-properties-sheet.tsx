@@ -2,16 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePropertyNames } from '@/api/properties';
 import { dotted } from '@/locales/common-words';
-import { matchesSearch } from '@/utils/matches-search';
 import { Button } from '../button';
 import { CheckRow } from '../check-row';
 import { EmptyState } from '../empty-state';
 import { List } from '../list';
 import { NoMatches } from '../no-matches';
+import { searchProperties } from '../properties/search';
 import { QueryState } from '../query-state';
-import { SearchField } from '../search-field';
+import { SearchField, WORTH_SEARCHING } from '../search-field';
 import { Sheet } from '../sheet';
-import { WORTH_SEARCHING } from './by-role';
 
 interface ManagedPropertiesSheetProps {
   organisationId: string;
@@ -35,7 +34,7 @@ export function ManagedPropertiesSheet({
   const [search, setSearch] = useState('');
   const chosen = edited ?? propertyIds;
   const all = query.data?.properties ?? [];
-  const shown = all.filter(({ name, clientName, town }) => matchesSearch(search, name, clientName, town));
+  const shown = searchProperties(all, search);
   const shownIds = shown.map(({ id }) => id);
 
   const mark = (ids: string[], checked: boolean): void =>

@@ -1,17 +1,15 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { TeamMember } from '@/contract/teams/shapes';
 import { matchesSearch } from '@/utils/matches-search';
-
 import { Avatar } from '../avatar';
 import { CheckRow } from '../check-row';
 import { Stack } from '../layout';
 import { List } from '../list';
 import { NoMatches } from '../no-matches';
-import { SearchField } from '../search-field';
+import { SearchField, WORTH_SEARCHING } from '../search-field';
 import { Sheet } from '../sheet';
-import { cleanersFirst, WORTH_SEARCHING } from './by-role';
+import { cleanersFirst } from './by-role';
 import { useMemberLabel } from './member-row';
 
 interface MemberSheetProps {
