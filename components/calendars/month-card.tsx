@@ -1,18 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { useCalendarMonth } from '@/api/calendars';
-import { shiftMonth } from '@/contract/calendars/months';
 import type { Calendar, CalendarMonth } from '@/contract/calendars/shapes';
+import { monthOf } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
-import { WEEKDAYS, weeksOfMonth } from '@/utils/weeks';
-
+import { weeksOfMonth } from '@/utils/weeks';
 import { Card } from '../card';
 import { ErrorNote } from '../error-note';
 import { Icon } from '../icon';
-import { IconButton } from '../icon-button';
 import { Row } from '../layout';
+import { MonthHeading, WeekdayInitials } from '../month-heading';
 import { Spinner } from '../spinner';
 import { Text } from '../text';
 import { space, type Tone, useTheme } from '../theme';
@@ -49,7 +47,7 @@ function Key({ label, tone }: { label: string; tone: Tone }): ReactElement {
 export function MonthCard({ propertyId, calendars, today }: MonthCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [month, setMonth] = useState(today.slice(0, 7));
+  const [month, setMonth] = useState(monthOf(today));
   const [openDay, setOpenDay] = useState<string>();
   const query = useCalendarMonth({ params: { propertyId }, query: { month } });
   const contents = query.data ?? NOTHING;
@@ -57,30 +55,16 @@ export function MonthCard({ propertyId, calendars, today }: MonthCardProps): Rea
 
   return (
     <Card>
-      <Row gap="none" style={styles.header}>
-        <Text variant="heading" grow aria-live="polite">
-          {format.capitalise(thisYear ? format.month(month) : format.monthYear(month))}
-        </Text>
+      <MonthHeading
+        month={month}
+        title={thisYear ? format.month(month) : format.monthYear(month)}
+        onChange={setMonth}
+        style={styles.header}
+      >
         {query.isLoading && <Spinner />}
-        <IconButton
-          icon="chevron-back"
-          label={t('schedules.previousMonth')}
-          onPress={() => setMonth(shiftMonth(month, -1))}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label={t('schedules.nextMonth')}
-          onPress={() => setMonth(shiftMonth(month, 1))}
-        />
-      </Row>
+      </MonthHeading>
       <View>
-        <Row gap="none" aria-hidden>
-          {WEEKDAYS.map((weekday) => (
-            <Text key={weekday} variant="caption" tone="muted" center grow>
-              {format.weekdayName(weekday, 'narrow').toUpperCase()}
-            </Text>
-          ))}
-        </Row>
+        <WeekdayInitials gap="none" />
         {weeksOfMonth(month).map((days) => (
           <WeekRow key={days[0]} {...{ days, month, contents, calendars, today }} onPressDay={setOpenDay} />
         ))}
