@@ -12,6 +12,8 @@ declare module '@tanstack/react-query' {
 
 /** The socket says when a read is out of date, so this only covers for a socket that cannot connect. */
 const FRESH_FOR = 30_000;
+/** Changes this close together cause one refresh, as a write's reply and its socket event do. */
+const BURST = 50;
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -33,8 +35,13 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Has every read that shows one of these topics made again. Resolves once those on screen are in. */
-export function refreshTopics(topics: readonly Topic[]): Promise<void> {
+const changedTopics = new Set<Topic>();
+let nextRefresh: Promise<void> | undefined;
+
+function refreshChanged(): Promise<void> {
+  const topics = [...changedTopics];
+  changedTopics.clear();
+  nextRefresh = undefined;
   const predicate = (query: Query): boolean =>
     query.meta?.topics.some((topic) => topics.includes(topic)) ?? false;
 
@@ -47,4 +54,10 @@ export function refreshTopics(topics: readonly Topic[]): Promise<void> {
     if (state.data === undefined) void Promise.allSettled([promise]).then(readAgain);
   }
   return queryClient.invalidateQueries({ predicate });
+}
+
+/** Has every read that shows one of these topics made again. Resolves once those on screen are in. */
+export function refreshTopics(topics: readonly Topic[]): Promise<void> {
+  for (const topic of topics) changedTopics.add(topic);
+  return (nextRefresh ??= new Promise<void>((resolve) => setTimeout(resolve, BURST)).then(refreshChanged));
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import type { z } from 'zod';
-import { CHANGED_EVENT, changedEventShape, type Topic, topicShape } from '@/contract/topics';
+import { CHANGED_EVENT, changedEventShape, topicShape } from '@/contract/topics';
 import { refreshTopics } from './cache';
 import { connection } from './client';
 import { ApiError, UNREACHABLE } from './errors';
@@ -19,11 +19,8 @@ export interface LiveChannel {
 const ACKNOWLEDGE_WITHIN = 10_000;
 const LONGEST_BACKOFF = 15_000;
 const PAUSE_AFTER_REFUSAL = 3_000;
-/** Changes that arrive this close together cause one refresh. */
-const BURST = 100;
 
 const listeners = new Set<{ event: string; listener: Listener }>();
-const changedTopics = new Set<Topic>();
 let socket: Socket | undefined;
 
 /** The signed-in user's socket. Listeners stay through reconnections. */
@@ -46,16 +43,6 @@ function announce(event: string, payload?: unknown): void {
   for (const entry of [...listeners]) if (entry.event === event) entry.listener(payload);
 }
 
-function refreshSoon(topics: readonly Topic[]): void {
-  if (changedTopics.size === 0) {
-    setTimeout(() => {
-      void refreshTopics([...changedTopics]);
-      changedTopics.clear();
-    }, BURST);
-  }
-  for (const topic of topics) changedTopics.add(topic);
-}
-
 /** Connects as the token's user, and stays connected until the returned function is called. */
 export function openSocket(token: string): () => void {
   const backend = connection();
@@ -70,11 +57,11 @@ export function openSocket(token: string): () => void {
   opened.onAny(announce);
   opened.on(CHANGED_EVENT, (payload) => {
     // A newer backend may name a topic that this app does not know.
-    refreshSoon(changedEventShape.safeParse(payload).data?.topics ?? topicShape.options);
+    refreshTopics(changedEventShape.safeParse(payload).data?.topics ?? topicShape.options);
   });
   opened.on('connect', () => {
     backend.onContact(true);
-    refreshSoon(topicShape.options);
+    refreshTopics(topicShape.options);
     announce('connect');
   });
   // socket.io retries by itself, except where the backend ended or refused the connection.

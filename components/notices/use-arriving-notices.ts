@@ -6,16 +6,12 @@ import { live } from '@/api/socket';
 import { type Notice, NOTICE_EVENT, noticeShape } from '@/contract/notices/shapes';
 import { useServices } from '@/device/services';
 
-/** Notices that arrive this close together cause one refresh of the inbox. */
-const BURST_MS = 100;
-
 /** Calls `show` once for each new notice, whether it comes by socket, by a `Notifier` or by catching up. */
 export function useArrivingNotices(show: (notice: Notice) => void): void {
   const { notifier } = useServices();
   const unread = useUnreadNotices().data;
   const known = useRef(new Set<string>());
   const lastCount = useRef<number>(undefined);
-  const refresh = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const arrive = useEffectEvent((notice: Notice) => {
     if (known.current.has(notice.id)) return;
@@ -25,8 +21,7 @@ export function useArrivingNotices(show: (notice: Notice) => void): void {
 
   useEffect(() => {
     const receive = (payload: unknown): void => {
-      clearTimeout(refresh.current);
-      refresh.current = setTimeout(() => void refreshTopics(['notices']), BURST_MS);
+      void refreshTopics(['notices']);
       const notice = noticeShape.safeParse(payload).data;
       if (notice) arrive(notice);
     };
