@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/calendars/calls';
 import { MINUTE } from '@/contract/time';
 
 import { readHook, writeHook } from './query';

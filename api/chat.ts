@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { z } from 'zod';
 
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/chat/calls';
 import { acknowledgementShape, type ChatEvent, replyEvent } from '@/contract/chat/events';
 
 import { refreshTopics } from './cache';

@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/checklists/calls';
 import { type TaskPlace, withTaskMoved } from '@/contract/checklists/placing';
 import type { Checklist } from '@/contract/checklists/shapes';
 

@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/cleanings/calls';
 import type { CleaningDetail, CleaningSummary } from '@/contract/cleanings/shapes';
 
 import { queryClient } from './cache';

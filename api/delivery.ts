@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/delivery/calls';
 
 import { readHook, writeHook } from './query';
 

@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/management/calls';
 
 import { readHook, writeHook } from './query';
 

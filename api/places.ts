@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/places/calls';
 
 import { readHook } from './query';
 

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import * as calls from '@/contract/calls';
+import * as portfolio from '@/contract/portfolio/calls';
+import * as calls from '@/contract/properties/calls';
 import type { Property } from '@/contract/properties/shapes';
 
 import { queryClient } from './cache';
@@ -23,9 +24,9 @@ export const useProperties = pagedHook(calls.listProperties, {
   items: (page) => page.properties,
   next: (page) => (page.next ? { cursor: page.next } : null),
 });
-export const useAddProperty = writeHook(calls.addProperty, { ...showReply, inline: true });
-export const useEditProperty = writeHook(calls.editProperty, { ...showReply, inline: true });
-export const useDuplicateProperty = writeHook(calls.duplicateProperty, { ...showReply, inline: true });
-export const useArchiveProperty = writeHook(calls.archiveProperty);
-export const useRestoreProperty = writeHook(calls.restoreProperty);
-export const useSetPropertyCleaners = writeHook(calls.setPropertyCleaners, showReply);
+export const useAddProperty = writeHook(portfolio.addProperty, { ...showReply, inline: true });
+export const useEditProperty = writeHook(portfolio.editProperty, { ...showReply, inline: true });
+export const useDuplicateProperty = writeHook(portfolio.duplicateProperty, { ...showReply, inline: true });
+export const useArchiveProperty = writeHook(portfolio.archiveProperty);
+export const useRestoreProperty = writeHook(portfolio.restoreProperty);
+export const useSetPropertyCleaners = writeHook(portfolio.setPropertyCleaners, showReply);

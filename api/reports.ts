@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/reports/calls';
 
 import { pagedHook, readHook, writeHook } from './query';
 

@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/schedules/calls';
 import type { CleaningsPage } from '@/contract/schedules/shapes';
 
 import { queryClient } from './cache';

@@ -1,4 +1,4 @@
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/series/calls';
 
 import { readHook, writeHook } from './query';
 

@@ -1,4 +1,6 @@
-import * as calls from '@/contract/calls';
+import * as portfolio from '@/contract/portfolio/calls';
+import * as offboarding from '@/contract/offboarding/calls';
+import * as calls from '@/contract/teams/calls';
 
 import { refreshTopics } from './cache';
 import { readHook, writeHook } from './query';
@@ -10,17 +12,17 @@ export const useOrganisations = readHook(calls.listOrganisations, { offline: tru
 export const useCreateOrganisation = writeHook(calls.createOrganisation, { ...awaitList, inline: true });
 export const useRenameOrganisation = writeHook(calls.renameOrganisation, { inline: true });
 export const useMembers = readHook(calls.listMembers, { offline: true });
-export const useInviteMember = writeHook(calls.inviteMember, { inline: true });
+export const useInviteMember = writeHook(portfolio.inviteMember, { inline: true });
 export const useAcceptInvitation = writeHook(calls.acceptInvitation, awaitList);
-export const useDeclineInvitation = writeHook(calls.declineInvitation, awaitList);
+export const useDeclineInvitation = writeHook(offboarding.declineInvitation, awaitList);
 export const useResendInvitation = writeHook(calls.resendInvitation);
 export const useMember = readHook(calls.getMember);
 export const useChangeMember = writeHook(calls.changeMember);
-export const useRemoveMember = writeHook(calls.removeMember);
-export const useLeaveOrganisation = writeHook(calls.leaveOrganisation, awaitList);
-export const useCloseOrganisation = writeHook(calls.closeOrganisation, awaitList);
-export const useHandovers = readHook(calls.listHandovers);
-export const useDeleteAccount = writeHook(calls.deleteAccount, { inline: true });
+export const useRemoveMember = writeHook(offboarding.removeMember);
+export const useLeaveOrganisation = writeHook(offboarding.leaveOrganisation, awaitList);
+export const useCloseOrganisation = writeHook(offboarding.closeOrganisation, awaitList);
+export const useHandovers = readHook(offboarding.listHandovers);
+export const useDeleteAccount = writeHook(offboarding.deleteAccount, { inline: true });
 
 /** A host with one place is spared what only several need. */
 export function useHasSeveralProperties(organisationId: string | undefined): boolean {

@@ -4,7 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { request } from '@/api/client';
 import { hasStatus } from '@/api/errors';
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/entry-codes/calls';
 import { givesEntryCode } from '@/contract/job-runs/rules';
 import type { Job } from '@/contract/job-runs/shapes';
 import { DAY, HOUR } from '@/contract/time';

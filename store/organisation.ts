@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { refreshTopics } from '@/api/cache';
 import { send } from '@/api/client';
 import { useOrganisations } from '@/api/teams';
-import * as calls from '@/contract/calls';
+import * as calls from '@/contract/teams/calls';
 import type { Organisation } from '@/contract/teams/shapes';
 
 import { useSession } from './session';
