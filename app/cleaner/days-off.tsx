@@ -44,7 +44,9 @@ export function DaysOffScreen({ navigation }: ScreenProps<'DaysOff'>): ReactElem
                 key={job.id}
                 showDay
                 job={job}
-                onPress={() => navigation.navigate('JobOffer', { cleaningId: job.id })}
+                onPress={() =>
+                  navigation.navigate(job.ownClient ? 'Cleaning' : 'JobOffer', { cleaningId: job.id })
+                }
               />
             ))}
           </>

@@ -41,8 +41,13 @@ export function JobMenu({ job }: { job: Job }): ReactElement {
             },
           allows(job, 'propose') && {
             icon: 'swap-horizontal',
-            label: t('jobRuns.menu.change'),
-            onPress: () => navigation.navigate('JobOffer', { cleaningId: job.id }, { pop: true }),
+            label: t(job.ownClient ? 'cleanings.offer.manage' : 'jobRuns.menu.change'),
+            onPress: () =>
+              navigation.navigate(
+                job.ownClient ? 'Cleaning' : 'JobOffer',
+                { cleaningId: job.id },
+                { pop: true },
+              ),
           },
         ]}
       />

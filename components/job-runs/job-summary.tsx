@@ -28,6 +28,7 @@ import { CheckInFact } from './task-progress';
 
 function Outcome({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const unsent = useWaitingActions(({ cleaningId, work }) => cleaningId === job.id && work.type === 'finish');
   const told = job.organiser ? 'told' : 'saved';
   const news = unsent.length > 0 ? 'waiting' : told;
@@ -40,6 +41,13 @@ function Outcome({ job }: { job: Job }): ReactElement {
       <Text tone="muted" center>
         {t(`jobRuns.summary.${job.incomplete ? 'closedWhy' : news}`)}
       </Text>
+      {job.ownClient && news !== 'waiting' && (
+        <Button
+          variant="link"
+          label={t('cleanings.detail.openReport')}
+          onPress={() => navigation.navigate('Report', { cleaningId: job.id })}
+        />
+      )}
     </Stack>
   );
 }
