@@ -74,6 +74,8 @@ function Deletion({ organisations }: { organisations: Owned[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [successors, setSuccessors] = useState<Record<string, Successor>>({});
+  // One that has nobody to take it over is closed without a question of its own.
+  const withMembers = organisations.filter((organisation) => organisation.successors.length > 0);
   const deletion = useDeleteAccount({
     async onSuccess() {
       await discardQueue();
@@ -83,11 +85,11 @@ function Deletion({ organisations }: { organisations: Owned[] }): ReactElement {
   });
 
   async function askToDelete(): Promise<void> {
-    const undecided = organisations.find(({ id }) => successors[id] === undefined);
+    const undecided = withMembers.find(({ id }) => successors[id] === undefined);
     if (undecided)
       return toast(t('offboarding.refusals.undecided', { name: undecided.name }), { error: true });
 
-    const closing = organisations.filter(({ id }) => successors[id] === null).map(({ name }) => name);
+    const closing = organisations.filter(({ id }) => !successors[id]).map(({ name }) => name);
     const agreed = await confirm({
       title: t('offboarding.account.question'),
       message:
@@ -129,7 +131,7 @@ function Deletion({ organisations }: { organisations: Owned[] }): ReactElement {
           ))}
         </Stack>
       </Section>
-      {organisations.map((organisation) => (
+      {withMembers.map((organisation) => (
         <Handover
           key={organisation.id}
           organisation={organisation}

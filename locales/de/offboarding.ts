@@ -28,7 +28,7 @@ export default {
     done: '{{name}} ist geschlossen',
   },
   handover: {
-    question: 'Was geschieht mit {{name}}?',
+    question: 'Was geschieht mit der Organisation „{{name}}“?',
     why: 'Sie sind der einzige Inhaber dieser Organisation.',
     to: 'An {{name}} übergeben',
   },
@@ -48,7 +48,8 @@ export default {
     action: 'Mein Konto löschen',
     question: 'Ihr Konto löschen?',
     final: 'Das ist endgültig. Was dieses Telefon noch nicht gesendet hat, geht verloren.',
-    closesToo: 'Damit löschen Sie auch {{names}} mit allen Berichten und Fotos. Das ist endgültig.',
+    closesToo:
+      'Damit löschen Sie auch die Objekte von {{names}} mit allen Berichten und Fotos. Das ist endgültig.',
     confirm: 'Endgültig löschen',
     done: 'Ihr Konto ist gelöscht',
   },

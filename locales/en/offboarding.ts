@@ -28,7 +28,7 @@ export default {
     done: '{{name}} is closed',
   },
   handover: {
-    question: 'What happens to {{name}}?',
+    question: 'What happens to the organisation “{{name}}”?',
     why: 'You are this organisation’s only owner.',
     to: 'Hand it to {{name}}',
   },
@@ -48,7 +48,8 @@ export default {
     action: 'Delete my account',
     question: 'Delete your account?',
     final: 'This can’t be undone. Work that this phone hasn’t sent yet is lost.',
-    closesToo: 'This also deletes {{names}}, with every report and photo. It can’t be undone.',
+    closesToo:
+      'This also deletes the properties that belong to {{names}}, with every report and photo. It can’t be undone.',
     confirm: 'Delete for good',
     done: 'Your account is deleted',
   },

@@ -28,7 +28,7 @@ export default {
     done: 'Se ha cerrado {{name}}',
   },
   handover: {
-    question: '¿Qué pasa con {{name}}?',
+    question: '¿Qué pasa con la organización «{{name}}»?',
     why: 'Eres el único propietario de esta organización.',
     to: 'Pasársela a {{name}}',
   },
@@ -48,7 +48,8 @@ export default {
     action: 'Eliminar mi cuenta',
     question: '¿Eliminar tu cuenta?',
     final: 'No se puede deshacer. Se perderá el trabajo que este teléfono aún no haya enviado.',
-    closesToo: 'Esto elimina también {{names}}, con todos los informes y fotos. No se puede deshacer.',
+    closesToo:
+      'Esto elimina también las propiedades de {{names}}, con todos los informes y fotos. No se puede deshacer.',
     confirm: 'Eliminar para siempre',
     done: 'Tu cuenta se ha eliminado',
   },

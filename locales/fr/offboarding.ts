@@ -28,7 +28,7 @@ export default {
     done: 'L’organisation {{name}} est fermée',
   },
   handover: {
-    question: 'Que devient {{name}} ?',
+    question: 'Que devient l’organisation « {{name}} » ?',
     why: 'Vous êtes l’unique propriétaire de cette organisation.',
     to: 'La confier à {{name}}',
   },
@@ -48,7 +48,8 @@ export default {
     action: 'Supprimer mon compte',
     question: 'Supprimer votre compte ?',
     final: 'C’est irréversible. Le travail que ce téléphone n’a pas encore envoyé sera perdu.',
-    closesToo: 'Cela supprime aussi {{names}}, avec tous les rapports et photos. C’est irréversible.',
+    closesToo:
+      'Cela supprime aussi les logements appartenant à {{names}}, avec tous les rapports et photos. C’est irréversible.',
     confirm: 'Supprimer définitivement',
     done: 'Votre compte est supprimé',
   },

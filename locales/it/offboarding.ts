@@ -28,7 +28,7 @@ export default {
     done: 'L’organizzazione {{name}} è chiusa',
   },
   handover: {
-    question: 'Che ne sarà di {{name}}?',
+    question: 'Che ne sarà dell’organizzazione «{{name}}»?',
     why: 'Sei l’unico titolare di questa organizzazione.',
     to: 'Affidala a {{name}}',
   },
@@ -48,7 +48,8 @@ export default {
     action: 'Elimina il mio account',
     question: 'Eliminare il tuo account?',
     final: 'Non si può annullare. Il lavoro non ancora inviato da questo telefono andrà perso.',
-    closesToo: 'Così elimini anche {{names}}, con tutti i rapporti e le foto. Non si può annullare.',
+    closesToo:
+      'Così elimini anche gli immobili di {{names}}, con tutti i rapporti e le foto. Non si può annullare.',
     confirm: 'Elimina per sempre',
     done: 'Il tuo account è stato eliminato',
   },

@@ -27,7 +27,7 @@ export default {
     done: 'A organização {{name}} foi encerrada',
   },
   handover: {
-    question: 'O que acontece a {{name}}?',
+    question: 'O que acontece à organização «{{name}}»?',
     why: 'É o único proprietário desta organização.',
     to: 'Entregá-la a {{name}}',
   },
@@ -47,7 +47,8 @@ export default {
     action: 'Eliminar a minha conta',
     question: 'Eliminar a sua conta?',
     final: 'Não é possível desfazer. O trabalho que este telemóvel ainda não enviou perde-se.',
-    closesToo: 'Isto elimina também {{names}}, com todos os relatórios e fotos. Não é possível desfazer.',
+    closesToo:
+      'Isto elimina também as propriedades de {{names}}, com todos os relatórios e fotos. Não é possível desfazer.',
     confirm: 'Eliminar definitivamente',
     done: 'A sua conta foi eliminada',
   },
