@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, gte, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, lt, or } from 'drizzle-orm';
 
 import type { CommandOf } from '@/contract/cleanings/commands';
 import { atLocalTime, localDay, shiftDay } from '@/contract/time';
 
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import type { SeriesRow } from '../database/schema/series';
+import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Holder } from './holder';
 import { daysOfSeries } from './recurrence';
@@ -54,5 +55,29 @@ export async function missingDates(
       note,
       cleanerId,
       series: { id, day, standing },
+    }));
+}
+
+/** Commands that make again what archiving cancelled before a changed series' first day, which no rule gives now. */
+export async function datesOfFormerRules(
+  tx: Transaction,
+  { id, propertyId, firstDay }: SeriesRow,
+): Promise<CommandOf<'create'>[]> {
+  const latest = await tx.db
+    .selectDistinctOn([cleanings.seriesDay])
+    .from(cleanings)
+    .where(and(eq(cleanings.seriesId, id), lt(cleanings.seriesDay, firstDay)))
+    .orderBy(cleanings.seriesDay, desc(cleanings.createdAt));
+  return latest
+    .filter(({ cancelReason, scheduledStart }) => cancelReason === 'archived' && scheduledStart > tx.now)
+    .map(({ scheduledStart: start, durationMin, note, cleanerId, seriesDay }) => ({
+      type: 'create',
+      cleaningId: randomUUID(),
+      propertyId,
+      start,
+      durationMin,
+      note,
+      cleanerId,
+      series: { id, day: found(seriesDay) },
     }));
 }

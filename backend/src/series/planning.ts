@@ -8,7 +8,7 @@ import { series } from '../database/schema/series';
 import type { Context } from '../platform/context';
 import { transact, type Transaction } from '../platform/transaction';
 import { lockProperty } from '../properties/load';
-import { horizon, missingDates } from './dates';
+import { datesOfFormerRules, horizon, missingDates } from './dates';
 import { holderOf } from './holder';
 
 /** All series fall due at midnight UTC. With 90 days in hand, the rest can wait for the next sweeps. */
@@ -70,6 +70,7 @@ export async function resumeSeries(
   for (const row of await tx.db.select().from(series).where(ofProperty)) {
     const cleanerId = (await holderOf(tx, row.id))?.cleaner.id ?? null;
     const plan = { from: localDay(tx.now, timeZone), timeZone, cleanerId };
-    await applyCommands(tx, await missingDates(tx, row, plan), actorId);
+    const dates = [...(await datesOfFormerRules(tx, row)), ...(await missingDates(tx, row, plan))];
+    await applyCommands(tx, dates, actorId);
   }
 }

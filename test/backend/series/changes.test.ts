@@ -112,6 +112,19 @@ describe('the offer of a series', () => {
     expect((await readOffer(cleaner, (await on('2027-03-03')).id)).laterClashes).toEqual(['2027-04-14']);
   });
 
+  it('still has the dates from before a change of weekday once its property is restored', async () => {
+    const { owner, property, days, changeFrom } = await anAgreedSeries();
+    const params = { propertyId: property.id };
+    await changeFrom('2027-03-17', { recurrence: weekly([5]) });
+    const before = await days();
+    for (const time of ['10:00', '11:00']) {
+      backend.clock.set(`2027-03-01T${time}Z`);
+      await owner.call(calls.archiveProperty, { params });
+      await owner.call(calls.restoreProperty, { params });
+    }
+    expect(await days()).toEqual(before);
+  });
+
   it('is made again, once, when its archived property is restored', async () => {
     const { owner, cleaner, property, on, days } = await anAgreedSeries();
     const params = { propertyId: property.id };
