@@ -654,10 +654,12 @@ CREATE INDEX "threads_property_id_index" ON "threads" USING btree ("property_id"
 CREATE UNIQUE INDEX "threads_one_in_a_team" ON "threads" USING btree ("membership_id",coalesce(manager_id, organisation_id)) WHERE property_id is null;--> statement-breakpoint
 CREATE INDEX "checklist_rooms_property_id_index" ON "checklist_rooms" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "checklist_tasks_room_id_index" ON "checklist_tasks" USING btree ("room_id");--> statement-breakpoint
-CREATE INDEX "cleanings_organisation_id_day_scheduled_start_id_index" ON "cleanings" USING btree ("organisation_id","day","scheduled_start","id");--> statement-breakpoint
+CREATE INDEX "cleanings_organisation_id_day_scheduled_start_status_index" ON "cleanings" USING btree ("organisation_id","day","scheduled_start","status");--> statement-breakpoint
 CREATE INDEX "cleanings_property_id_scheduled_start_index" ON "cleanings" USING btree ("property_id","scheduled_start");--> statement-breakpoint
 CREATE INDEX "cleanings_cleaner_id_day_index" ON "cleanings" USING btree ("cleaner_id","day") WHERE cleaner_id is not null;--> statement-breakpoint
 CREATE INDEX "cleanings_due_at_index" ON "cleanings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "cleanings_under_way" ON "cleanings" USING btree ("cleaner_id") WHERE status = 'in_progress';--> statement-breakpoint
+CREATE INDEX "cleanings_series_id_index" ON "cleanings" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "cleanings_unfinished" ON "cleanings" USING btree ("organisation_id","status","answer_by","scheduled_start") WHERE status not in ('done', 'cancelled');--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_checkout_day" ON "cleanings" USING btree ("property_id","checkout_day") WHERE status <> 'cancelled' and checkout_day is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cleanings_one_a_series_day" ON "cleanings" USING btree ("series_id","series_day") WHERE series_id is not null and (cancel_reason is null or cancel_reason = 'organiser');--> statement-breakpoint
@@ -675,6 +677,8 @@ CREATE INDEX "notices_due" ON "notices" USING btree ("user_id","due_at") WHERE d
 CREATE INDEX "notices_organisation_id_index" ON "notices" USING btree ("organisation_id");--> statement-breakpoint
 CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "outbox_invitation_id_index" ON "outbox" USING btree ("invitation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "street_phrases_once" ON "street_phrases" USING btree ("cell","phrase" text_pattern_ops,"street_key");--> statement-breakpoint
 CREATE INDEX "backup_cleaners_membership_id_index" ON "backup_cleaners" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "manager_scopes_property_id_index" ON "manager_scopes" USING btree ("property_id");--> statement-breakpoint

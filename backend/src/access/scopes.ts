@@ -1,5 +1,6 @@
 // Which rows somebody may list.
 import { and, type Column, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { among } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
@@ -44,4 +45,11 @@ export async function requireAllOrganised(
 /** The rows of `cleanings` that are the viewer's own jobs, in any organisation. */
 export function jobsOf(viewer: Viewer): SQL {
   return inArray(cleanings.cleanerId, membershipIdsOf(viewer));
+}
+
+/** `jobsOf` for a prepared statement, which is then run with `cleanerScopeOf(viewer)`. */
+export const preparedJobs = among(cleanings.cleanerId, 'membershipIds');
+
+export function cleanerScopeOf(viewer: Viewer): Record<string, unknown> {
+  return { membershipIds: membershipIdsOf(viewer) };
 }

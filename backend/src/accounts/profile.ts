@@ -1,12 +1,15 @@
 import { eq } from 'drizzle-orm';
+import { rowsBy } from '../database/prepared';
 import { type UserRow, users } from '../database/schema/accounts';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { NewcomerSteps } from './newcomers';
 
+const usersById = rowsBy('users_by_id', users, users.id);
+
 export async function loadUser(ctx: Context, userId: string): Promise<UserRow> {
-  const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
+  const [user] = await usersById(ctx.db, [userId]);
   return found(user);
 }
 

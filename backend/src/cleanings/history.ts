@@ -2,6 +2,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 import type { HistoryEvent } from '@/contract/cleanings/history';
 import type { HistoryEntry } from '@/contract/cleanings/shapes';
 import type { Channel } from '@/contract/notices/settings';
+import { prepared } from '../database/prepared';
 import { cleaningHistory, cleanings } from '../database/schema/cleanings';
 import { distinct } from '../notices/people';
 import type { Context } from '../platform/context';
@@ -53,14 +54,19 @@ export async function recordDelivery(tx: Transaction, deliveries: Delivery[]): P
   tx.live.refresh({ organisationIds }, ['cleanings']);
 }
 
-/** The latest entries, oldest first. */
-export async function listHistory(ctx: Context, cleaningId: string): Promise<HistoryEntry[]> {
+const latestEntries = prepared((db) => {
   const { sequence, at, kind, details, actorId, cleanerId } = cleaningHistory;
-  const rows = await ctx.db
+  return db
     .select({ sequence, at, kind, details, actor: colleague(actorId), cleaner: colleague(cleanerId) })
     .from(cleaningHistory)
-    .where(eq(cleaningHistory.cleaningId, cleaningId))
+    .where(eq(cleaningHistory.cleaningId, sql.placeholder('cleaningId')))
     .orderBy(desc(sequence))
-    .limit(ENTRIES_SHOWN);
+    .limit(ENTRIES_SHOWN)
+    .prepare('latest_history');
+});
+
+/** The latest entries, oldest first. */
+export async function listHistory(ctx: Context, cleaningId: string): Promise<HistoryEntry[]> {
+  const rows = await latestEntries(ctx.db).execute({ cleaningId });
   return rows.reverse().map((row) => ({ ...row, at: row.at.toISOString(), details: row.details ?? {} }));
 }

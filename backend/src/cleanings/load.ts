@@ -1,7 +1,7 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { type Cleaning, OPEN_STATUSES } from '@/contract/cleanings/state';
 import { cleanerOf, membershipIdsOf, requireCleanerOf, requireOrganiserOf } from '../access/rights';
-import { prepared } from '../database/prepared';
+import { rowsBy } from '../database/prepared';
 import { cleaningHistory, cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
@@ -10,16 +10,22 @@ import type { Member, Viewer } from '../platform/viewer';
 /** The rows of `cleanings` that are still to be started. */
 export const notStarted = inArray(cleanings.status, OPEN_STATUSES);
 
-const byIds = prepared((db) =>
-  db
-    .select()
-    .from(cleanings)
-    .where(sql`${cleanings.id} = any(${sql.placeholder('ids')})`)
-    .prepare('cleanings_by_id'),
+/** Written out, so that a prepared statement can use the index of these rows. */
+export const underWay = sql`${cleanings.status} = 'in_progress'`;
+
+/** Under way, or on a day between the placeholders `from` and `to` and not cancelled. */
+export const underWayOrWithinDays = or(
+  underWay,
+  and(
+    between(cleanings.day, sql.placeholder('from'), sql.placeholder('to')),
+    ne(cleanings.status, 'cancelled'),
+  ),
 );
 
-export async function findCleanings(ctx: Context, ids: string[]): Promise<Cleaning[]> {
-  return ids.length > 0 ? byIds(ctx.db).execute({ ids }) : [];
+const cleaningsById = rowsBy('cleanings_by_id', cleanings, cleanings.id);
+
+export function findCleanings(ctx: Context, ids: string[]): Promise<Cleaning[]> {
+  return cleaningsById(ctx.db, ids);
 }
 
 export async function loadCleaning(ctx: Context, cleaningId: string): Promise<Cleaning> {

@@ -6,7 +6,7 @@ import { localDay } from '@/contract/time';
 
 import { asInstant } from '../database/as-instant';
 import type { Database } from '../database/connection';
-import { prepared } from '../database/prepared';
+import { prepared, UNNAMED } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
@@ -60,31 +60,33 @@ const FIELDS: Record<Exclude<keyof CleaningSummary, 'cleaner' | 'sameDay'>, stri
 
 const pairs = Object.entries(FIELDS).map(([field, value]) => `'${field}', ${value}`);
 
-const card = sql<Omit<CleaningSummary, 'sameDay'>>`
-  json_build_object(${sql.raw(pairs.join())}, 'cleaner', ${colleague(cleanings.cleanerId)})`;
+function withSameDay(card: Omit<CleaningSummary, 'sameDay'>): CleaningSummary {
+  const { nextArrival, day, property } = card;
+  return Object.assign(card, {
+    sameDay: nextArrival !== null && localDay(nextArrival, property.timeZone) === day,
+  });
+}
 
-/** PostgreSQL keeps no statement whose name is empty. */
+/** For a query over `cleanings` and `properties`. */
+export const summaryColumn = sql`
+  json_build_object(${sql.raw(pairs.join())}, 'cleaner', ${colleague(cleanings.cleanerId)})`.mapWith(
+  withSameDay,
+);
+
 function statementFor(
   db: Database,
   { where, orderBy = [cleanings.scheduledStart, cleanings.id], limit }: SummaryQuery,
-  name = '',
+  name = UNNAMED,
 ): (values?: Record<string, unknown>) => Promise<CleaningSummary[]> {
   const statement = db
-    .select({ card })
+    .select({ summary: summaryColumn })
     .from(cleanings)
     .innerJoin(properties, eq(properties.id, cleanings.propertyId))
     .where(where)
     .orderBy(...orderBy)
     .limit(limit)
     .prepare(name);
-  return async (values) =>
-    (await statement.execute(values)).map((row) => {
-      const { nextArrival, day, property } = row.card;
-      return {
-        ...row.card,
-        sameDay: nextArrival !== null && localDay(nextArrival, property.timeZone) === day,
-      };
-    });
+  return async (values) => (await statement.execute(values)).map(({ summary }) => summary);
 }
 
 export function findSummaries(ctx: Context, query: SummaryQuery): Promise<CleaningSummary[]> {
@@ -100,7 +102,12 @@ export function preparedSummaries(
   return (ctx, values) => statement(ctx.db)(values);
 }
 
+const summaryById = preparedSummaries('summary_by_id', {
+  where: eq(cleanings.id, sql.placeholder('cleaningId')),
+  limit: 1,
+});
+
 export async function loadSummary(ctx: Context, cleaningId: string): Promise<CleaningSummary> {
-  const [summary] = await findSummaries(ctx, { where: eq(cleanings.id, cleaningId), limit: 1 });
+  const [summary] = await summaryById(ctx, { cleaningId });
   return found(summary);
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Action, ActionResult, Work } from '@/contract/job-runs/actions';
@@ -7,6 +7,7 @@ import { after, MINUTE } from '@/contract/time';
 import { requireSender, type Sender } from '../access/senders';
 import { loadCleaning } from '../cleanings/load';
 import { lockCleaning } from '../cleanings/lock';
+import { among, prepared } from '../database/prepared';
 import { jobActions } from '../database/schema/job-runs';
 import { logOfflineView } from '../entry-codes/log';
 import { Refusal } from '../platform/refusal';
@@ -23,6 +24,22 @@ interface Deed extends Dating {
   id: string;
   work: Exclude<Work, { type: 'viewCode' }>;
 }
+
+const selectTaken = prepared((db) =>
+  db
+    .select({ id: jobActions.id })
+    .from(jobActions)
+    .where(and(eq(jobActions.cleaningId, sql.placeholder('cleaningId')), among(jobActions.id, 'ids')))
+    .prepare('actions_taken'),
+);
+
+const insertTaken = prepared((db) =>
+  db
+    .insert(jobActions)
+    .select(sql`select ${sql.placeholder('cleaningId')}::uuid, unnest(${sql.placeholder('ids')}::uuid[])`)
+    .onConflictDoNothing()
+    .prepare('take_actions'),
+);
 
 function datingOf({ ageMs, offline }: Action, now: Date): Dating {
   // A phone can take a dead signal for a live one, and then only the wait shows it.
@@ -98,18 +115,7 @@ export async function recordActions(
   actions: Action[],
 ): Promise<CallResponse<typeof calls.recordJobActions>> {
   const sender = await requireSender(tx, viewer, await lockCleaning(tx, cleaningId));
-  const earlier = await tx.db
-    .select({ id: jobActions.id })
-    .from(jobActions)
-    .where(
-      and(
-        eq(jobActions.cleaningId, cleaningId),
-        inArray(
-          jobActions.id,
-          actions.map(({ id }) => id),
-        ),
-      ),
-    );
+  const earlier = await selectTaken(tx.db).execute({ cleaningId, ids: actions.map(({ id }) => id) });
   const taken = new Set(earlier.map(({ id }) => id));
 
   const results: ActionResult[] = [];
@@ -121,12 +127,7 @@ export async function recordActions(
     if (changesStatus(work)) sender.cleaning = await loadCleaning(tx, cleaningId);
   }
 
-  if (taken.size > 0) {
-    await tx.db
-      .insert(jobActions)
-      .values([...taken].map((id) => ({ cleaningId, id })))
-      .onConflictDoNothing();
-  }
+  await insertTaken(tx.db).execute({ cleaningId, ids: [...taken] });
   showOrganisers(tx, sender.cleaning);
   return { results, revision: await revisionOf(tx, cleaningId) };
 }

@@ -1,8 +1,10 @@
-import { and, between, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Job } from '@/contract/job-runs/shapes';
 import { localDay, shiftDay } from '@/contract/time';
-import { jobsOf } from '../access/scopes';
-import { findSummaries } from '../cleanings/summaries';
+import { cleanerScopeOf, preparedJobs } from '../access/scopes';
+import { underWay, underWayOrWithinDays } from '../cleanings/load';
+import { summaryColumn } from '../cleanings/summaries';
+import { prepared } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { entryCodes } from '../database/schema/entry-codes';
 import { properties } from '../database/schema/properties';
@@ -32,30 +34,44 @@ const organiserToCall = sql<Job['organiser']>`(
   order by organiser.role = 'owner', organiser.created_at
   limit 1)`;
 
-/** Those of the viewer's own jobs that match, with any in progress first. */
-async function findJobs(ctx: Context, viewer: Viewer, where: SQL | undefined): Promise<Job[]> {
-  const jobs = await ctx.db
-    .select({
-      cleaning: cleanings,
-      property: properties,
-      // Read before the job's rows, so that those are at least as new as it says.
-      revision: revisionColumn,
-      organiser: organiserToCall,
-      entryCodeSetAt: entryCodes.setAt,
-      hasAddendum: addendumExists(cleanings.id, cleanings.cleanerId),
-    })
-    .from(cleanings)
-    .innerJoin(properties, eq(properties.id, cleanings.propertyId))
-    .leftJoin(entryCodes, eq(entryCodes.propertyId, properties.id))
-    .where(and(jobsOf(viewer), where))
-    .orderBy(desc(eq(cleanings.status, 'in_progress')), cleanings.scheduledStart)
-    .limit(MAX_JOBS_AHEAD);
+/** Those of a viewer's own jobs that match, with any in progress first. */
+const selectJobs = (name: string, where: SQL | undefined) =>
+  prepared((db) =>
+    db
+      .select({
+        cleaning: cleanings,
+        property: properties,
+        summary: summaryColumn,
+        // Read before the job's rows, so that those are at least as new as it says.
+        revision: revisionColumn,
+        organiser: organiserToCall,
+        entryCodeSetAt: entryCodes.setAt,
+        hasAddendum: addendumExists(cleanings.id, cleanings.cleanerId),
+      })
+      .from(cleanings)
+      .innerJoin(properties, eq(properties.id, cleanings.propertyId))
+      .leftJoin(entryCodes, eq(entryCodes.propertyId, properties.id))
+      .where(and(preparedJobs, where))
+      .orderBy(desc(underWay), cleanings.scheduledStart)
+      .limit(MAX_JOBS_AHEAD)
+      .prepare(name),
+  );
+
+const oneJob = selectJobs('one_job', eq(cleanings.id, sql.placeholder('cleaningId')));
+const jobsOfDays = selectJobs('jobs_of_days', underWayOrWithinDays);
+
+async function findJobs(
+  ctx: Context,
+  viewer: Viewer,
+  statement: typeof oneJob,
+  values: Record<string, string>,
+): Promise<Job[]> {
+  const jobs = await statement(ctx.db).execute({ ...cleanerScopeOf(viewer), ...values });
   if (jobs.length === 0) return [];
 
   const all = jobs.map(({ cleaning }) => cleaning);
   const ids = all.map(({ id }) => id);
-  const [summaries, rowsOf, dueTasks, supplies] = await Promise.all([
-    findSummaries(ctx, { where: inArray(cleanings.id, ids), limit: ids.length }),
+  const [rowsOf, dueTasks, supplies] = await Promise.all([
     loadJobRows(ctx, ids),
     tasksAsThingsStand(
       ctx,
@@ -67,11 +83,11 @@ async function findJobs(ctx: Context, viewer: Viewer, where: SQL | undefined): P
     ),
   ]);
 
-  return jobs.map(({ cleaning, property, entryCodeSetAt, ...job }) => {
+  return jobs.map(({ cleaning, property, summary, entryCodeSetAt, ...job }) => {
     const rows = rowsOf(cleaning.id);
     return {
       ...cleaning,
-      ...found(summaries.find(({ id }) => id === cleaning.id)),
+      ...summary,
       ...job,
       ...describeRecord(ctx, cleaning, rows, found(cleaning.cleanerId)),
       street: property.street,
@@ -86,17 +102,15 @@ async function findJobs(ctx: Context, viewer: Viewer, where: SQL | undefined): P
 }
 
 export async function readJob(ctx: Context, viewer: Viewer, cleaningId: string): Promise<Job> {
-  const [job] = await findJobs(ctx, viewer, eq(cleanings.id, cleaningId));
+  const [job] = await findJobs(ctx, viewer, oneJob, { cleaningId });
   return found(job);
 }
 
 export function jobsAhead(ctx: Context, viewer: Viewer): Promise<Job[]> {
   // A property's day is at most one from UTC's.
   const today = localDay(ctx.clock.now(), 'UTC');
-  const soon = between(cleanings.day, shiftDay(today, -1), shiftDay(today, DAYS_AHEAD + 1));
-  return findJobs(
-    ctx,
-    viewer,
-    or(eq(cleanings.status, 'in_progress'), and(soon, ne(cleanings.status, 'cancelled'))),
-  );
+  return findJobs(ctx, viewer, jobsOfDays, {
+    from: shiftDay(today, -1),
+    to: shiftDay(today, DAYS_AHEAD + 1),
+  });
 }

@@ -1,10 +1,11 @@
-import { eq, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Work } from '@/contract/job-runs/actions';
 import type { Addendum, JobProgress, JobTask } from '@/contract/job-runs/shapes';
 import type { Restockable } from '@/contract/supplies/shapes';
 
+import { rowsBy } from '../database/prepared';
 import { lateWork, type LateWorkRow } from '../database/schema/job-runs';
 import { memberships } from '../database/schema/teams';
 import type { Context } from '../platform/context';
@@ -37,17 +38,15 @@ function summarise(rows: LateWorkRow[], fixedTasks: JobTask[], supplies: Restock
   };
 }
 
+const lateWorkByJob = rowsBy('late_work_by_job', lateWork, lateWork.cleaningId, [lateWork.sequence]);
+
 async function addendaOf(
   ctx: Context,
   cleaning: Cleaning,
   rows: JobRows,
   readerId: string,
 ): Promise<Addendum[]> {
-  const works = await ctx.db
-    .select()
-    .from(lateWork)
-    .where(eq(lateWork.cleaningId, cleaning.id))
-    .orderBy(lateWork.sequence);
+  const works = await lateWorkByJob(ctx.db, [cleaning.id]);
   const lateMedia = rows.media.filter(({ late }) => late);
   const cleanerIds = new Set([...works, ...lateMedia].map(({ cleanerId }) => cleanerId));
   if (cleanerIds.size === 0) return [];

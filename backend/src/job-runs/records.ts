@@ -1,10 +1,11 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Issue, JobRecord } from '@/contract/job-runs/shapes';
 import type { Media } from '@/contract/media/shapes';
 import type { Restock } from '@/contract/supplies/shapes';
 
+import { prepared, rowsBy } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { type IssueRow, issues, type JobRunRow, jobRuns } from '../database/schema/job-runs';
 import { media, type MediaRow } from '../database/schema/media';
@@ -18,11 +19,16 @@ export const revisionColumn = sql<number>`(
   (select count(*) from job_actions where cleaning_id = cleanings.id) +
   (select count(*) from media where cleaning_id = cleanings.id))::int`;
 
-export async function revisionOf({ db }: Context, cleaningId: string): Promise<number> {
-  const [row] = await db
+const selectRevision = prepared((db) =>
+  db
     .select({ revision: revisionColumn })
     .from(cleanings)
-    .where(eq(cleanings.id, cleaningId));
+    .where(eq(cleanings.id, sql.placeholder('cleaningId')))
+    .prepare('job_revision'),
+);
+
+export async function revisionOf({ db }: Context, cleaningId: string): Promise<number> {
+  const [row] = await selectRevision(db).execute({ cleaningId });
   return found(row).revision;
 }
 
@@ -34,20 +40,16 @@ export interface JobRows {
   restocks: Restock[];
 }
 
+export const runsByJob = rowsBy('runs_by_job', jobRuns, jobRuns.cleaningId);
+const issuesByJob = rowsBy('issues_by_job', issues, issues.cleaningId, [issues.reportedAt, issues.id]);
+const mediaByJob = rowsBy('media_by_job', media, media.cleaningId, [media.serverTimestamp, media.id]);
+
 /** Reads the rows of any number of jobs in four queries, and returns the way to each job's. */
 export async function loadJobRows(ctx: Context, ids: string[]): Promise<(cleaningId: string) => JobRows> {
   const { db } = ctx;
-  const runs = await db.select().from(jobRuns).where(inArray(jobRuns.cleaningId, ids));
-  const reported = await db
-    .select()
-    .from(issues)
-    .where(inArray(issues.cleaningId, ids))
-    .orderBy(issues.reportedAt, issues.id);
-  const received = await db
-    .select()
-    .from(media)
-    .where(inArray(media.cleaningId, ids))
-    .orderBy(media.serverTimestamp, media.id);
+  const runs = await runsByJob(db, ids);
+  const reported = await issuesByJob(db, ids);
+  const received = await mediaByJob(db, ids);
   const restocks = await restocksOf(ctx, ids);
 
   return (cleaningId) => {

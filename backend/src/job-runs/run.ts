@@ -16,7 +16,7 @@ import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { loadProperty } from '../properties/load';
 import { tasksAsThingsStand, unsealChecklist } from './checklist';
-import { describeRecord, rowsOfJob } from './records';
+import { describeRecord, rowsOfJob, runsByJob } from './records';
 
 export interface Dating {
   at: Date;
@@ -67,7 +67,7 @@ export async function undoCheckIn(tx: Transaction, { cleaning, membershipId }: S
 
 /** A task that was deleted in the moment before check-in is not on the list, and its tick is passed over. */
 export async function tick(tx: Transaction, cleaningId: string, work: WorkOf<'tick'>): Promise<void> {
-  const [run] = await tx.db.select().from(jobRuns).where(eq(jobRuns.cleaningId, cleaningId));
+  const [run] = await runsByJob(tx.db, [cleaningId]);
   if (run?.tasks.some(({ id }) => id === work.taskId)) {
     await updateRun(tx, cleaningId, { doneTaskIds: withTick(run.doneTaskIds, work) });
   }

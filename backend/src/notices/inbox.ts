@@ -4,6 +4,7 @@ import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import { after, DAY } from '@/contract/time';
 
+import { prepared } from '../database/prepared';
 import { notices } from '../database/schema/notices';
 import type { Context } from '../platform/context';
 import { presentNotices } from './present';
@@ -28,23 +29,23 @@ export async function listNotices(
   return { notices: await presentNotices(ctx, page), nextBefore: last?.serial ?? null };
 }
 
+const newestUnread = prepared((db) => {
+  const unread = and(eq(notices.userId, sql.placeholder('userId')), not(notices.read));
+  const counted = db.select({ id: notices.id }).from(notices).where(unread).limit(MOST_COUNTED).as('counted');
+  return db
+    .select({ notice: notices, count: db.$count(counted) })
+    .from(notices)
+    .where(unread)
+    .orderBy(desc(notices.serial))
+    .limit(1)
+    .prepare('newest_unread');
+});
+
 export async function findUnread(
   ctx: Context,
   userId: string,
 ): Promise<CallResponse<typeof calls.getUnreadNotices>> {
-  const unread = and(eq(notices.userId, userId), not(notices.read));
-  const counted = ctx.db
-    .select({ id: notices.id })
-    .from(notices)
-    .where(unread)
-    .limit(MOST_COUNTED)
-    .as('counted');
-  const rows = await ctx.db
-    .select({ notice: notices, count: ctx.db.$count(counted) })
-    .from(notices)
-    .where(unread)
-    .orderBy(desc(notices.serial))
-    .limit(1);
+  const rows = await newestUnread(ctx.db).execute({ userId });
   const [newest = null] = await presentNotices(
     ctx,
     rows.map(({ notice }) => notice),

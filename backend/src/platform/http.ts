@@ -5,7 +5,8 @@ import fastifyHelmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import fastifySwagger from '@fastify/swagger';
 import { fastify, type FastifyError, type FastifyInstance, type FastifySchema } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { API_PREFIX, type Call } from '@/contract/call';
 import { MINUTE } from '@/contract/time';
@@ -42,6 +43,12 @@ function schemaOf({ summary, open, multipart, params, query, body, response }: C
     ...(query && { querystring: query }),
     ...(body && { body }),
   };
+}
+
+/** A reply is checked against its shape, which also drops every field that the shape does not name. */
+function replyWriter({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
 }
 
 function addRoute(
@@ -120,7 +127,7 @@ export async function buildHttpServer(
     connectionTimeout: 2 * MINUTE,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(replyWriter);
   server.decorateRequest('viewer', null);
   logRequests(server, ctx);
   dropConnectionsWhenClosing(server);

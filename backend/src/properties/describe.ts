@@ -1,15 +1,13 @@
-import { eq } from 'drizzle-orm';
 import type { Property } from '@/contract/properties/shapes';
+import { rowsBy } from '../database/prepared';
 import { backupCleaners, type PropertyRow } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
 
+const backupsAt = rowsBy('backups_at', backupCleaners, backupCleaners.propertyId, [backupCleaners.rank]);
+
 export async function backupCleanerIdsOf(ctx: Context, propertyId: string): Promise<string[]> {
-  const backups = await ctx.db
-    .select()
-    .from(backupCleaners)
-    .where(eq(backupCleaners.propertyId, propertyId))
-    .orderBy(backupCleaners.rank);
+  const backups = await backupsAt(ctx.db, [propertyId]);
   return backups.map(({ membershipId }) => membershipId);
 }
 

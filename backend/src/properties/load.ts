@@ -1,13 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { requireOrganiserAt, requireOwner } from '../access/rights';
+import { rowsBy } from '../database/prepared';
 import { properties, type PropertyRow } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Viewer } from '../platform/viewer';
 
+const propertiesById = rowsBy('properties_by_id', properties, properties.id);
+
 export async function loadProperty(ctx: Context, propertyId: string): Promise<PropertyRow> {
-  const [property] = await ctx.db.select().from(properties).where(eq(properties.id, propertyId));
+  const [property] = await propertiesById(ctx.db, [propertyId]);
   return found(property);
 }
 

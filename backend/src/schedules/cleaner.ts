@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gt, gte, inArray, ne, not, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, ne, not, sql } from 'drizzle-orm';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import {
   type Agenda,
@@ -8,9 +8,10 @@ import {
   type Cursor,
 } from '@/contract/schedules/shapes';
 import { after, DAY, localDay, shiftDay } from '@/contract/time';
-import { jobsOf } from '../access/scopes';
-import { notStarted } from '../cleanings/load';
-import { findSummaries } from '../cleanings/summaries';
+import { cleanerScopeOf, jobsOf, preparedJobs } from '../access/scopes';
+import { notStarted, underWay, underWayOrWithinDays } from '../cleanings/load';
+import { preparedSummaries } from '../cleanings/summaries';
+import { among, prepared } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import { organisations } from '../database/schema/teams';
@@ -27,14 +28,29 @@ export function earliestToday(ctx: Context): string {
   return localDay(after(ctx.clock.now(), -DAY / 2), 'UTC');
 }
 
-async function waitingOffers(ctx: Context, viewer: Viewer): Promise<CleaningSummary[]> {
-  const { id, day, seriesId, seriesOffer } = cleanings;
-  const pending = await ctx.db
+const agendaJobs = preparedSummaries('agenda_jobs', {
+  where: and(preparedJobs, underWayOrWithinDays),
+  limit: MAX_AGENDA_JOBS,
+});
+
+const offersById = preparedSummaries('offers_by_id', {
+  where: among(cleanings.id, 'ids'),
+  limit: MAX_OFFERS,
+});
+
+const pendingDates = prepared((db) => {
+  const { id, day, status, seriesId, seriesOffer } = cleanings;
+  return db
     .select({ id, day, seriesId, seriesOffer, timeZone: properties.timeZone })
     .from(cleanings)
     .innerJoin(properties, eq(properties.id, cleanings.propertyId))
-    .where(and(jobsOf(viewer), eq(cleanings.status, 'pending'), gte(day, earliestToday(ctx))))
-    .orderBy(desc(cleanings.scheduledStart));
+    .where(and(preparedJobs, sql`${status} = 'pending'`, gte(day, sql.placeholder('from'))))
+    .orderBy(desc(cleanings.scheduledStart))
+    .prepare('pending_dates');
+});
+
+async function waitingOffers(ctx: Context, viewer: Viewer): Promise<CleaningSummary[]> {
+  const pending = await pendingDates(ctx.db).execute({ ...cleanerScopeOf(viewer), from: earliestToday(ctx) });
 
   // Latest first, so that a series is left with its earliest date.
   const offers = new Map(
@@ -42,20 +58,13 @@ async function waitingOffers(ctx: Context, viewer: Viewer): Promise<CleaningSumm
       .filter((job) => job.day >= localDay(ctx.clock.now(), job.timeZone))
       .map((job) => [job.seriesOffer ? job.seriesId : job.id, job.id]),
   );
-  return offers.size > 0
-    ? findSummaries(ctx, { where: inArray(id, [...offers.values()]), limit: MAX_OFFERS })
-    : [];
+  return offers.size > 0 ? offersById(ctx, { ids: [...offers.values()] }) : [];
 }
 
 export async function readAgenda(ctx: Context, viewer: Viewer): Promise<Agenda> {
   const from = earliestToday(ctx);
-  const comingDays = and(
-    between(cleanings.day, from, shiftDay(from, AGENDA_DAYS + 2)),
-    ne(cleanings.status, 'cancelled'),
-  );
-  const where = and(jobsOf(viewer), or(comingDays, eq(cleanings.status, 'in_progress')));
   const [jobs, offers] = await Promise.all([
-    findSummaries(ctx, { where, limit: MAX_AGENDA_JOBS }),
+    agendaJobs(ctx, { ...cleanerScopeOf(viewer), from, to: shiftDay(from, AGENDA_DAYS + 2) }),
     waitingOffers(ctx, viewer),
   ]);
   return { jobs, offers };
@@ -67,8 +76,13 @@ export function listJobs(
   { when, ...cursor }: Cursor & { when: 'coming' | 'past' },
 ): Promise<CleaningsPage> {
   // A job can be started until its day ends, so it stays among the coming ones for a day.
-  const stillDue = and(notStarted, gt(cleanings.scheduledStart, after(ctx.clock.now(), -DAY)));
-  const coming = sql`(${stillDue} or ${cleanings.status} = 'in_progress')`;
+  const stillDue = and(
+    notStarted,
+    gt(cleanings.scheduledStart, after(ctx.clock.now(), -DAY)),
+    // It follows from the line above, and spares a look at all of the cleaner's past jobs.
+    gte(cleanings.day, shiftDay(earliestToday(ctx), -1)),
+  );
+  const coming = sql`(${stillDue} or ${underWay})`;
   return when === 'coming'
     ? findPage(ctx, and(jobsOf(viewer), coming), cursor)
     : findPage(ctx, and(jobsOf(viewer), not(coming), ne(cleanings.status, 'cancelled')), cursor, 'backwards');

@@ -1,18 +1,4 @@
-import {
-  and,
-  between,
-  count,
-  eq,
-  gt,
-  inArray,
-  isNotNull,
-  isNull,
-  lt,
-  ne,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, between, eq, inArray, isNotNull, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import type {
   CleaningsPage,
   Cursor,
@@ -21,9 +7,12 @@ import type {
   ScheduleQuery,
 } from '@/contract/schedules/shapes';
 import { scopeOf, withinPreparedScope, withinScope } from '../access/scopes';
+import type { Database } from '../database/connection';
+import { prepared, UNNAMED } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
+import { found } from '../platform/refusal';
 import type { Member } from '../platform/viewer';
 import { matchingProperties } from '../properties/search';
 import { findPage, preparedFirstPage } from './pages';
@@ -64,6 +53,8 @@ function filtered(
   );
 }
 
+const narrows = (filters: object): boolean => Object.values(filters).some(Boolean);
+
 /** What every open schedule reads again after every change. */
 const firstPageOfAll = preparedFirstPage(
   'schedule_first_page',
@@ -79,28 +70,41 @@ export function listSchedule(
   organiser: Member,
   { from, to, ...narrowing }: ScheduleQuery & Cursor,
 ): Promise<CleaningsPage> {
-  if (!Object.values(narrowing).some(Boolean))
-    return firstPageOfAll(ctx, { ...scopeOf(organiser), from, to });
+  if (!narrows(narrowing)) return firstPageOfAll(ctx, { ...scopeOf(organiser), from, to });
   const where = and(filtered(ctx, organiser, narrowing, worthListing), between(cleanings.day, from, to));
   return findPage(ctx, where, narrowing);
 }
 
-export async function countDays(ctx: Context, organiser: Member, query: ScheduleQuery): Promise<DayCounts> {
-  const { day } = cleanings;
-  const counted = filtered(ctx, organiser, query, ne(cleanings.status, 'cancelled'));
-  const [days, [next]] = await Promise.all([
-    ctx.db
-      .select({ day, count: count() })
-      .from(cleanings)
-      .where(and(counted, between(day, query.from, query.to)))
-      .groupBy(day)
-      .orderBy(day),
-    ctx.db
-      .select({ day })
-      .from(cleanings)
-      .where(and(counted, gt(day, query.to)))
-      .orderBy(day)
-      .limit(1),
-  ]);
-  return { days, nextDay: next?.day ?? null };
+const standing = sql`${cleanings.status} <> 'cancelled'`;
+
+function dayCounter(
+  db: Database,
+  counted: SQL | undefined,
+  name = UNNAMED,
+): (values: Record<string, unknown>) => Promise<DayCounts> {
+  const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
+  const statement = db
+    .select({
+      days: sql<DayCounts['days']>`coalesce(json_agg(days order by day), '[]')`,
+      nextDay: sql<string | null>`(select min(day) from ${cleanings} where ${counted} and day > ${to})`,
+    })
+    .from(
+      sql`(select day, count(*) from ${cleanings} where ${counted} and day between ${from} and ${to} group by day) days`,
+    )
+    .prepare(name);
+  return async (values) => found((await statement.execute(values))[0]);
+}
+
+const counterOfAll = prepared((db) =>
+  dayCounter(db, and(withinPreparedScope(cleanings), standing), 'schedule_days'),
+);
+
+export function countDays(
+  ctx: Context,
+  organiser: Member,
+  { from, to, ...filters }: ScheduleQuery,
+): Promise<DayCounts> {
+  return narrows(filters)
+    ? dayCounter(ctx.db, filtered(ctx, organiser, filters, standing))({ from, to })
+    : counterOfAll(ctx.db)({ ...scopeOf(organiser), from, to });
 }

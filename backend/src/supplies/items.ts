@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import {
   MAX_SUPPLIES,
@@ -10,6 +10,7 @@ import {
 import { USUAL_SUPPLIES } from '@/contract/supplies/usual';
 
 import { requireOrganiserOf } from '../access/rights';
+import { rowsBy } from '../database/prepared';
 import type { PropertyRow } from '../database/schema/properties';
 import { supplies, type SupplyRow } from '../database/schema/supplies';
 import type { Context } from '../platform/context';
@@ -20,14 +21,12 @@ import { suppliesChanged } from './alerts';
 
 type Place = Pick<SupplyRow, 'organisationId' | 'propertyId'>;
 
+const suppliesAt = rowsBy('supplies_at', supplies, supplies.propertyId, [supplies.sequence]);
+
 const placeOf = ({ id, organisationId }: PropertyRow): Place => ({ organisationId, propertyId: id });
 
 export async function suppliesOf(ctx: Context, propertyIds: string[]): Promise<(SupplyRow & Supply)[]> {
-  const rows = await ctx.db
-    .select()
-    .from(supplies)
-    .where(inArray(supplies.propertyId, propertyIds))
-    .orderBy(supplies.sequence);
+  const rows = await suppliesAt(ctx.db, propertyIds);
   return rows.map((row) => ({ ...row, low: row.alertedAt !== null }));
 }
 

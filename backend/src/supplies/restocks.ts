@@ -2,19 +2,18 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Restock } from '@/contract/supplies/shapes';
 
+import { rowsBy } from '../database/prepared';
 import type { CleaningRow } from '../database/schema/cleanings';
 import { restocks, supplies } from '../database/schema/supplies';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
 import { suppliesChanged } from './alerts';
 
+const restocksByJob = rowsBy('restocks_by_job', restocks, restocks.cleaningId, [restocks.sequence]);
+
 /** It includes counters that the cleaner set to zero. */
 export function restocksOf(ctx: Context, cleaningIds: string[]): Promise<(typeof restocks.$inferSelect)[]> {
-  return ctx.db
-    .select()
-    .from(restocks)
-    .where(inArray(restocks.cleaningId, cleaningIds))
-    .orderBy(restocks.sequence);
+  return restocksByJob(ctx.db, cleaningIds);
 }
 
 /**

@@ -100,7 +100,7 @@ export const cleanings = pgTable(
     incomplete: boolean().notNull(),
   },
   (table) => [
-    index().on(table.organisationId, table.day, table.scheduledStart, table.id),
+    index().on(table.organisationId, table.day, table.scheduledStart, table.status),
     index().on(table.propertyId, table.scheduledStart),
     index()
       .on(table.cleanerId, table.day)
@@ -108,6 +108,12 @@ export const cleanings = pgTable(
     index()
       .on(table.dueAt)
       .where(sql`due_at is not null`),
+    index('cleanings_under_way')
+      .on(table.cleanerId)
+      .where(sql`status = 'in_progress'`),
+    index()
+      .on(table.seriesId)
+      .where(sql`series_id is not null`),
     index('cleanings_unfinished')
       .on(table.organisationId, table.status, table.answerBy, table.scheduledStart)
       .where(sql`status not in ('done', 'cancelled')`),

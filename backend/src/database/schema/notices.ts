@@ -66,6 +66,8 @@ export const outbox = pgTable(
   },
   (table) => [
     index().on(table.nextAttemptAt),
+    index().on(table.userId),
+    index().on(table.invitationId),
     check('outbox_one_addressee', sql`num_nonnulls(user_id, invitation_id) = 1`),
   ],
 );
