@@ -59,6 +59,29 @@ export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY;
 }
 
+export function earlierDay(one: string, other: string): string {
+  return one < other ? one : other;
+}
+
+export function laterDay(one: string, other: string): string {
+  return one > other ? one : other;
+}
+
+/** Months are written `2027-03`. */
+export function monthOf(day: string): string {
+  return day.slice(0, 7);
+}
+
+export function firstDayOf(month: string): string {
+  return `${month}-01`;
+}
+
+export function shiftMonth(month: string, months: number): string {
+  const first = new Date(firstDayOf(month));
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOf(first.toISOString());
+}
+
 export function after(moment: Moment, milliseconds: number): Date {
   return new Date(new Date(moment).getTime() + milliseconds);
 }

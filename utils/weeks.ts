@@ -1,4 +1,4 @@
-import { shiftDay } from '@/contract/time';
+import { firstDayOf, shiftDay } from '@/contract/time';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -18,6 +18,6 @@ export function weekOf(day: string): string[] {
 /** The whole weeks that cover a month such as `2027-03`. */
 export function weeksOfMonth(month: string): string[][] {
   return [0, 1, 2, 3, 4, 5]
-    .map((week) => weekOf(shiftDay(`${month}-01`, 7 * week)))
+    .map((week) => weekOf(shiftDay(firstDayOf(month), 7 * week)))
     .filter((week) => week.some((day) => day.startsWith(month)));
 }

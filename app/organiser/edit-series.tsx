@@ -8,7 +8,7 @@ import { CleaningForm } from '@/components/series/cleaning-form';
 import { toast } from '@/components/toast';
 import type { Property } from '@/contract/properties/shapes';
 import type { PlannedCleaning, Series } from '@/contract/series/shapes';
-import { localDay } from '@/contract/time';
+import { laterDay, localDay } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
 import type { ScreenProps } from '../navigation/routes';
@@ -36,7 +36,7 @@ function EditSeries({ series, property }: { series: Series; property: Property }
   const today = localDay(useNow(), property.timeZone);
   const change = useChangeSeries({ onSuccess: () => toast(t('common.saved')) });
   const { date, recurrence, time, lastDay, durationMin, note, cleaner } = series;
-  const day = date.day > today ? date.day : today;
+  const day = laterDay(date.day, today);
 
   const save = (values: PlannedCleaning, leave: () => void): void => {
     const body = { ...values, recurrence: values.recurrence ?? recurrence };

@@ -11,7 +11,7 @@ import { recurrenceFrom } from '@/components/series/use-cleaning-form';
 import { toast } from '@/components/toast';
 import type { Property } from '@/contract/properties/shapes';
 import type { PlannedCleaning } from '@/contract/series/shapes';
-import { localClockTime, localDay, shiftDay } from '@/contract/time';
+import { laterDay, localClockTime, localDay, shiftDay } from '@/contract/time';
 import { showScheduleDay } from '@/store/schedule-day';
 import { useFormat } from '@/utils/use-format';
 import type { RootParams, ScreenProps } from '../navigation/routes';
@@ -44,7 +44,7 @@ function suggestion(property: Property, wishes: Wishes, now: Date): PlannedClean
   const { day: wished = '', recurring, cleanerId = property.defaultCleanerId } = wishes;
   const today = localDay(now, timeZone);
   const soonest = localClockTime(now, timeZone) < time ? today : shiftDay(today, 1);
-  const day = wished > soonest ? wished : soonest;
+  const day = laterDay(wished, soonest);
   return {
     day,
     time,

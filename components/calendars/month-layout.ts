@@ -1,6 +1,5 @@
-import { shiftMonth } from '@/contract/calendars/months';
 import type { CalendarEntry, CalendarMonth } from '@/contract/calendars/shapes';
-import { daysBetween } from '@/contract/time';
+import { daysBetween, firstDayOf, shiftMonth } from '@/contract/time';
 
 /** An entry's part of one week. It runs from the middle of its first day to the middle of its last. */
 export interface Bar {
@@ -20,7 +19,7 @@ export function showsAsStay({ kind, needsCleaning }: CalendarEntry): boolean {
 /** In drawing order. Blocks lie under the stays, which they often only repeat. Stays that overlap get lanes. */
 export function barsOf(week: string[], month: string, entries: CalendarEntry[]): Bar[] {
   const column = (day: string): number => daysBetween(week[0] ?? day, day);
-  const [left, right] = [column(`${month}-01`), column(`${shiftMonth(month, 1)}-01`)];
+  const [left, right] = [column(firstDayOf(month)), column(firstDayOf(shiftMonth(month, 1)))];
   const bars = entries
     .map((entry) => {
       const sameDayRoom = entry.checkIn === entry.checkOut ? 0.2 : 0;

@@ -1,4 +1,4 @@
-import { after, atLocalTime, HOUR, localDay, MINUTE, type Moment, shiftDay } from '../time';
+import { after, atLocalTime, HOUR, laterDay, localDay, MINUTE, type Moment, shiftDay } from '../time';
 import type { CleaningSummary, JobOffer } from './shapes';
 import { minutesToSpare, overlap, proposalProblem, type Slot } from './timing';
 
@@ -38,9 +38,7 @@ function suits(start: Date, job: Job, diary: Diary, now: Moment): boolean {
 /** A few other times, soonest first, that fit both the window and the cleaner's diary. */
 export function suggestTimes(job: Job, diary: Diary, timeZone: string, now: Moment): Date[] {
   const today = localDay(now, timeZone);
-  const free = Array.from({ length: DAYS_SEARCHED }, (_, days) =>
-    shiftDay(job.day > today ? job.day : today, days),
-  )
+  const free = Array.from({ length: DAYS_SEARCHED }, (_, days) => shiftDay(laterDay(job.day, today), days))
     .filter((day) => !diary.daysOff.includes(day))
     .flatMap((day) => USUAL_STARTS.map((time) => ({ day, start: atLocalTime(day, time, timeZone) })))
     .filter(({ start }) => suits(start, job, diary, now));

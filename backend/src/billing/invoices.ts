@@ -1,7 +1,6 @@
 import { count, desc, eq, isNull, max, sql } from 'drizzle-orm';
-
 import type { Invoice } from '@/contract/billing/shapes';
-
+import { firstDayOf, localDay, monthOf } from '@/contract/time';
 import { billedMonths, type InvoiceRow, invoices } from '../database/schema/billing';
 import { properties } from '../database/schema/properties';
 import { organisations } from '../database/schema/teams';
@@ -12,7 +11,7 @@ import { planFor } from './plan';
 /** Once a UTC month, bills each organisation for the properties that it then has. */
 export async function issueMonthlyInvoices(ctx: Context): Promise<void> {
   await transact(ctx, async (tx) => {
-    const month = `${tx.now.toISOString().slice(0, 7)}-01`;
+    const month = firstDayOf(monthOf(localDay(tx.now, 'UTC')));
     const claim = await tx.db.insert(billedMonths).values({ month }).onConflictDoNothing();
     if (!claim.rowCount) return;
 

@@ -1,11 +1,8 @@
 // What the Calendars tab shows.
 
 import { and, between, eq, gte, lte, ne } from 'drizzle-orm';
-
-import { shiftMonth } from '@/contract/calendars/months';
 import type { Calendar, CalendarEntry, CalendarMonth } from '@/contract/calendars/shapes';
-import { atLocalTime, localClockTime, localDay, shiftDay } from '@/contract/time';
-
+import { atLocalTime, firstDayOf, localClockTime, localDay, shiftDay, shiftMonth } from '@/contract/time';
 import { type Booking, bookings, calendarSources } from '../database/schema/calendars';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import type { PropertyRow } from '../database/schema/properties';
@@ -118,7 +115,7 @@ async function cleaningsBetween(
 }
 
 export async function loadMonth(ctx: Context, property: PropertyRow, month: string): Promise<CalendarMonth> {
-  const [from, to] = [`${month}-01`, shiftDay(`${shiftMonth(month, 1)}-01`, -1)];
+  const [from, to] = [firstDayOf(month), shiftDay(firstDayOf(shiftMonth(month, 1)), -1)];
   return {
     entries: await entriesBetween(ctx, property, from, to),
     cleanings: await cleaningsBetween(ctx, property, from, to),

@@ -1,10 +1,8 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
-
 import type { JobOffer } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
 import { overlap } from '@/contract/cleanings/timing';
-import { localDay, shiftDay } from '@/contract/time';
-
+import { laterDay, localDay, shiftDay } from '@/contract/time';
 import { dueTasksFor } from '../checklists/due';
 import { cleaningHistory } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
@@ -55,7 +53,7 @@ export async function describeOffer(ctx: Context, job: Cleaning): Promise<JobOff
   const { bedrooms, bathrooms, cleanerNotes, timeZone } = property;
   const cleanerIds = job.cleanerId ? [job.cleanerId] : [];
   const today = localDay(ctx.clock.now(), timeZone);
-  const middle = job.day > today ? job.day : today;
+  const middle = laterDay(job.day, today);
   const days = Array.from({ length: 2 * DAYS_AROUND + 1 }, (_, index) =>
     shiftDay(middle, index - DAYS_AROUND),
   );

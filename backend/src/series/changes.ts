@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { allows, type Command } from '@/contract/cleanings/commands';
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { SeriesInput } from '@/contract/series/shapes';
-import { atLocalTime, localDay, shiftDay } from '@/contract/time';
+import { atLocalTime, earlierDay, laterDay, localDay, shiftDay } from '@/contract/time';
 import { applyCommands } from '../cleanings/apply';
 import type { PropertyRow } from '../database/schema/properties';
 import { series, type SeriesRow } from '../database/schema/series';
@@ -21,9 +21,6 @@ import { daysOfSeries } from './recurrence';
 const LONGEST_GAP_DAYS = 70;
 
 type Terms = Omit<SeriesRow, 'id' | 'propertyId' | 'createdAt'>;
-
-const earlier = (one: string, other: string): string => (one < other ? one : other);
-const later = (one: string, other: string): string => (one > other ? one : other);
 
 async function lockForChange(
   tx: Transaction,
@@ -54,7 +51,7 @@ function termsOf(input: SeriesInput, property: PropertyRow, now: Date): Terms {
     time,
     durationMin,
     note,
-    plannedThrough: later(horizon(now), firstDay),
+    plannedThrough: laterDay(horizon(now), firstDay),
   };
 }
 
@@ -113,7 +110,7 @@ export async function changeSeries(
   const holder = await holderOf(tx, date.seriesId);
   const before = { ...(await loadSeries(tx, date.seriesId)), cleanerId: holder?.cleaner.id ?? null };
   const terms = termsOf(input, property, tx.now);
-  terms.plannedThrough = later(terms.plannedThrough, before.plannedThrough);
+  terms.plannedThrough = laterDay(terms.plannedThrough, before.plannedThrough);
   await tx.db.update(series).set(terms).where(eq(series.id, date.seriesId));
 
   const { cleanerId = before.cleanerId } = input;
@@ -121,7 +118,7 @@ export async function changeSeries(
   const days = new Set<string | null>(
     daysOfSeries({ ...after, firstDay: input.day }, input.day, after.plannedThrough),
   );
-  const following = await datesFrom(tx, date.seriesId, earlier(date.seriesDay, input.day));
+  const following = await datesFrom(tx, date.seriesId, earlierDay(date.seriesDay, input.day));
   const revisions = following.flatMap((one) =>
     days.has(one.seriesDay) ? revise(one, { before, after, timeZone }) : drop(one),
   );
