@@ -1,11 +1,11 @@
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Thread } from '@/contract/chat/shapes';
+import { distinct } from '@/contract/lists';
 import { forbidden, requireOrganiser } from '../access/rights';
 import { organisersIn } from '../access/threads';
 import { type ThreadRow, threads } from '../database/schema/chat';
 import { managerScopes } from '../database/schema/properties';
 import { type MembershipRow, memberships } from '../database/schema/teams';
-import { distinct } from '../notices/people';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';

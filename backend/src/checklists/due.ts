@@ -1,8 +1,7 @@
 import { inArray, sql } from 'drizzle-orm';
-
 import { isDue, type Visit } from '@/contract/checklists/due';
 import type { DueTask, Room } from '@/contract/checklists/shapes';
-
+import { distinct } from '@/contract/lists';
 import { checklistTasks } from '../database/schema/checklists';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
@@ -26,7 +25,7 @@ export async function dueTasksFor(
   ctx: Context,
   cleanings: readonly (Visit & { id: string; propertyId: string })[],
 ): Promise<Map<string, DueTask[]>> {
-  const rooms = await roomsByProperty(ctx, [...new Set(cleanings.map(({ propertyId }) => propertyId))]);
+  const rooms = await roomsByProperty(ctx, distinct(cleanings.map(({ propertyId }) => propertyId)));
   return new Map(
     cleanings.map((cleaning) => [
       cleaning.id,

@@ -1,15 +1,13 @@
 import { and, eq, inArray } from 'drizzle-orm';
-
 import { commandFor } from '@/contract/cleanings/answers';
 import type { Command } from '@/contract/cleanings/commands';
 import type { Answer, BulkResult, SeenOffers } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Outcome } from '@/contract/cleanings/transition';
+import { distinct } from '@/contract/lists';
 import type { Language } from '@/contract/shapes';
 import { formatterFor } from '@/locales/format';
-
 import { cleanings } from '../database/schema/cleanings';
-import { distinct } from '../notices/people';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';

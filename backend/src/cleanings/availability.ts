@@ -1,15 +1,13 @@
 import { and, eq, inArray, ne, notInArray, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-
 import type { Candidate } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
 import { overlap } from '@/contract/cleanings/timing';
+import { distinct } from '@/contract/lists';
 import { shiftDay } from '@/contract/time';
-
 import { cleanings, daysOff } from '../database/schema/cleanings';
 import { backupCleaners, properties } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';
-import { distinct } from '../notices/people';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
 import { listMembers } from '../teams/members';
@@ -23,6 +21,11 @@ interface Commitment {
 
 /** The same person's memberships in every organisation. */
 const anywhere = alias(memberships, 'anywhere');
+
+/** A job can run past midnight, so another can overlap it from the day before or after. */
+export function daysAround(jobs: Cleaning[]): string[] {
+  return distinct(jobs.flatMap(({ day }) => [shiftDay(day, -1), day, shiftDay(day, 1)]));
+}
 
 /** What these members have to do on these days, for whichever client, apart from the cleanings in `exceptIds`. */
 export async function findCommitments(
@@ -82,12 +85,12 @@ export async function listCandidates(ctx: Context, reader: Member, jobs: Cleanin
   const members = await listMembers(ctx, reader);
   const ids = members.map(({ id }) => id);
   const days = distinct(jobs.map(({ day }) => day));
-  const daysAround = distinct(days.flatMap((day) => [shiftDay(day, -1), day, shiftDay(day, 1)]));
+
   const [commitments, off, regulars] = await Promise.all([
     findCommitments(
       ctx,
       ids,
-      daysAround,
+      daysAround(jobs),
       jobs.map(({ id }) => id),
     ),
     findDaysOff(ctx, ids, days),

@@ -8,7 +8,7 @@ import { cleaningHistory } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import { loadProperty } from '../properties/load';
 import { restOfSeries } from './answers';
-import { findCommitments, findDaysOff } from './availability';
+import { daysAround, findCommitments, findDaysOff } from './availability';
 import { loadParticulars } from './detail';
 
 /** How far either side of a job its cleaner's diary is read, to suggest and check other times. */
@@ -41,9 +41,9 @@ async function standingRejection(ctx: Context, job: Cleaning): Promise<JobOffer[
 async function findLaterClashes(ctx: Context, job: Cleaning): Promise<string[]> {
   if (!job.cleanerId || !job.seriesOffer) return [];
   const dates = await restOfSeries(ctx, job.cleanerId, [job]);
-  const days = dates.flatMap(({ day }) => [shiftDay(day, -1), day, shiftDay(day, 1)]);
+
   const ownIds = [job, ...dates].map(({ id }) => id);
-  const others = await findCommitments(ctx, [job.cleanerId], days, ownIds);
+  const others = await findCommitments(ctx, [job.cleanerId], daysAround(dates), ownIds);
   return dates.filter((date) => others.some((other) => overlap(date, other))).map(({ day }) => day);
 }
 

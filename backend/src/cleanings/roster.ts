@@ -1,12 +1,10 @@
 import { sql } from 'drizzle-orm';
-
 import type { Scene } from '@/contract/cleanings/change';
+import { distinct } from '@/contract/lists';
 import { after, DAY } from '@/contract/time';
-
 import { prepared } from '../database/prepared';
 import type { PropertyRow } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';
-import { distinct } from '../notices/people';
 import type { Transaction } from '../platform/transaction';
 
 /** Everybody who has, or could be given, one of the cleanings in a batch. */

@@ -1,12 +1,10 @@
 import { and, inArray, lte, sql } from 'drizzle-orm';
-
+import { distinct } from '@/contract/lists';
 import { noticeKinds } from '@/contract/notices/kinds';
 import type { Channel } from '@/contract/notices/settings';
-
 import { type NoticeRow, notices } from '../database/schema/notices';
 import { composeMessagesJob } from '../notices/jobs';
 import { type NewMessage, queueMessages } from '../notices/outbox';
-import { distinct } from '../notices/people';
 import { findSettings, type Preferences } from '../notices/settings';
 import { allowSms } from '../notices/sms-limit';
 import type { Context } from '../platform/context';

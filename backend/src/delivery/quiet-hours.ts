@@ -1,12 +1,10 @@
 import { sql } from 'drizzle-orm';
-
 import { quietUntil } from '@/contract/cleanings/answer-clock';
+import { distinct } from '@/contract/lists';
 import type { Subject } from '@/contract/notices/shapes';
 import { after, HOUR, localDay } from '@/contract/time';
-
 import type { NoticeRow } from '../database/schema/notices';
 import { properties } from '../database/schema/properties';
-import { distinct } from '../notices/people';
 import type { Transaction } from '../platform/transaction';
 
 /** Word of a job that starts this soon after quiet hours, which is before 09:00, cannot wait for them to end. */

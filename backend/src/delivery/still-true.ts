@@ -1,14 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
-
 import { allows } from '@/contract/cleanings/commands';
+import { distinct } from '@/contract/lists';
 import { noticeKinds, type Premise } from '@/contract/notices/kinds';
 import type { Subject } from '@/contract/notices/shapes';
 import { localDay } from '@/contract/time';
-
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import type { NoticeRow } from '../database/schema/notices';
 import { memberships } from '../database/schema/teams';
-import { distinct } from '../notices/people';
 import type { Context } from '../platform/context';
 
 const { id, status, version, day, scheduledStart, proposedStart, cleanerId } = cleanings;

@@ -1,7 +1,6 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-
+import { distinct } from '@/contract/lists';
 import { type ImportOutcome, type ListingImport, VENDOR_NAMES } from '@/contract/management/shapes';
-
 import { addSource } from '../calendars/sources';
 import { type ConnectionRow, type ListingRow, listings } from '../database/schema/management';
 import { properties } from '../database/schema/properties';
@@ -32,7 +31,7 @@ async function loadChoices(ctx: Context, connection: ConnectionRow, asked: Listi
   const taken = choices.find(({ listing }) => listing.sourceId);
   if (taken) throw new Refusal(409, 'management.alreadyLinked', { listing: taken.listing.name });
 
-  const propertyIds = [...new Set(choices.flatMap(({ propertyId }) => propertyId ?? []))];
+  const propertyIds = distinct(choices.map(({ propertyId }) => propertyId));
   const { id, organisationId, archivedAt } = properties;
   const usable = and(
     inArray(id, propertyIds),

@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
-
+import { distinct } from '@/contract/lists';
 import { prepared } from '../database/prepared';
 import { managerScopes, properties } from '../database/schema/properties';
 import { memberships, organisations } from '../database/schema/teams';
 import type { Context } from '../platform/context';
 import type { NoticeDraft } from './draft';
-import { distinct, findPeople } from './people';
+import { findPeople } from './people';
 
 /** Where something happened: at a property, or in an organisation as a whole. */
 interface Origin {

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-
+import { distinct } from '@/contract/lists';
 import { prepared } from '../database/prepared';
 import { users } from '../database/schema/accounts';
 import { memberships } from '../database/schema/teams';
@@ -33,10 +33,6 @@ const peopleQuery = prepared((db) =>
     )
     .prepare('notice_people'),
 );
-
-export function distinct(ids: (string | null | undefined)[]): string[] {
-  return [...new Set(ids)].filter((id) => typeof id === 'string');
-}
 
 /** Looks people up by the id of a membership or of a user. */
 export async function findPeople(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
+import { distinct } from '@/contract/lists';
 import { NOTICE_EVENT, type Subject } from '@/contract/notices/shapes';
 import { after, MINUTE, type Moment } from '@/contract/time';
 import { enqueue } from '../platform/jobs';
@@ -8,7 +9,6 @@ import { address, type Addressed } from './addressing';
 import type { NoticeDraft } from './draft';
 import { composeMessagesJob } from './jobs';
 import { mergeNotices } from './merge';
-import { distinct } from './people';
 import { presentNotice, type StoredNotice } from './present';
 
 /** After this long the notices go out anyway, since the process that held them may have died. */
