@@ -1,12 +1,11 @@
 import * as accounts from '@/contract/accounts/calls';
 import * as calls from '@/contract/notices/calls';
-
 import { queryClient } from './cache';
 import { keyOf, pagedHook, readHook, writeHook } from './query';
 
 export const useNotices = pagedHook(calls.listNotices, {
   items: (page) => page.notices,
-  next: ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
+  next: ({ next }) => (next ? { before: next } : null),
   offline: true,
 });
 export const useUnreadNotices = readHook(calls.getUnreadNotices);

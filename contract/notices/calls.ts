@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { defineCall } from '../call';
 import { id, nothing } from '../shapes';
 import { noticeSettingsShape, settingsChangeShape } from './settings';
@@ -10,7 +9,7 @@ export const listNotices = defineCall({
   path: '/notices',
   summary: 'Read a page of the inbox, newest first',
   query: z.object({ before: z.coerce.number().int().positive().optional() }),
-  response: z.object({ notices: z.array(noticeShape), nextBefore: z.number().nullable() }),
+  response: z.object({ notices: z.array(noticeShape), next: z.number().nullable() }),
   topics: ['notices'],
 });
 

@@ -1,8 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { and, type Column, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
-
 import type { Database } from '../database/connection';
+import { differences } from '../database/differences';
 import { prepared } from '../database/prepared';
 import { givenRows, givenValues } from '../database/recordset';
 import { bookings, calendarQuestions, calendarSources } from '../database/schema/calendars';
@@ -130,17 +128,6 @@ export async function loadStored(tx: Transaction, ids: string[]): Promise<(prope
   };
 }
 
-function compare<Row extends { id: string }>(
-  before: Row[],
-  after: Row[],
-): { added: Row[]; changed: Row[]; removedIds: string[] } {
-  const left = new Map(before.map((row) => [row.id, row]));
-  const added = after.filter(({ id }) => !left.has(id));
-  const changed = after.filter((row) => left.has(row.id) && !isDeepStrictEqual(row, left.get(row.id)));
-  for (const { id } of after) left.delete(id);
-  return { added, changed, removedIds: [...left.keys()] };
-}
-
 function asGiven(rows: { id: string }[]): Record<string, unknown> {
   return { rows: JSON.stringify(rows), ids: rows.map(({ id }) => id) };
 }
@@ -151,7 +138,7 @@ export async function storeCalendars(
   before: Calendars[],
   after: Calendars[],
 ): Promise<void> {
-  const { added, changed, removedIds } = compare(
+  const { added, changed, removedIds } = differences(
     before.flatMap((each) => each.bookings),
     after.flatMap((each) => each.bookings),
   );
@@ -159,7 +146,7 @@ export async function storeCalendars(
   if (changed.length > 0) await updateBookings(db).execute(asGiven(changed));
   if (removedIds.length > 0) await db.delete(bookings).where(inArray(bookings.id, removedIds));
 
-  const sources = compare(
+  const sources = differences(
     before.flatMap((each) => each.sources),
     after.flatMap((each) => each.sources),
   ).changed;

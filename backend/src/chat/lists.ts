@@ -1,10 +1,9 @@
 import { and, desc, eq, gt, isNotNull, or, type SQL, sql } from 'drizzle-orm';
-
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Thread } from '@/contract/chat/shapes';
-
 import { threadsOf } from '../access/threads';
+import { cutPage } from '../database/pages';
 import { users } from '../database/schema/accounts';
 import { chatMessages, threadReads, threads } from '../database/schema/chat';
 import { properties } from '../database/schema/properties';
@@ -84,13 +83,9 @@ export async function listThreads(
   viewer: Viewer,
   from: number,
 ): Promise<CallResponse<typeof calls.listThreads>> {
-  const begun = await findThreads(
-    ctx,
-    viewer,
-    or(gt(threads.lastSequence, 0), isNotNull(threads.propertyId)),
-    from,
-  );
-  return { threads: begun.slice(0, PAGE_SIZE), next: begun.length > PAGE_SIZE ? from + PAGE_SIZE : null };
+  const begun = or(gt(threads.lastSequence, 0), isNotNull(threads.propertyId));
+  const { page, last } = cutPage(await findThreads(ctx, viewer, begun, from), PAGE_SIZE);
+  return { threads: page, next: last ? from + PAGE_SIZE : null };
 }
 
 export async function countUnread(ctx: Context, viewer: Viewer): Promise<{ count: number }> {

@@ -1,9 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { inArray, sql } from 'drizzle-orm';
-
 import { MAX_SECTIONS, MAX_TASKS, type Room } from '@/contract/checklists/shapes';
-
+import { differences } from '../database/differences';
 import { checklistRooms, checklistTasks } from '../database/schema/checklists';
 import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
@@ -35,18 +32,6 @@ function taskRows(rooms: Room[]): TaskRow[] {
   );
 }
 
-function difference<Row extends { id: string }>(
-  before: Row[],
-  after: Row[],
-): { changed: Row[]; goneIds: string[] } {
-  const earlier = new Map(before.map((row) => [row.id, row]));
-  const keptIds = new Set(after.map(({ id }) => id));
-  return {
-    changed: after.filter((row) => !isDeepStrictEqual(row, earlier.get(row.id))),
-    goneIds: [...earlier.keys()].filter((id) => !keptIds.has(id)),
-  };
-}
-
 /** Writes what differs between a checklist as it was read, under its property's lock, and as it should be. */
 export async function storeRooms(
   tx: Transaction,
@@ -58,17 +43,24 @@ export async function storeRooms(
   if (after.length > MAX_SECTIONS) throw new Refusal(409, 'checklists.tooManyRooms', { limit: MAX_SECTIONS });
   if (tasksAfter.length > MAX_TASKS) throw new Refusal(409, 'checklists.tooManyTasks', { limit: MAX_TASKS });
 
-  const rooms = difference(roomRows(propertyId, before), roomRows(propertyId, after));
-  const tasks = difference(taskRows(before), tasksAfter);
-  if (rooms.changed.length > 0) await upsertRooms(tx, rooms.changed);
-  if (tasks.changed.length > 0) await upsertTasks(tx, tasks.changed);
-  if (tasks.goneIds.length > 0)
-    await tx.db.delete(checklistTasks).where(inArray(checklistTasks.id, tasks.goneIds));
-  if (rooms.goneIds.length > 0)
-    await tx.db.delete(checklistRooms).where(inArray(checklistRooms.id, rooms.goneIds));
+  const rooms = differences(roomRows(propertyId, before), roomRows(propertyId, after));
+  const tasks = differences(taskRows(before), tasksAfter);
+  await upsertRooms(tx, [...rooms.added, ...rooms.changed]);
+  await upsertTasks(tx, [...tasks.added, ...tasks.changed]);
+  await deleteRows(tx, checklistTasks, tasks.removedIds);
+  await deleteRows(tx, checklistRooms, rooms.removedIds);
+}
+
+async function deleteRows(
+  tx: Transaction,
+  table: typeof checklistRooms | typeof checklistTasks,
+  ids: string[],
+): Promise<void> {
+  if (ids.length > 0) await tx.db.delete(table).where(inArray(table.id, ids));
 }
 
 async function upsertRooms(tx: Transaction, rows: RoomRow[]): Promise<void> {
+  if (rows.length === 0) return;
   await tx.db
     .insert(checklistRooms)
     .values(rows)
@@ -79,6 +71,7 @@ async function upsertRooms(tx: Transaction, rows: RoomRow[]): Promise<void> {
 }
 
 async function upsertTasks(tx: Transaction, rows: TaskRow[]): Promise<void> {
+  if (rows.length === 0) return;
   await tx.db
     .insert(checklistTasks)
     .values(rows)

@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
+import { cutPage } from '../database/pages';
 import { codeLog, entryCodes } from '../database/schema/entry-codes';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
@@ -52,10 +53,11 @@ export async function readCodeLog(
       ),
     )
     .orderBy(desc(codeLog.sequence))
-    .limit(PAGE_SIZE);
+    .limit(PAGE_SIZE + 1);
+  const { page, last } = cutPage(rows, PAGE_SIZE);
   return {
-    items: rows.map((row) => ({ ...row, at: row.at.toISOString() })),
-    next: rows[PAGE_SIZE - 1]?.sequence ?? null,
+    items: page.map((row) => ({ ...row, at: row.at.toISOString() })),
+    next: last?.sequence ?? null,
   };
 }
 

@@ -1,9 +1,8 @@
 import { and, desc, eq, lt, lte, not, sql } from 'drizzle-orm';
-
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import { after, DAY } from '@/contract/time';
-
+import { cutPage } from '../database/pages';
 import { prepared } from '../database/prepared';
 import { notices } from '../database/schema/notices';
 import type { Context } from '../platform/context';
@@ -24,9 +23,8 @@ export async function listNotices(
     .where(and(eq(notices.userId, userId), before ? lt(notices.serial, before) : undefined))
     .orderBy(desc(notices.serial))
     .limit(PAGE_SIZE + 1);
-  const page = rows.slice(0, PAGE_SIZE);
-  const last = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
-  return { notices: await presentNotices(ctx, page), nextBefore: last?.serial ?? null };
+  const { page, last } = cutPage(rows, PAGE_SIZE);
+  return { notices: await presentNotices(ctx, page), next: last?.serial ?? null };
 }
 
 const newestUnread = prepared((db) => {

@@ -4,6 +4,7 @@ import type * as calls from '@/contract/calls';
 import type { ListedProperty } from '@/contract/properties/listed';
 import { organisedBy } from '../access/scopes';
 import { asInstant } from '../database/as-instant';
+import { cutPage } from '../database/pages';
 import { calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
@@ -75,6 +76,6 @@ export async function listProperties(
     )
     .orderBy(sortKey, id)
     .limit(PAGE_SIZE + 1);
-  const page = rows.slice(0, PAGE_SIZE);
-  return { properties: page, next: rows.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null };
+  const { page, last } = cutPage(rows, PAGE_SIZE);
+  return { properties: page, next: last?.id ?? null };
 }

@@ -5,6 +5,7 @@ import type { Cleaning } from '@/contract/cleanings/state';
 import type { Report } from '@/contract/reports/shapes';
 import { addressLine } from '@/locales/common-words';
 import { isOwner } from '../access/rights';
+import { cutPage } from '../database/pages';
 import { cleanings } from '../database/schema/cleanings';
 import { issues, jobRuns } from '../database/schema/job-runs';
 import { media } from '../database/schema/media';
@@ -95,12 +96,13 @@ export async function listReports(
     .orderBy(desc(cleanings.scheduledStart), desc(cleanings.id))
     .limit(PAGE_SIZE + 1);
 
-  const reports = rows.slice(0, PAGE_SIZE).map(({ cleaning, ...row }) => ({
+  const { page, last } = cutPage(rows, PAGE_SIZE);
+  const reports = page.map(({ cleaning, ...row }) => ({
     ...row,
     ...timesOf(cleaning),
     id: cleaning.id,
     incomplete: cleaning.incomplete,
     timeZone,
   }));
-  return { reports, next: rows.length > PAGE_SIZE ? found(reports.at(-1)).id : null };
+  return { reports, next: last?.cleaning.id ?? null };
 }

@@ -1,9 +1,8 @@
 import { and, asc, desc, type SQL, sql } from 'drizzle-orm';
-
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import type { CleaningsPage, Cursor } from '@/contract/schedules/shapes';
-
 import { findSummaries, preparedSummaries } from '../cleanings/summaries';
+import { cutPage } from '../database/pages';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
@@ -28,9 +27,9 @@ function pastCursor({ afterDay, afterStart, afterId }: Cursor, beyond: SQL): SQL
 }
 
 function pageOf(found: CleaningSummary[]): CleaningsPage {
-  const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
+  const { page, last } = cutPage(found, PAGE_SIZE);
   return {
-    cleanings: found.slice(0, PAGE_SIZE),
+    cleanings: page,
     next: last ? { afterDay: last.day, afterStart: last.scheduledStart, afterId: last.id } : null,
   };
 }

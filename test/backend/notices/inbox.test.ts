@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-
 import { users } from '@/backend/src/database/schema/accounts';
 import { storeNotices } from '@/backend/src/notices/store';
 import { transact } from '@/backend/src/platform/transaction';
 import * as calls from '@/contract/calls';
-import { aStaffedFlat, inboxOf, tell } from '@/test/support/messages';
-import { backendForFile } from '@/test/support/shared-backend';
-import { connectSocket } from '@/test/support/socket';
+import { aStaffedFlat, inboxOf, tell } from '../../support/messages';
+import { backendForFile } from '../../support/shared-backend';
+import { connectSocket } from '../../support/socket';
 
 const backend = await backendForFile();
 
@@ -70,11 +69,11 @@ describe('the inbox', () => {
     for (const note of notes) await write(reader, note);
 
     const first = await reader.call(calls.listNotices, { query: {} });
-    const second = await reader.call(calls.listNotices, { query: { before: first.nextBefore } });
+    const second = await reader.call(calls.listNotices, { query: { before: first.next } });
     expect([...first.notices, ...second.notices].map(({ subjects }) => subjects[0].note)).toEqual(
       notes.toReversed(),
     );
-    expect(second.nextBefore).toBeNull();
+    expect(second.next).toBeNull();
   });
 
   it('counts the unread, and marks one, or all up to one, for their reader only', async () => {
