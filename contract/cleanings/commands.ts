@@ -5,6 +5,7 @@ import {
   type CleaningStatus,
   type ExtraTask,
   OPEN_STATUSES,
+  UNSTARTED_STATUSES,
 } from './state';
 
 /** What the calendars say about one checkout. */
@@ -106,10 +107,8 @@ export function isCreation(command: Command): command is Creation {
   return command.type === 'create' || command.type === 'createForCheckout';
 }
 
-const UNSTARTED = [...OPEN_STATUSES, 'cancelled'] as const;
-
 const ALLOWED_FROM: Record<Action, readonly CleaningStatus[]> = {
-  followCheckout: UNSTARTED,
+  followCheckout: UNSTARTED_STATUSES,
   revive: ['cancelled'],
   assign: OPEN_STATUSES,
   reschedule: OPEN_STATUSES,
@@ -120,8 +119,8 @@ const ALLOWED_FROM: Record<Action, readonly CleaningStatus[]> = {
   restore: ['cancelled'],
   close: ['in_progress'],
   offerToDefault: ['pending'],
-  release: UNSTARTED,
-  followProperty: UNSTARTED,
+  release: UNSTARTED_STATUSES,
+  followProperty: UNSTARTED_STATUSES,
   see: ['pending'],
   accept: ['pending'],
   propose: OPEN_STATUSES,

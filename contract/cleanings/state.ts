@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { id, text } from '../shapes';
 
 export const cleaningStatus = z.enum(['pending', 'accepted', 'proposed', 'in_progress', 'done', 'cancelled']);
@@ -7,6 +6,9 @@ export type CleaningStatus = z.infer<typeof cleaningStatus>;
 
 /** The statuses of a cleaning that is still to be started. */
 export const OPEN_STATUSES = ['pending', 'accepted', 'proposed'] as const satisfies CleaningStatus[];
+
+/** A cancelled cleaning is kept up to date too, since it may come back. */
+export const UNSTARTED_STATUSES = [...OPEN_STATUSES, 'cancelled'] as const;
 
 export const cleaningOrigin = z.enum(['checkout', 'one_off', 'series']);
 export type CleaningOrigin = z.infer<typeof cleaningOrigin>;

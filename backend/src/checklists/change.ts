@@ -1,10 +1,10 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Room } from '@/contract/checklists/shapes';
+import { notStarted } from '../database/cleaning-expressions';
 import { skippedLibraryTasks } from '../database/schema/checklists';
-import { cleanings } from '../database/schema/cleanings';
 import type { PropertyRow } from '../database/schema/properties';
-import { memberships } from '../database/schema/teams';
 import type { Transaction } from '../platform/transaction';
+import { nextJobsAt } from '../properties/next-jobs';
 import { loadRooms } from './load';
 import { storeRooms } from './store';
 
@@ -35,19 +35,6 @@ export async function setSkipped(
 
 /** Refreshes the organisers' screens, and the copies that cleaners keep for jobs not yet started. */
 export async function announceChange(tx: Transaction, property: PropertyRow): Promise<void> {
-  const cleaners = await tx.db
-    .selectDistinct({ userId: memberships.userId })
-    .from(cleanings)
-    .innerJoin(memberships, eq(memberships.id, cleanings.cleanerId))
-    .where(
-      and(
-        eq(cleanings.propertyId, property.id),
-        inArray(cleanings.status, ['pending', 'accepted', 'proposed']),
-      ),
-    );
-  const audience = {
-    organisationIds: [property.organisationId],
-    userIds: cleaners.flatMap(({ userId }) => userId ?? []),
-  };
-  tx.live.refresh(audience, ['checklists']);
+  const { userIds } = await nextJobsAt(tx, property.id, notStarted);
+  tx.live.refresh({ organisationIds: [property.organisationId], userIds }, ['checklists']);
 }

@@ -5,6 +5,7 @@ import type { Cleaning } from '@/contract/cleanings/state';
 import { overlap } from '@/contract/cleanings/timing';
 import { distinct } from '@/contract/lists';
 import { shiftDay } from '@/contract/time';
+import { unfinished } from '../database/cleaning-expressions';
 import { cleanings, daysOff } from '../database/schema/cleanings';
 import { backupCleaners, properties } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';
@@ -46,7 +47,7 @@ export async function findCommitments(
         inArray(memberships.id, membershipIds),
         ne(anywhere.status, 'removed'),
         inArray(cleanings.day, days),
-        notInArray(cleanings.status, ['cancelled', 'done']),
+        unfinished,
         notInArray(cleanings.id, exceptIds),
       ),
     )

@@ -1,14 +1,11 @@
 import { and, between, eq, inArray, ne, or, sql } from 'drizzle-orm';
-import { type Cleaning, OPEN_STATUSES } from '@/contract/cleanings/state';
+import type { Cleaning } from '@/contract/cleanings/state';
 import { cleanerOf, membershipIdsOf, requireCleanerOf, requireOrganiserOf } from '../access/rights';
 import { rowsBy } from '../database/prepared';
 import { cleaningHistory, cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Member, Viewer } from '../platform/viewer';
-
-/** The rows of `cleanings` that are still to be started. */
-export const notStarted = inArray(cleanings.status, OPEN_STATUSES);
 
 /** Written out, so that a prepared statement can use the index of these rows. */
 export const underWay = sql`${cleanings.status} = 'in_progress'`;

@@ -1,21 +1,18 @@
 // What a change to a property or the team means for cleanings. Call each after making that change.
 
 import { and, eq, gte, inArray, isNull, type SQL } from 'drizzle-orm';
-
 import type { Command } from '@/contract/cleanings/commands';
-import { OPEN_STATUSES } from '@/contract/cleanings/state';
+import { UNSTARTED_STATUSES } from '@/contract/cleanings/state';
 import { localDay } from '@/contract/time';
-
+import { notStarted } from '../database/cleaning-expressions';
 import { cleanings } from '../database/schema/cleanings';
 import { properties, type PropertyRow } from '../database/schema/properties';
 import type { MembershipRow } from '../database/schema/teams';
 import type { Transaction } from '../platform/transaction';
 import { applyCommands } from './apply';
-import { notStarted } from './load';
 import { lockProperties } from './lock';
 
-/** Cancelled ones too, since they may come back. */
-const unstarted = inArray(cleanings.status, [...OPEN_STATUSES, 'cancelled']);
+const unstarted = inArray(cleanings.status, UNSTARTED_STATUSES);
 
 interface Selection {
   propertyIds: string[];

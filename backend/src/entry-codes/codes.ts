@@ -1,19 +1,19 @@
-import { and, eq, gte, inArray } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
-import { OPEN_STATUSES } from '@/contract/cleanings/state';
 import type { CodeLogKind } from '@/contract/entry-codes/shapes';
 import { atLocalTime, localDay, shiftDay } from '@/contract/time';
 import { requireDoorAccess } from '../access/rights';
+import { unfinished } from '../database/cleaning-expressions';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import { entryCodes } from '../database/schema/entry-codes';
 import type { PropertyRow } from '../database/schema/properties';
-import { memberships } from '../database/schema/teams';
 import { storeNotices } from '../notices/store';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
 import type { Member, Viewer } from '../platform/viewer';
 import { loadProperty } from '../properties/load';
+import { nextJobsAt } from '../properties/next-jobs';
 import { logCodeEvent } from './log';
 
 async function storedCode(
@@ -64,36 +64,12 @@ export async function readCodeForJob(
 
 /** Each cleaner with work to come there hears once, about their next job. */
 async function tellCleaners(tx: Transaction, property: PropertyRow, owner: Member): Promise<void> {
-  const nextJobs = await tx.db
-    .selectDistinctOn([cleanings.cleanerId], {
-      cleaningId: cleanings.id,
-      membershipId: memberships.id,
-      userId: memberships.userId,
-      start: cleanings.scheduledStart,
-    })
-    .from(cleanings)
-    .innerJoin(memberships, eq(memberships.id, cleanings.cleanerId))
-    .where(
-      and(
-        eq(cleanings.propertyId, property.id),
-        gte(cleanings.day, localDay(tx.now, property.timeZone)),
-        inArray(cleanings.status, [...OPEN_STATUSES, 'in_progress']),
-      ),
-    )
-    .orderBy(cleanings.cleanerId, cleanings.scheduledStart);
-
+  const toCome = and(unfinished, gte(cleanings.day, localDay(tx.now, property.timeZone)));
+  const { drafts, userIds } = await nextJobsAt(tx, property.id, toCome);
   await storeNotices(
     tx,
-    nextJobs.map(({ membershipId, cleaningId, start }) => ({
-      kind: 'entryCodeChanged',
-      to: { membershipId },
-      actorId: owner.id,
-      propertyId: property.id,
-      cleaningId,
-      start,
-    })),
+    drafts.map((draft) => ({ ...draft, kind: 'entryCodeChanged', actorId: owner.id })),
   );
-  const userIds = nextJobs.flatMap(({ userId }) => userId ?? []);
   tx.live.refresh({ userIds }, ['properties']);
 }
 

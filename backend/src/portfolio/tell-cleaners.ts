@@ -1,10 +1,8 @@
-import { and, eq } from 'drizzle-orm';
-import { cleanings } from '../database/schema/cleanings';
+import { stillToDo } from '../database/cleaning-expressions';
 import type { PropertyRow } from '../database/schema/properties';
-import { memberships } from '../database/schema/teams';
 import { storeNotices } from '../notices/store';
 import type { Transaction } from '../platform/transaction';
-import { stillToDo } from '../teams/still-to-do';
+import { nextJobsAt } from '../properties/next-jobs';
 
 const WORTH_A_NOTICE = ['cleanerNotes', 'street', 'town'] as const;
 
@@ -15,26 +13,12 @@ export async function tellCleaners(
   property: PropertyRow,
   actorId: string,
 ): Promise<void> {
-  const nextJobs = await tx.db
-    .selectDistinctOn([memberships.id], {
-      membershipId: memberships.id,
-      userId: memberships.userId,
-      job: { propertyId: cleanings.propertyId, cleaningId: cleanings.id, start: cleanings.scheduledStart },
-    })
-    .from(cleanings)
-    .innerJoin(memberships, eq(memberships.id, cleanings.cleanerId))
-    .where(and(eq(cleanings.propertyId, property.id), stillToDo(tx.now)))
-    .orderBy(memberships.id, cleanings.scheduledStart);
-
+  const { drafts, userIds } = await nextJobsAt(tx, property.id, stillToDo(tx.now));
   if (WORTH_A_NOTICE.some((detail) => property[detail] !== before[detail])) {
     await storeNotices(
       tx,
-      nextJobs.map(({ membershipId, job }) => ({ kind: 'edited', to: { membershipId }, actorId, ...job })),
+      drafts.map((draft) => ({ ...draft, kind: 'edited', actorId })),
     );
   }
-  const audience = {
-    organisationIds: [property.organisationId],
-    userIds: nextJobs.flatMap(({ userId }) => userId ?? []),
-  };
-  tx.live.refresh(audience, ['cleanings']);
+  tx.live.refresh({ organisationIds: [property.organisationId], userIds }, ['cleanings']);
 }

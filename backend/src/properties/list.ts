@@ -4,6 +4,7 @@ import type * as calls from '@/contract/calls';
 import type { ListedProperty } from '@/contract/properties/listed';
 import { organisedBy } from '../access/scopes';
 import { asInstant } from '../database/as-instant';
+import { stillToDo } from '../database/cleaning-expressions';
 import { cutPage } from '../database/pages';
 import { calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
@@ -11,7 +12,6 @@ import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
 import { colleague } from '../teams/colleagues';
-import { stillToDo } from '../teams/still-to-do';
 import { matchingProperties } from './search';
 
 const PAGE_SIZE = 20;

@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { CleanerProfile, ProfileInput } from '@/contract/recruiting/shapes';
 import { jobsOf } from '../access/scopes';
-import { notStarted } from '../cleanings/load';
+import { notStarted } from '../database/cleaning-expressions';
 import { cleanings } from '../database/schema/cleanings';
 import type { StoredUpload } from '../database/schema/media';
 import { properties } from '../database/schema/properties';

@@ -7,10 +7,11 @@ import {
   type ClientHours,
   type Cursor,
 } from '@/contract/schedules/shapes';
-import { after, DAY, localDay, shiftDay } from '@/contract/time';
+import { after, DAY, firstDayOf, localDay, monthOf, shiftDay } from '@/contract/time';
 import { cleanerScopeOf, jobsOf, preparedJobs } from '../access/scopes';
-import { notStarted, underWay, underWayOrWithinDays } from '../cleanings/load';
+import { underWay, underWayOrWithinDays } from '../cleanings/load';
 import { preparedSummaries } from '../cleanings/summaries';
+import { cleaningMonth, minutesWorked, notStarted } from '../database/cleaning-expressions';
 import { among, prepared } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
@@ -91,21 +92,18 @@ export function listJobs(
 export function sumHours(ctx: Context, viewer: Viewer): Promise<ClientHours[]> {
   const ownClient = sql<boolean>`${organisations.founderId} is not distinct from ${viewer.userId}`;
   const ownClientName = sql`coalesce(nullif(${properties.clientName}, ''), ${properties.name})`;
-  const month = sql<string>`to_char(${cleanings.day}, 'YYYY-MM')`.as('month');
+  const month = cleaningMonth.as('month');
   const client = sql<string>`case when ${ownClient} then ${ownClientName} else ${organisations.name} end`.as(
     'client',
   );
-  // A job that an organiser closed ended when they did so, which says nothing of the time worked.
-  const minutes = sql<number>`coalesce(
-    sum(extract(epoch from ${cleanings.finishedAt} - ${cleanings.checkInAt}) / 60)
-      filter (where not ${cleanings.incomplete}), 0)::int`;
-  const since = `${shiftDay(earliestToday(ctx), -2 * 365).slice(0, 7)}-01`;
+
+  const since = firstDayOf(monthOf(shiftDay(earliestToday(ctx), -2 * 365)));
   return ctx.db
     .select({
       month,
       client,
       ownClient,
-      minutes,
+      minutes: minutesWorked,
       organisationId: organisations.id,
       jobs: sql<number>`count(*)::int`,
     })
@@ -114,5 +112,5 @@ export function sumHours(ctx: Context, viewer: Viewer): Promise<ClientHours[]> {
     .innerJoin(organisations, eq(organisations.id, cleanings.organisationId))
     .where(and(jobsOf(viewer), eq(cleanings.status, 'done'), gte(cleanings.day, since)))
     .groupBy(month, client, organisations.id)
-    .orderBy(desc(month), desc(minutes), client);
+    .orderBy(desc(month), desc(minutesWorked), client);
 }

@@ -1,7 +1,8 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Series } from '@/contract/series/shapes';
 import { requireOrganiserOf } from '../access/rights';
-import { loadCleaning, notStarted } from '../cleanings/load';
+import { loadCleaning } from '../cleanings/load';
+import { notStarted } from '../database/cleaning-expressions';
 import { cleanings } from '../database/schema/cleanings';
 import { series, type SeriesRow } from '../database/schema/series';
 import type { Context } from '../platform/context';

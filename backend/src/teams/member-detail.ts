@@ -1,15 +1,15 @@
-import { and, count, desc, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, type SQL } from 'drizzle-orm';
 import type { MemberDetail } from '@/contract/teams/member-detail';
 import { mayRemove } from '../access/removal';
 import { isOwner } from '../access/rights';
 import { withinScope } from '../access/scopes';
+import { cleaningMonth, minutesWorked, stillToDo } from '../database/cleaning-expressions';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { MembershipRow } from '../database/schema/teams';
 import type { Context } from '../platform/context';
 import type { Member } from '../platform/viewer';
 import { describeMember } from './members';
-import { stillToDo } from './still-to-do';
 
 const JOBS_SHOWN = 30;
 const MONTHS_SHOWN = 24;
@@ -38,20 +38,13 @@ async function comingWork(
   };
 }
 
-/** A job that an organiser closed as abandoned has no true duration, so it adds no hours. */
 function workByMonth(ctx: Context, theirs: SQL | undefined): Promise<MemberDetail['months']> {
-  const month = sql<string>`to_char(${cleanings.day}, 'YYYY-MM')`;
-  const worked = sql`sum(${cleanings.finishedAt} - ${cleanings.checkInAt}) filter (where ${not(cleanings.incomplete)})`;
   return ctx.db
-    .select({
-      month,
-      cleanings: count(),
-      minutes: sql<number>`coalesce(extract(epoch from ${worked}) / 60, 0)::int`,
-    })
+    .select({ month: cleaningMonth, cleanings: count(), minutes: minutesWorked })
     .from(cleanings)
     .where(and(theirs, eq(cleanings.status, 'done')))
-    .groupBy(month)
-    .orderBy(desc(month))
+    .groupBy(cleaningMonth)
+    .orderBy(desc(cleaningMonth))
     .limit(MONTHS_SHOWN);
 }
 
