@@ -1,6 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
 import { io, type Socket } from 'socket.io-client';
-import type { z } from 'zod';
 import { CHANGED_EVENT, changedEventShape, topicShape } from '@/contract/topics';
 import { refreshTopics } from './cache';
 import { connection } from './client';
@@ -85,17 +83,4 @@ export function openSocket(token: string): () => void {
 /** Cuts the backoff short, for when the signal is known to be back. */
 export function reconnectNow(): void {
   if (socket?.disconnected) socket.disconnect().connect();
-}
-
-/** Calls `handler` with each such event that fits `shape`, while the component is mounted. */
-export function useLiveEvent<Shape extends z.ZodType>(
-  event: string,
-  shape: Shape,
-  handler: (payload: z.output<Shape>) => void,
-): void {
-  const onEvent = useEffectEvent((payload: unknown) => {
-    const parsed = shape.safeParse(payload);
-    if (parsed.success) handler(parsed.data);
-  });
-  useEffect(() => live.on(event, (payload) => onEvent(payload)), [event]);
 }

@@ -30,7 +30,7 @@ const lightColors = {
   black: '#000000',
 };
 
-export interface Theme {
+interface Theme {
   scheme: 'light' | 'dark';
   color: typeof lightColors;
   tones: Record<Tone, ToneColors>;

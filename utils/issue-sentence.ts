@@ -1,17 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
-
 import type { Formatter } from '@/locales/format';
-import { refusalSentence } from '@/locales/refusals';
-
+import { isRefusalCode, refusalSentence } from '@/locales/refusals';
 import { readNumber } from './read-number';
-
-const REFUSAL_CODE = /^\w+\.\w+$/;
 
 /** What to tell the user about a value that its shape refused. The issue must carry its input. */
 export function issueSentence(t: TFunction, format: Formatter, issue: z.core.$ZodIssue): string {
   const { input, message } = issue;
-  if (REFUSAL_CODE.test(message)) {
+  if (isRefusalCode(message)) {
     const values = issue.code === 'custom' ? issue.params : undefined;
     return refusalSentence(t, { code: message, values: values ?? {}, message: t('common.form.invalid') });
   }

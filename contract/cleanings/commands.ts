@@ -23,7 +23,7 @@ export interface Checkout {
   reservationCode: string | null;
 }
 
-export interface Details {
+interface Details {
   guests?: number;
   pet?: boolean;
   baby?: boolean;

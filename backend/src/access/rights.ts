@@ -55,16 +55,14 @@ export function requireOrganiser(viewer: Viewer, organisationId: string): Member
   return granted(membershipIn(viewer, organisationId, ({ role }) => role !== 'cleaner'));
 }
 
-export function organiserOf(viewer: Viewer, { organisationId, propertyId }: AtProperty): Member | undefined {
-  return membershipIn(
-    viewer,
-    organisationId,
-    ({ role, propertyIds }) => role === 'owner' || (role === 'manager' && propertyIds.includes(propertyId)),
+export function requireOrganiserOf(viewer: Viewer, { organisationId, propertyId }: AtProperty): Member {
+  return granted(
+    membershipIn(
+      viewer,
+      organisationId,
+      ({ role, propertyIds }) => role === 'owner' || (role === 'manager' && propertyIds.includes(propertyId)),
+    ),
   );
-}
-
-export function requireOrganiserOf(viewer: Viewer, place: AtProperty): Member {
-  return granted(organiserOf(viewer, place));
 }
 
 export function requireOrganiserAt(viewer: Viewer, { id, organisationId }: PropertyRow): Member {
@@ -88,11 +86,6 @@ export function cleanerOf(viewer: Viewer, { cleanerId }: Assigned): Member | und
 
 export function requireCleanerOf(viewer: Viewer, cleaning: Assigned): Member {
   return granted(cleanerOf(viewer, cleaning));
-}
-
-/** Who may see a cleaning and its evidence. */
-export function requireOrganiserOrCleanerOf(viewer: Viewer, cleaning: Assigned): Member {
-  return granted(organiserOf(viewer, cleaning) ?? cleanerOf(viewer, cleaning));
 }
 
 /** A job gives its cleaner the entry code on its own day at the property, unless it is cancelled. */

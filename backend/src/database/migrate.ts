@@ -4,7 +4,7 @@ import { Logger, runMigrations } from 'graphile-worker';
 import type pg from 'pg';
 
 /** Relative to the project's root, where every npm command runs. */
-export const MIGRATIONS_DIR = 'backend/migrations';
+const MIGRATIONS_DIR = 'backend/migrations';
 
 /** Brings the database up to date. Processes that start together take turns. */
 export async function migrate(pool: pg.Pool): Promise<void> {

@@ -5,7 +5,7 @@ import { users } from '../database/schema/accounts';
 import { memberships } from '../database/schema/teams';
 import type { Context } from '../platform/context';
 
-export interface Person {
+interface Person {
   userId: string | null;
   /** Null for a deleted account. */
   name: string | null;

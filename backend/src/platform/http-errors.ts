@@ -1,15 +1,8 @@
 import type { FastifyError } from 'fastify';
-
-import type { RefusalCode } from '@/locales/refusals';
-
+import { isRefusalCode } from '@/locales/refusals';
 import { Refusal } from './refusal';
 
 export const MAX_BODY_MEGABYTES = 1;
-
-// A shape in the contract names its own sentence by giving a refusal code as its message.
-function isRefusalCode(message: string | undefined): message is RefusalCode {
-  return /^\w+\.\w+$/.test(message ?? '');
-}
 
 /** The refusal for an error that the caller caused. Any other error is the server's own. */
 export function asRefusal(error: FastifyError | Refusal): Refusal | undefined {

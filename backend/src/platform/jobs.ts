@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
-
 import type { Context } from './context';
 
 /** A kind of queued work. It is declared apart from its handler, so a lower capability can ask for it. */
@@ -16,7 +15,7 @@ export interface JobHandler {
   run(ctx: Context, payload: unknown): Promise<void>;
 }
 
-export interface JobRequest<Payload> {
+interface JobRequest<Payload> {
   payload: Payload;
   /** A waiting job of the same type and key is replaced. A running one is not, so handlers must bear a twin. */
   key?: string;

@@ -1,10 +1,8 @@
 import { clearTimeout, setTimeout } from 'node:timers';
-
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
-
 import { openPool } from '../database/connection';
 import type { Capability } from './capability';
 import type { Context } from './context';
@@ -17,7 +15,7 @@ const RELISTEN_MS = 4000;
 // One listens and the others publish side by side, so two events of the same instant may swap.
 const RELAY_CONNECTIONS = 8;
 
-export interface SocketServer {
+interface SocketServer {
   io: Server;
   close(): Promise<void>;
 }
