@@ -5,8 +5,8 @@ import { create } from 'zustand';
 
 import { send } from '@/api/client';
 import { openOfflineCache, wipeCache } from '@/api/offline-cache';
-import { type User, userShape } from '@/contract/accounts/shapes';
 import * as calls from '@/contract/accounts/calls';
+import { type User, userShape } from '@/contract/accounts/shapes';
 import { restartWhenRemoved } from '@/device/host';
 import { secureStorage } from '@/device/secure-storage';
 

@@ -191,3 +191,13 @@ describe('a signed address', () => {
     expect(await statusOf((await progress()).media[0].path)).toBe(200);
   });
 });
+
+test('a phone that no longer has a file learns whether it arrived', async () => {
+  const { job, cleaner, params } = await checkedIn();
+  const { media } = await job.upload(await aPhoto());
+  const ask = (mediaId: string) =>
+    cleaner.call(calls.uploadJobMedia, { params: { ...params, mediaId }, query: { step: media.step } });
+
+  expect(await ask(media.id)).toMatchObject({ media: { sha256: media.sha256 } });
+  await expect(ask(randomUUID())).rejects.toMatchObject({ code: 'media.incomplete' });
+});
