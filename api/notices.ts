@@ -1,4 +1,3 @@
-import * as accounts from '@/contract/accounts/calls';
 import * as calls from '@/contract/notices/calls';
 import { queryClient } from './cache';
 import { keyOf, pagedHook, readHook, writeHook } from './query';
@@ -14,6 +13,3 @@ export const useNoticeSettings = readHook(calls.getNoticeSettings);
 export const useUpdateNoticeSettings = writeHook(calls.updateNoticeSettings, {
   onSuccess: (settings) => queryClient.setQueryData(keyOf(calls.getNoticeSettings), settings),
 });
-export const useRequestEmailCode = writeHook(accounts.requestEmailCode, { inline: true });
-export const useVerifyEmail = writeHook(accounts.verifyEmail, { inline: true });
-export const useRemoveEmail = writeHook(accounts.removeEmail);

@@ -7,6 +7,7 @@ import { useDiscardGuard } from '@/components/discard-guard';
 import { OwnNameField } from '@/components/fields/own-name-field';
 import { useZodForm } from '@/components/fields/use-zod-form';
 import { QueryState } from '@/components/query-state';
+import { USUAL_RADIUS_KM } from '@/components/recruiting/distances';
 import {
   ExperienceQuestion,
   HomeQuestion,
@@ -25,7 +26,7 @@ import { useUser } from '@/store/session';
 
 const QUESTIONS = ['name', 'home', 'radiusKm', 'languages', 'experience', 'photo'] as const;
 
-const USUAL_ANSWERS = { radiusKm: 20, experience: null, listed: true };
+const USUAL_ANSWERS = { radiusKm: USUAL_RADIUS_KM, experience: null, listed: true };
 
 export function CleanerProfileScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-
 import { useMember, useRemoveMember, useResendInvitation } from '@/api/teams';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
@@ -18,11 +16,11 @@ import { confirmParting } from '@/components/teams/confirm-parting';
 import { MemberRoleRows } from '@/components/teams/member-role';
 import { useMemberLabel } from '@/components/teams/member-row';
 import { ComingJobs, WorkByMonth } from '@/components/teams/member-work';
+import { useDial } from '@/components/teams/use-dial';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import type { MemberDetail } from '@/contract/teams/member-detail';
 import { useFormat } from '@/utils/use-format';
-
 import type { ScreenProps } from '../navigation/routes';
 
 function Actions({ member }: { member: MemberDetail }): ReactElement {
@@ -70,6 +68,7 @@ function Actions({ member }: { member: MemberDetail }): ReactElement {
 function About({ member }: { member: MemberDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const dial = useDial();
   const label = useMemberLabel()(member);
   return (
     <Section>
@@ -94,9 +93,7 @@ function About({ member }: { member: MemberDetail }): ReactElement {
               compact
               variant="tinted"
               label={t('teams.member.call')}
-              onPress={() =>
-                Linking.openURL(`tel:${member.phone}`).catch(() => toast(format.phone(member.phone)))
-              }
+              onPress={() => dial(member.phone)}
             />
           )
         }

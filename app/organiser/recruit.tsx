@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useProperty } from '@/api/properties';
 import { useNearbyPages, useRecruitRequest } from '@/api/recruiting';
 import { Button } from '@/components/button';
@@ -8,17 +7,14 @@ import { EmptyState } from '@/components/empty-state';
 import { List } from '@/components/list';
 import { QueryState } from '@/components/query-state';
 import { CandidateCard } from '@/components/recruiting/candidate-card';
-import { RADII, useKilometres } from '@/components/recruiting/distances';
+import { RADII, useKilometres, USUAL_RADIUS_KM } from '@/components/recruiting/distances';
 import { NearbyMap } from '@/components/recruiting/nearby-map';
 import { RequestSection } from '@/components/recruiting/request-section';
 import { RequestSheet } from '@/components/recruiting/request-sheet';
 import { Screen } from '@/components/screen';
 import { SegmentedSwitch } from '@/components/segmented-switch';
 import { MAX_RADIUS_KM } from '@/contract/recruiting/shapes';
-
 import type { ScreenProps } from '../navigation/routes';
-
-const USUAL_RADIUS_KM = 20;
 
 export function RecruitScreen({ route }: ScreenProps<'Recruit'>): ReactElement {
   const { t } = useTranslation();

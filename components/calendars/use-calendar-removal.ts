@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-
 import { usePreviewCalendarRemoval, useRemoveCalendar } from '@/api/calendars';
 import type { Calendar } from '@/contract/calendars/shapes';
-
-import { confirm } from '../confirm';
 import { toast } from '../toast';
+import { confirmCancelling } from './confirm-cancelling';
 
 /** Removes a calendar, after saying how many cleanings that cancels. */
 export function useCalendarRemoval({ id, name }: Pick<Calendar, 'id' | 'name'>): () => void {
@@ -12,15 +10,10 @@ export function useCalendarRemoval({ id, name }: Pick<Calendar, 'id' | 'name'>):
   const input = { params: { calendarId: id } };
   const remove = useRemoveCalendar({ onSuccess: () => toast(t('calendars.source.removed', { name })) });
   const preview = usePreviewCalendarRemoval({
-    async onSuccess({ cancelled: count }) {
-      const agreed = await confirm({
+    async onSuccess({ cancelled }) {
+      const agreed = await confirmCancelling(t, cancelled, {
         title: t('calendars.source.removeTitle', { name }),
-        message:
-          count > 0
-            ? t('calendars.source.removeCancels', { count })
-            : t('calendars.source.removeCancelsNone'),
         confirmLabel: t('calendars.source.remove'),
-        danger: true,
       });
       if (agreed) remove.mutate(input);
     },

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
 import { nameOf } from '@/locales/common-words';
-import { useFormat } from '@/utils/use-format';
 import type { MenuAction } from '../action-menu';
 import { Avatar } from '../avatar';
 import { Button } from '../button';
@@ -11,8 +10,8 @@ import { Callout } from '../callout';
 import { MessageButton } from '../chat/message-button';
 import { Columns, Row, Stack } from '../layout';
 import { Section } from '../section';
+import { useDial } from '../teams/use-dial';
 import { Text } from '../text';
-import { toast } from '../toast';
 
 interface CleanerSectionProps {
   cleaning: CleaningDetail;
@@ -22,7 +21,7 @@ interface CleanerSectionProps {
 
 export function CleanerSection({ cleaning, change }: CleanerSectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
+  const dial = useDial();
   const { cleaner, cleanerPhone, cleanerCompletedCount: count, proposalNote } = cleaning;
   if (!cleaner) return null;
 
@@ -30,10 +29,6 @@ export function CleanerSection({ cleaning, change }: CleanerSectionProps): React
     cleaner.status === 'invited'
       ? t('cleanings.notJoined')
       : count > 0 && t('schedules.cleanings', { count });
-
-  // A tablet has no phone app, so there the number is shown instead.
-  const call = (phone: string): Promise<void> =>
-    Linking.openURL(`tel:${phone}`).catch(() => toast(format.phone(phone)));
 
   return (
     <Section>
@@ -61,7 +56,7 @@ export function CleanerSection({ cleaning, change }: CleanerSectionProps): React
             variant="outline"
             icon="call-outline"
             label={t('teams.member.call')}
-            onPress={() => call(cleanerPhone)}
+            onPress={() => dial(cleanerPhone)}
           />
           {cleaner.status === 'active' && <MessageButton membershipId={cleaner.id} />}
         </Columns>

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-
 import type { Job } from '@/contract/job-runs/shapes';
 import type { Media } from '@/contract/media/shapes';
 import type { QueuedUpload } from '@/store/job-queue/entries';
@@ -9,6 +8,9 @@ import { useUploads } from '@/store/job-queue/hooks';
 export type Evidence = Media | QueuedUpload;
 
 export const isSent = (item: Evidence): item is Media => 'serverTimestamp' in item;
+
+/** What is waiting counts, and what was refused does not. */
+export const counts = (item: Evidence): boolean => isSent(item) || !item.refusal;
 
 export function useEvidence({ id, media }: Job): Evidence[] {
   const uploads = useUploads(id);

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { givesEntryCode, restockCounters } from '@/contract/job-runs/rules';
 import type { Job } from '@/contract/job-runs/shapes';
 import { useWaitingActions } from '@/store/job-queue/hooks';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Card } from '../card';
@@ -18,7 +16,7 @@ import { Divider, Stack } from '../layout';
 import { Page } from '../page';
 import { Text } from '../text';
 import { EntryCode } from './entry-code';
-import { isSent, useEvidence } from './evidence';
+import { counts, useEvidence } from './evidence';
 import { JobExtras } from './job-extras';
 import { JobFigures } from './job-figures';
 import { RefusedWork } from './refused-work';
@@ -58,7 +56,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const now = useNow();
-  const evidence = useEvidence(job).filter((item) => isSent(item) || !item.refusal);
+  const evidence = useEvidence(job).filter(counts);
   const { timeZone } = job.property;
   const restocks = restockCounters(job).filter(({ recorded }) => recorded);
   const leave = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home'));

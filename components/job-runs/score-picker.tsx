@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { Job } from '@/contract/job-runs/shapes';
+import { BEST_SCORE, type Job } from '@/contract/job-runs/shapes';
 import { queueWork } from '@/store/job-queue/queue';
-
 import { Row, Stack } from '../layout';
 import { SegmentedSwitch } from '../segmented-switch';
 import { Text } from '../text';
 
-const SCORES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
+const SCORES = Array.from({ length: BEST_SCORE }, (_, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+}));
 
 /** The condition of the place as the cleaner found it, from 1 to 5. */
 export function ScorePicker({ job }: { job: Job }): ReactElement {

@@ -1,18 +1,13 @@
 import { type JobRoom, tasksLackingPhoto } from '@/contract/job-runs/rules';
 import type { Job, JobTask } from '@/contract/job-runs/shapes';
-
-import { type Evidence, isSent } from './evidence';
+import { counts, type Evidence } from './evidence';
 
 /** A job goes from the place as found, through its rooms (each step has its room's id), to the finish. */
 export const AS_FOUND = 'asFound';
 export const FINISH = 'finish';
 
-/** A photo that is waiting counts, and one that was refused does not. */
 export function stillNeedPhoto(tasks: readonly JobTask[], evidence: readonly Evidence[]): JobTask[] {
-  return tasksLackingPhoto(
-    tasks,
-    evidence.filter((item) => isSent(item) || !item.refusal),
-  );
+  return tasksLackingPhoto(tasks, evidence.filter(counts));
 }
 
 export function unticked(tasks: readonly JobTask[], { doneTaskIds }: Job): JobTask[] {

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { usePreviewConnectionRemoval, useRemoveConnection } from '@/api/management';
-
-import { confirm } from '../confirm';
+import { confirmCancelling } from '../calendars/confirm-cancelling';
 import { toast } from '../toast';
 
 /** Disconnects an account, after saying how many cleanings that cancels, and leaves its screen. */
@@ -18,15 +16,10 @@ export function useDisconnection(connectionId: string, name: string): () => void
     },
   });
   const preview = usePreviewConnectionRemoval({
-    async onSuccess({ cancelled: count }) {
-      const agreed = await confirm({
+    async onSuccess({ cancelled }) {
+      const agreed = await confirmCancelling(t, cancelled, {
         title: t('management.disconnect.title', { name }),
-        message:
-          count > 0
-            ? t('calendars.source.removeCancels', { count })
-            : t('calendars.source.removeCancelsNone'),
         confirmLabel: t('management.disconnect.action'),
-        danger: true,
       });
       if (agreed) remove.mutate(input);
     },

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-
 import { useDistancesFromHome } from '@/api/recruiting';
+import { MAX_RADIUS_KM } from '@/contract/recruiting/shapes';
 import { useFormat } from '@/utils/use-format';
 
 /** The radii on offer, in kilometres. */
-export const RADII = [5, 10, 20, 30, 50];
+export const RADII = [5, 10, 20, 30, MAX_RADIUS_KM];
+export const USUAL_RADIUS_KM = 20;
 
 export function useKilometres(): (km: number) => string {
   const format = useFormat();
