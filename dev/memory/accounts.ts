@@ -1,10 +1,9 @@
-import { randomInt, randomUUID } from 'node:crypto';
-
+import { randomUUID } from 'node:crypto';
+import { CODE_LIFE_MINUTES, MAX_TRIES, randomCode } from '@/backend/src/accounts/codes';
 import { Refusal } from '@/backend/src/platform/refusal';
-import { CODE_LENGTH, type User } from '@/contract/accounts/shapes';
+import type { User } from '@/contract/accounts/shapes';
 import * as calls from '@/contract/calls';
 import { after, MINUTE } from '@/contract/time';
-
 import type { AddRoute } from './route';
 import { ORGANISATION, type World } from './world';
 
@@ -19,8 +18,12 @@ export function addAccountRoutes(
   const codes = new Map<string, { code: string; triesLeft: number; expiresAt: Date }>();
 
   on(calls.requestCode, ({ body: { phone } }) => {
-    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-    codes.set(phone, { code, triesLeft: 5, expiresAt: after(world.clock.now(), 10 * MINUTE) });
+    const code = randomCode();
+    codes.set(phone, {
+      code,
+      triesLeft: MAX_TRIES,
+      expiresAt: after(world.clock.now(), CODE_LIFE_MINUTES * MINUTE),
+    });
     sendCode(phone, code);
     return {};
   });

@@ -2,13 +2,12 @@ import fastifyCors from '@fastify/cors';
 import fastifyMultipart from '@fastify/multipart';
 import { fastify, type FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
-
 import { Refusal } from '@/backend/src/platform/refusal';
 import type { User } from '@/contract/accounts/shapes';
 import { API_PREFIX } from '@/contract/call';
 import { MAX_MEGABYTES, MEGABYTE } from '@/contract/media/shapes';
 import type { RefusalBody } from '@/contract/shapes';
-
+import { CHANGED_EVENT } from '@/contract/topics';
 import { addAccountRoutes, type SendCode } from './accounts';
 import { addJobRoutes } from './jobs';
 import { addOfferRoutes } from './offers';
@@ -28,7 +27,7 @@ export async function buildMemoryServer(world: World, sendCode: SendCode): Promi
   await server.register(fastifyCors, { methods: '*' });
   await server.register(fastifyMultipart, { limits: { fileSize: MAX_MEGABYTES.video * MEGABYTE } });
   const io = new Server(server.server, { transports: ['websocket'], serveClient: false });
-  world.onChange = () => io.emit('changed', { topics: ['cleanings'] });
+  world.onChange = () => io.emit(CHANGED_EVENT, { topics: ['cleanings'] });
   const sessions = new Map<string, User>();
 
   const on: AddRoute = (call, answer) =>

@@ -1,11 +1,11 @@
 import * as calls from '@/contract/calls';
-
 import { aRental, booked, startFeedHost } from '../support/calendars';
 import { setChecklist } from '../support/checklist';
 import { aJobToday, aPhoto, AT_THE_DOOR, aVideo } from '../support/job-runs';
 import { takePhoto } from './support/camera';
 import { expect, test } from './support/fixtures';
-import { button, step, task } from './support/job-screen';
+import { step, task } from './support/job-screen';
+import { button } from './support/taps';
 
 const geolocation = { latitude: AT_THE_DOOR.lat, longitude: AT_THE_DOOR.lng };
 const TOWELS = { title: 'Hang fresh towels', photoRequired: true };

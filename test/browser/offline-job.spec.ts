@@ -1,17 +1,16 @@
 import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
-
 import { sessions } from '@/backend/src/database/schema/accounts';
 import * as calls from '@/contract/calls';
 import { MINUTE } from '@/contract/time';
-
 import { accept, addCleaning } from '../support/cleanings';
 import { aJobToday, sha256 } from '../support/job-runs';
 import { takePhoto } from './support/camera';
 import { expect, test } from './support/fixtures';
-import { button, step, task } from './support/job-screen';
+import { step, task } from './support/job-screen';
 import { readyForOffline } from './support/phone';
 import { signIn } from './support/sign-in';
+import { button } from './support/taps';
 
 /** The keys in the phone's storage under which that text is kept. */
 const keptUnder = (page: Page, text: string) => () =>

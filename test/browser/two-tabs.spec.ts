@@ -1,7 +1,8 @@
 import { aJobToday } from '../support/job-runs';
 import { takePhoto } from './support/camera';
 import { expect, test } from './support/fixtures';
-import { button, step } from './support/job-screen';
+import { step } from './support/job-screen';
+import { button } from './support/taps';
 
 test('a photo that one tab sent is not lost to the other, and signing out reaches both', async ({
   backend,

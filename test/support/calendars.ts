@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { RequestListener } from 'node:http';
-
 import { eq } from 'drizzle-orm';
-
 import { cleanings } from '@/backend/src/database/schema/cleanings';
 import type { EntryChanges } from '@/contract/calendars/shapes';
 import * as calls from '@/contract/calls';
 import { daysBetween, shiftDay } from '@/contract/time';
 import { calendarText, type SampleStay, stay } from '@/dev/feed-server';
 import { serveLocally } from '@/dev/loopback';
-
 import type { TestBackend } from './backend';
 import { aStaffedFlat, inboxOf } from './messages';
 
@@ -89,7 +86,14 @@ export async function aRental(backend: TestBackend, feedHost: FeedHost) {
 
   return {
     ...flat,
-    ...{ params, calendarIds, serve, add, tab, month, all, live },
+    params,
+    calendarIds,
+    serve,
+    add,
+    tab,
+    month,
+    all,
+    live,
     at: (day: number, time = '09:00') => backend.clock.set(`${march(day)}T${time}Z`),
     /** Sets what calendars hold, and syncs them one after another. A new name is added. */
     async sync(feeds: Record<string, Served>) {

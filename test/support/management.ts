@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
-
 import { eq } from 'drizzle-orm';
-
 import { cleanings } from '@/backend/src/database/schema/cleanings';
 import * as calls from '@/contract/calls';
 import type { Vendor } from '@/contract/management/shapes';
 import type { StandInAccount, StandInBooking, StandInListing } from '@/dev/vendors/account';
-
 import type { TestBackend } from './backend';
 import { dayNumber, march } from './calendars';
 import { aStaffedFlat } from './messages';
@@ -43,8 +40,12 @@ export const upTo = (last: number) => Array.from({ length: last }, (_, index) =>
 
 export function openAccount(backend: TestBackend, vendor: Vendor, given: Partial<StandInAccount> = {}) {
   const account: StandInAccount = {
-    ...{ vendor, key: String(70_000 + ++accountsOpened), secret: randomUUID() },
-    ...{ listings: [flat(1)], bookings: [], tokens: new Map() },
+    vendor,
+    key: String(70_000 + ++accountsOpened),
+    secret: randomUUID(),
+    listings: [flat(1)],
+    bookings: [],
+    tokens: new Map(),
     ...given,
   };
   backend.vendors.accounts.push(account);
@@ -70,7 +71,11 @@ export async function aHostAt(backend: TestBackend, vendor: Vendor, given: Parti
 
   return {
     ...host,
-    ...{ account, params, view, all, live },
+    account,
+    params,
+    view,
+    all,
+    live,
     async connect({ key = account.inviteCode ?? account.key, secret = account.secret } = {}) {
       const { id } = await owner.call(calls.addConnection, {
         params: { organisationId },

@@ -3,8 +3,8 @@ import { storeNotices } from '@/backend/src/notices/store';
 import { transact } from '@/backend/src/platform/transaction';
 import * as calls from '@/contract/calls';
 import type { Person, Profile } from '@/dev/api-client';
-
 import type { TestBackend } from './backend';
+import { addCleaning, readCleaning } from './cleanings';
 import { aHost } from './host';
 
 export const tokenIn = (text = '') => /\/o\/([\w-]+)/.exec(text)?.[1] ?? '';
@@ -37,11 +37,10 @@ export async function aStaffedFlat(backend: TestBackend, profile: Partial<Profil
     cleaner,
     property,
     texts: () => backend.textsTo(cleaner.phone).filter((text) => text.startsWith('Stayswept:')),
-    offer: (day = '2027-03-10', time = '11:00') =>
-      host.owner.call(calls.createCleaning, { params: { propertyId: property.id }, body: { day, time } }),
+    offer: (day = '2027-03-10', time = '11:00') => addCleaning(host.owner, property.id, { day, time }),
     move: (cleaningId: string, day: string, time = '11:00') =>
       host.owner.call(calls.rescheduleCleaning, { params: { cleaningId }, body: { day, time } }),
     cancel: (cleaningId: string) => host.owner.call(calls.cancelCleaning, { params: { cleaningId } }),
-    read: (cleaningId: string) => host.owner.call(calls.getCleaning, { params: { cleaningId } }),
+    read: (cleaningId: string) => readCleaning(host.owner, cleaningId),
   };
 }

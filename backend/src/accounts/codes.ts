@@ -1,20 +1,21 @@
 import { randomInt } from 'node:crypto';
-
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
-
 import { CODE_LENGTH } from '@/contract/accounts/shapes';
 import { after, MINUTE } from '@/contract/time';
-
 import { oneTimeCodes } from '../database/schema/accounts';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 
 export const CODE_LIFE_MINUTES = 10;
-const MAX_TRIES = 5;
+export const MAX_TRIES = 5;
+
+export function randomCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
 
 /** Makes a code for `purpose`, which ends any earlier one. */
 export async function issueCode(ctx: Context, purpose: string): Promise<string> {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = randomCode();
   const fresh = {
     codeHash: ctx.vault.sign(`${purpose}:${code}`),
     tries: 0,

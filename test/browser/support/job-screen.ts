@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const step = (page: Page, name: string) => page.getByRole('radio', { name });
 export const task = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
