@@ -3,10 +3,9 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-
+import { smallestUnitsIn } from '@/contract/billing/currency';
 import type { Language } from '@/contract/shapes';
 import { daysBetween, localDateTime, MINUTE, type Moment, shiftDay } from '@/contract/time';
-
 import { CONVENTIONS, type Conventions } from './conventions';
 
 /** Writes a moment in a time zone (the reader's, if none is given), or a calendar day such as `2027-03-10`. */
@@ -170,10 +169,10 @@ function valueFormatter({ tag, words }: Conventions): ValueFormatter {
   return {
     number: (value) => grouped.format(value),
     editableNumber: (value) => ungrouped.format(value),
-    money: (minorUnits, currency) => {
-      const money = new Intl.NumberFormat(tag, { style: 'currency', currency });
-      return money.format(minorUnits / 10 ** (money.resolvedOptions().maximumFractionDigits ?? 2));
-    },
+    money: (minorUnits, currency) =>
+      new Intl.NumberFormat(tag, { style: 'currency', currency }).format(
+        minorUnits / smallestUnitsIn(currency),
+      ),
     duration: (length) => {
       const [hours, minutes] = [Math.floor(Math.round(length) / 60), Math.round(length) % 60];
       if (hours === 0) return `${minutes} ${words.minutes}`;

@@ -1,19 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
-
+import { smallestUnitsIn } from '@/contract/billing/currency';
 import type { Plan } from '@/contract/billing/shapes';
-
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Settings } from '../platform/settings';
-
-/** 100 for euros, 1 for yen. */
-function smallestUnitsIn(currency: string): number {
-  const { maximumFractionDigits = 2 } = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-  }).resolvedOptions();
-  return 10 ** maximumFractionDigits;
-}
 
 export function planFor(propertyCount: number, settings: Settings): Plan {
   const { BILLING_FREE_PROPERTIES: freeProperties, BILLING_PRICE, BILLING_CURRENCY: currency } = settings;
