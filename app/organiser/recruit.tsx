@@ -6,7 +6,7 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { List } from '@/components/list';
 import { QueryState } from '@/components/query-state';
-import { CandidateCard } from '@/components/recruiting/candidate-card';
+import { CleanerCard } from '@/components/recruiting/cleaner-card';
 import { RADII, useKilometres, USUAL_RADIUS_KM } from '@/components/recruiting/distances';
 import { NearbyMap } from '@/components/recruiting/nearby-map';
 import { RequestSection } from '@/components/recruiting/request-section';
@@ -75,7 +75,7 @@ export function RecruitScreen({ route }: ScreenProps<'Recruit'>): ReactElement {
               items={cleaners}
               keyOf={({ id }) => id}
               sectionOf={() => t('recruiting.search.found', { count: pages[0]?.total })}
-              renderItem={(cleaner) => <CandidateCard cleaner={cleaner} />}
+              renderItem={(cleaner) => <CleanerCard cleaner={cleaner} />}
               empty={
                 <EmptyState
                   picture="map"

@@ -9,7 +9,7 @@ import { Button } from '../button';
 import { Callout } from '../callout';
 import { confirm } from '../confirm';
 import { Text } from '../text';
-import { CandidateCard } from './candidate-card';
+import { CleanerCard } from './cleaner-card';
 import { useKilometres } from './distances';
 import { ReplyActions } from './reply-actions';
 
@@ -61,7 +61,7 @@ export function RequestSection({ request }: { request: RecruitRequest }): ReactE
         </Text>
       )}
       {replies.map((reply) => (
-        <CandidateCard
+        <CleanerCard
           key={reply.threadId}
           cleaner={reply.cleaner}
           onOpenChat={() => navigation.navigate('Thread', { threadId: reply.threadId })}

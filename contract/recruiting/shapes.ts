@@ -23,7 +23,7 @@ export const profileShape = profileInput.extend({ photoPath: z.string().nullable
 export type CleanerProfile = z.infer<typeof profileShape>;
 
 /** A cleaner as organisers see them before hiring. Their position is rounded, and there is no number. */
-const candidateShape = profileShape.pick({ languages: true, experience: true, photoPath: true }).extend({
+const nearbyCleanerShape = profileShape.pick({ languages: true, experience: true, photoPath: true }).extend({
   ...position.shape,
   id,
   name: z.string().nullable(),
@@ -32,10 +32,10 @@ const candidateShape = profileShape.pick({ languages: true, experience: true, ph
   /** Null unless they are in the property's team. */
   membershipId: id.nullable(),
 });
-export type Candidate = z.infer<typeof candidateShape>;
+export type NearbyCleaner = z.infer<typeof nearbyCleanerShape>;
 
 export const nearbyShape = z.object({
-  cleaners: z.array(candidateShape),
+  cleaners: z.array(nearbyCleanerShape),
   total: z.int(),
   next: z.int().nullable(),
 });
@@ -46,7 +46,7 @@ export const replyShape = z.object({
   propertyId: id,
   /** An interested cleaner who leaves the thread has withdrawn. */
   status: z.enum(['interested', 'withdrawn', 'hired', 'declined']),
-  cleaner: candidateShape,
+  cleaner: nearbyCleanerShape,
 });
 export type Reply = z.infer<typeof replyShape>;
 

@@ -16,7 +16,7 @@ import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Viewer } from '../platform/viewer';
 import { blurred } from './reach';
-import { describeCandidates, withinReach } from './search';
+import { describeCleaners, withinReach } from './search';
 
 const REQUESTS: Rate = { name: 'recruit-requests', limit: 20, period: DAY };
 const MOST_REPLIES = 100;
@@ -76,7 +76,7 @@ export async function findReplies(
     .orderBy(desc(threads.activeAt))
     .limit(MOST_REPLIES);
   const byCleaner = new Map(replies.map(({ userId, ...reply }) => [userId, reply]));
-  const cleaners = await describeCandidates(ctx, property, [...byCleaner.keys()]);
+  const cleaners = await describeCleaners(ctx, property, [...byCleaner.keys()]);
   return cleaners.map((cleaner) => ({
     ...found(byCleaner.get(cleaner.id)),
     propertyId: property.id,

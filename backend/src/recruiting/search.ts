@@ -1,7 +1,5 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
-
-import type { Candidate, Nearby } from '@/contract/recruiting/shapes';
-
+import type { Nearby, NearbyCleaner } from '@/contract/recruiting/shapes';
 import { users } from '../database/schema/accounts';
 import type { PropertyRow } from '../database/schema/properties';
 import { cleanerProfiles } from '../database/schema/recruiting';
@@ -25,11 +23,11 @@ export function withinReach(property: PropertyRow, radiusKm: number): SQL {
 }
 
 /** These cleaners as the property's organisers see them, nearest first. */
-export async function describeCandidates(
+export async function describeCleaners(
   ctx: Context,
   property: PropertyRow,
   userIds: string[],
-): Promise<Candidate[]> {
+): Promise<NearbyCleaner[]> {
   const { userId, lat, lng, languages, experience, photo } = cleanerProfiles;
   const { name, completedCount } = users;
   const km = kmFrom(property, cleanerProfiles);
@@ -73,7 +71,7 @@ export async function searchCleaners(
   const total = page[0]?.total ?? 0;
   const userIds = page.map(({ userId }) => userId);
   return {
-    cleaners: await describeCandidates(ctx, property, userIds),
+    cleaners: await describeCleaners(ctx, property, userIds),
     total,
     next: from + PAGE_SIZE < total ? from + PAGE_SIZE : null,
   };

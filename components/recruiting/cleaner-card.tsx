@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { backendUrl } from '@/api/client';
-import type { Candidate } from '@/contract/recruiting/shapes';
+import type { NearbyCleaner } from '@/contract/recruiting/shapes';
 import { dotted } from '@/locales/common-words';
 import { Avatar } from '../avatar';
 import { Card } from '../card';
@@ -12,13 +12,13 @@ import { LANGUAGE_NAMES } from '../shell/language-sheet';
 import { Text } from '../text';
 import { useKilometres } from './distances';
 
-interface CandidateCardProps {
-  cleaner: Candidate;
+interface CleanerCardProps {
+  cleaner: NearbyCleaner;
   onOpenChat?: () => void;
   footer?: ReactNode;
 }
 
-export function CandidateCard({ cleaner, onOpenChat, footer }: CandidateCardProps): ReactElement {
+export function CleanerCard({ cleaner, onOpenChat, footer }: CleanerCardProps): ReactElement {
   const { t } = useTranslation();
   const kilometres = useKilometres();
   const { name, photoPath, experience, languages } = cleaner;
