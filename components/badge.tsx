@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { Text } from './text';
 import { radius, themed } from './theme';
 
-/** A red count of unread things. Nothing shows at zero. */
-export function Badge({
-  count,
-  style,
-}: {
+interface BadgeProps {
   count: number;
   style?: StyleProp<ViewStyle>;
-}): ReactElement | null {
+}
+
+/** A red count of unread things. Nothing shows at zero. */
+export function Badge({ count, style }: BadgeProps): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
   return (

@@ -1,14 +1,13 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-/** Shrinks to the space above the keyboard. Edge-to-edge Android, like iOS, does not resize the window. */
-export function KeyboardSafe({
-  children,
-  style,
-}: {
+interface KeyboardSafeProps {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
-}): ReactElement {
+}
+
+/** Shrinks to the space above the keyboard. Edge-to-edge Android, like iOS, does not resize the window. */
+export function KeyboardSafe({ children, style }: KeyboardSafeProps): ReactElement {
   const frame = useRef<View>(null);
   // A banner may stand above the screen, and KeyboardAvoidingView only knows its place in its parent.
   const [top, setTop] = useState(0);

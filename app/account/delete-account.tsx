@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useDeleteAccount, useHandovers } from '@/api/teams';
 import { Button } from '@/components/button';
 import { CheckRow } from '@/components/check-row';
@@ -31,15 +30,13 @@ const EFFECTS = [
   { name: 'reports', icon: 'document-text-outline', tone: 'neutral' },
 ] as const;
 
-function Handover({
-  organisation,
-  chosen,
-  onChoose,
-}: {
+interface HandoverProps {
   organisation: Owned;
   chosen: Successor;
   onChoose: (successor: Successor) => void;
-}): ReactElement {
+}
+
+function Handover({ organisation, chosen, onChoose }: HandoverProps): ReactElement {
   const { t } = useTranslation();
   const question = t('offboarding.handover.question', { name: organisation.name });
   return (

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAcceptLinkedOffers, useAnswerLinkedOffer, useLinkedOffer, useOfferLink } from '@/api/delivery';
 import { AcceptAllButton } from '@/components/cleanings/accept-all-button';
 import { JobCard } from '@/components/cleanings/job-card';
@@ -17,7 +16,6 @@ import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { clashingIds } from '@/contract/schedules/clashes';
 import { showLanguage } from '@/store/language';
 import { useSession } from '@/store/session';
-
 import type { ScreenProps } from '../navigation/routes';
 
 /** What the link in an offer's message opens, with or without a session. */
@@ -101,14 +99,13 @@ export function OfferLinkScreen({ route, navigation }: ScreenProps<'OfferLink'>)
   );
 }
 
-function OneOffer({
-  onAnswer,
-  ...params
-}: {
+interface OneOfferProps {
   token: string;
   cleaningId: string;
   onAnswer: OnAnswer;
-}): ReactElement {
+}
+
+function OneOffer({ onAnswer, ...params }: OneOfferProps): ReactElement {
   return (
     <QueryState query={useLinkedOffer({ params })}>
       {(offer) => <OfferPage offer={offer} onAnswer={onAnswer} />}

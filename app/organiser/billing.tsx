@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useBilling } from '@/api/billing';
 import { PlanCard } from '@/components/billing/plan-card';
 import { RowsCard } from '@/components/card';
@@ -47,11 +46,11 @@ export function BillingScreen(): ReactElement {
   );
 }
 
-function InvoiceRow({
-  invoice: { number, month, amount, currency, paidAt },
-}: {
+interface InvoiceRowProps {
   invoice: Invoice;
-}): ReactElement {
+}
+
+function InvoiceRow({ invoice: { number, month, amount, currency, paidAt } }: InvoiceRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (

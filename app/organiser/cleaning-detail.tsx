@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useCleaning } from '@/api/cleanings';
 import { ActionMenu } from '@/components/action-menu';
 import { Button } from '@/components/button';
@@ -22,7 +21,6 @@ import { SeriesSection } from '@/components/series/series-section';
 import { allows } from '@/contract/cleanings/commands';
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
 import { slotInQuestion } from '@/contract/cleanings/timing';
-
 import type { ScreenProps } from '../navigation/routes';
 
 export function CleaningDetailScreen({ route }: ScreenProps<'Cleaning'>): ReactElement {
@@ -36,13 +34,12 @@ export function CleaningDetailScreen({ route }: ScreenProps<'Cleaning'>): ReactE
   );
 }
 
-function Detail({
-  cleaning,
-  onRefresh,
-}: {
+interface DetailProps {
   cleaning: CleaningDetail;
   onRefresh: () => unknown;
-}): ReactElement {
+}
+
+function Detail({ cleaning, onRefresh }: DetailProps): ReactElement {
   const { t } = useTranslation();
   const { actions, sheet } = useCleaningActions(cleaning);
   const { assign, takeOver, unassign, move, edit, cancel } = actions;

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useReplaceCalendarLink } from '@/api/calendars';
 import { calendarLinkForm } from '@/contract/calendars/link';
 import type { Calendar } from '@/contract/calendars/shapes';
-
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';
 import { toast } from '../toast';
@@ -12,13 +10,12 @@ import { LinkField } from './link-field';
 import { LinkSteps, platformOf } from './link-steps';
 import { findingsOf } from './looks';
 
-export function ReplaceLinkSheet({
-  calendar,
-  onClose,
-}: {
+interface ReplaceLinkSheetProps {
   calendar: Calendar;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function ReplaceLinkSheet({ calendar, onClose }: ReplaceLinkSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(calendarLinkForm, { link: '' });
   const replace = useReplaceCalendarLink({

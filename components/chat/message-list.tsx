@@ -16,15 +16,13 @@ import type { Conversation } from './use-conversation';
 import type { UnsentMessage } from './use-outbox';
 import { subjectOf } from './words';
 
-function Bubble({
-  text,
-  mine,
-  children,
-}: {
+interface BubbleProps {
   text: string;
   mine: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+function Bubble({ text, mine, children }: BubbleProps): ReactElement {
   const styles = useStyles();
   return (
     <Stack gap="xs" align={mine ? 'flex-end' : 'flex-start'} style={styles.message}>
@@ -44,13 +42,12 @@ function Bubble({
   );
 }
 
-export function MessageList({
-  thread,
-  conversation,
-}: {
+interface MessageListProps {
   thread: Thread;
   conversation: Conversation;
-}): ReactElement {
+}
+
+export function MessageList({ thread, conversation }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();

@@ -12,14 +12,13 @@ import { shownStatus, StatusPill } from '../status';
 import { Text } from '../text';
 import { ZoneNote } from './zone-note';
 
-/** When, how it stands and where: the top of every cleaning's card. */
-export function CardHead({
-  cleaning,
-  showDay,
-}: {
+interface CardHeadProps {
   cleaning: CleaningSummary;
   showDay?: boolean;
-}): ReactElement {
+}
+
+/** When, how it stands and where: the top of every cleaning's card. */
+export function CardHead({ cleaning, showDay }: CardHeadProps): ReactElement {
   const format = useFormat();
   const { property, scheduledStart, proposedStart } = cleaning;
   const cancelled = cleaning.status === 'cancelled';
@@ -48,13 +47,12 @@ export function CardHead({
   );
 }
 
-export function CardFlags({
-  cleaning,
-  showGuests,
-}: {
+interface CardFlagsProps {
   cleaning: CleaningSummary;
   showGuests?: boolean;
-}): ReactElement {
+}
+
+export function CardFlags({ cleaning, showGuests }: CardFlagsProps): ReactElement {
   const { t } = useTranslation();
   const recurrenceText = useRecurrenceText();
   const { guests, guestsEstimated, recurrence } = cleaning;

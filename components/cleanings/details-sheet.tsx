@@ -10,13 +10,12 @@ import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';
 import { Stack } from '../layout';
 
-export function DetailsSheet({
-  cleaning,
-  onClose,
-}: {
+interface DetailsSheetProps {
   cleaning: CleaningDetail;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function DetailsSheet({ cleaning, onClose }: DetailsSheetProps): ReactElement {
   const { t } = useTranslation();
   const save = useEditCleaning({ inline: true, onSuccess: onClose });
   const { control, formState, handleSubmit } = useZodForm(detailsInput, detailsInput.parse(cleaning));

@@ -62,15 +62,13 @@ export function HistorySection({ cleaning }: { cleaning: CleaningDetail }): Reac
   );
 }
 
-function HistoryRow({
-  entry,
-  cleaning,
-  now,
-}: {
+interface HistoryRowProps {
   entry: HistoryEntry;
   cleaning: CleaningDetail;
   now: Date;
-}): ReactElement {
+}
+
+function HistoryRow({ entry, cleaning, now }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { timeZone } = cleaning.property;

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-
 import { useAnswerOffer, useJobOffer } from '@/api/cleanings';
 import { allows } from '@/contract/cleanings/commands';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
-
 import { useFromHome } from '../recruiting/distances';
 import { JobCard } from './job-card';
 import { ProposeSheet } from './propose-sheet';
@@ -15,16 +13,14 @@ function ProposeWithDiary(props: ComponentProps<typeof ProposeSheet>): ReactElem
   return <ProposeSheet {...props} diary={data} />;
 }
 
-/** An offer in a signed-in cleaner's list, answered right there. */
-export function OfferCard({
-  job,
-  clash,
-  showDay = true,
-}: {
+interface OfferCardProps {
   job: CleaningSummary;
   clash?: boolean;
   showDay?: boolean;
-}): ReactElement {
+}
+
+/** An offer in a signed-in cleaner's list, answered right there. */
+export function OfferCard({ job, clash, showDay = true }: OfferCardProps): ReactElement {
   const navigation = useNavigation();
   const { mutateAsync } = useAnswerOffer({ inline: true });
   const fromHome = useFromHome(job.property.id);

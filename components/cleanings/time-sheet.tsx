@@ -16,13 +16,12 @@ import { FormSheet } from '../form-sheet';
 import { MarginNote } from './time-notes';
 import { ZoneNote } from './zone-note';
 
-export function TimeSheet({
-  cleaning,
-  onClose,
-}: {
+interface TimeSheetProps {
   cleaning: CleaningDetail;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function TimeSheet({ cleaning, onClose }: TimeSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();

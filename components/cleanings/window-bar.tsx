@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { endOf, minutesToSpare } from '@/contract/cleanings/timing';
 import { localDay, MINUTE } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
-
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { radius, space, themed, useTheme } from '../theme';
@@ -54,15 +52,13 @@ export function WindowBar({ cleaning }: { cleaning: CleaningSummary }): ReactEle
   );
 }
 
-function End({
-  caption,
-  value,
-  align,
-}: {
+interface EndProps {
   caption: string;
   value: string;
   align: 'flex-start' | 'flex-end';
-}): ReactElement {
+}
+
+function End({ caption, value, align }: EndProps): ReactElement {
   return (
     <Stack gap="none" align={align} style={useStyles().end}>
       <Text variant="caption" tone="muted">

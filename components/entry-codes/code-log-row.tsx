@@ -8,13 +8,12 @@ import { Card } from '../card';
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 
-export function CodeLogRow({
-  entry,
-  timeZone,
-}: {
+interface CodeLogRowProps {
   entry: CodeLogEntry;
   timeZone: string | undefined;
-}): ReactElement {
+}
+
+export function CodeLogRow({ entry, timeZone }: CodeLogRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const zone = timeZone && format.foreignZone(timeZone, entry.at);

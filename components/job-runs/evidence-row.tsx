@@ -1,12 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Media } from '@/contract/media/shapes';
 import { keptFileUri } from '@/device/kept-files';
 import type { QueuedUpload } from '@/store/job-queue/entries';
 import { useUploadProgress } from '@/store/job-queue/upload-progress';
 import { useFormat } from '@/utils/use-format';
-
 import { Row, Stack } from '../layout';
 import { MediaViewer } from '../media/media-viewer';
 import { Thumbnail } from '../media/thumbnail';
@@ -91,14 +89,13 @@ export function UnsentRow({ upload }: { upload: QueuedUpload }): ReactElement {
   );
 }
 
-/** Photos and videos, each with how far it has got: waiting, on its way, stamped by the server, or refused. */
-export function EvidenceRows({
-  items,
-  timeZone,
-}: {
+interface EvidenceRowsProps {
   items: readonly Evidence[];
   timeZone: string;
-}): ReactNode {
+}
+
+/** Photos and videos, each with how far it has got: waiting, on its way, stamped by the server, or refused. */
+export function EvidenceRows({ items, timeZone }: EvidenceRowsProps): ReactNode {
   return items.map((item) =>
     isSent(item) ? (
       <SentRow key={item.id} media={item} timeZone={timeZone} />

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { JobRecord } from '@/contract/job-runs/shapes';
 import { MINUTE } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
-
 import { Fact } from '../fact';
 import { Row } from '../layout';
 import { ProgressBar } from '../progress-bar';
@@ -37,14 +35,13 @@ export function TaskProgress({ job, total }: { job: JobRecord; total: number }):
   );
 }
 
-/** When the cleaner checked in and, once the server has measured it, where. */
-export function CheckInFact({
-  job: { checkIn },
-  timeZone,
-}: {
+interface CheckInFactProps {
   job: JobRecord;
   timeZone: string;
-}): ReactElement | null {
+}
+
+/** When the cleaner checked in and, once the server has measured it, where. */
+export function CheckInFact({ job: { checkIn }, timeZone }: CheckInFactProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   if (!checkIn) return null;

@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useSetPropertyCleaners } from '@/api/properties';
 import { MAX_BACKUPS, type Property } from '@/contract/properties/shapes';
 import type { TeamMember } from '@/contract/teams/shapes';
-
 import { RowsCard } from '../card';
 import { IconButton } from '../icon-button';
 import { ListRow } from '../list-row';
@@ -14,14 +12,13 @@ import { MemberSheet } from '../teams/member-sheet';
 import { Text } from '../text';
 import { toast } from '../toast';
 
-/** Shown once there is somebody who could stand in. */
-export function BackupCleaners({
-  property,
-  members,
-}: {
+interface BackupCleanersProps {
   property: Property;
   members: TeamMember[];
-}): ReactElement | null {
+}
+
+/** Shown once there is somebody who could stand in. */
+export function BackupCleaners({ property, members }: BackupCleanersProps): ReactElement | null {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
   const save = useSetPropertyCleaners({ onSuccess: () => setAdding(false) });

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useSetPropertyCleaners } from '@/api/properties';
 import type { Property } from '@/contract/properties/shapes';
 import type { TeamMember } from '@/contract/teams/shapes';
-
 import { Button } from '../button';
 import { RowsCard } from '../card';
 import { ListRow } from '../list-row';
@@ -14,13 +12,12 @@ import { MemberRow } from '../teams/member-row';
 import { MemberSheet } from '../teams/member-sheet';
 import { Text } from '../text';
 
-export function DefaultCleaner({
-  property,
-  members,
-}: {
+interface DefaultCleanerProps {
   property: Property;
   members: TeamMember[];
-}): ReactElement {
+}
+
+export function DefaultCleaner({ property, members }: DefaultCleanerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);

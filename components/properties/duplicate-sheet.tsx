@@ -1,23 +1,20 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useDuplicateProperty } from '@/api/properties';
 import * as calls from '@/contract/calls';
 import type { Property } from '@/contract/properties/shapes';
-
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';
 import { toast } from '../toast';
 
-export function DuplicateSheet({
-  property,
-  onClose,
-}: {
+interface DuplicateSheetProps {
   property: Property;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function DuplicateSheet({ property, onClose }: DuplicateSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useZodForm(calls.duplicateProperty.body, { name: '' });

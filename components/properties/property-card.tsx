@@ -76,13 +76,12 @@ function CleanerAndCalendars({
   );
 }
 
-export function PropertyCard({
-  property,
-  archived,
-}: {
+interface PropertyCardProps {
   property: ListedProperty;
   archived: boolean;
-}): ReactElement {
+}
+
+export function PropertyCard({ property, archived }: PropertyCardProps): ReactElement {
   const navigation = useNavigation();
   const { id: propertyId, kind, name, clientName, street, town, calendars } = property;
   const screen = calendars === 'failing' ? 'PropertyCalendars' : 'PropertyChecklist';

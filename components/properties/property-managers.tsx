@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { refreshTopics } from '@/api/cache';
 import { useChangeMember } from '@/api/teams';
 import type { Property } from '@/contract/properties/shapes';
 import type { TeamMember } from '@/contract/teams/shapes';
-
 import { Avatar } from '../avatar';
 import { RowsCard } from '../card';
 import { CheckRow } from '../check-row';
@@ -13,14 +11,13 @@ import { Section } from '../section';
 import { MemberRow, useMemberLabel } from '../teams/member-row';
 import { Text } from '../text';
 
-/** Shown only in a team that has managers. An owner ticks those who run this property. */
-export function PropertyManagers({
-  property,
-  members,
-}: {
+interface PropertyManagersProps {
   property: Property;
   members: TeamMember[];
-}): ReactElement | null {
+}
+
+/** Shown only in a team that has managers. An owner ticks those who run this property. */
+export function PropertyManagers({ property, members }: PropertyManagersProps): ReactElement | null {
   const { t } = useTranslation();
   const labelOf = useMemberLabel();
   const change = useChangeMember({ onSuccess: () => refreshTopics(['team']) });

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { usualDuration } from '@/contract/properties/duration';
 import type { PropertyDetails } from '@/contract/properties/shapes';
 import { useFormat } from '@/utils/use-format';
-
 import { Callout } from '../callout';
 import { ChoiceCard } from '../choice-card';
 import { TextField } from '../fields/text-field';
@@ -13,13 +11,12 @@ import { Stack } from '../layout';
 import { KindField } from './kind-field';
 import { RoomFields } from './size-fields';
 
-export function NameQuestion({
-  askClient,
-  onDone,
-}: {
+interface NameQuestionProps {
   askClient: boolean;
   onDone: () => unknown;
-}): ReactElement {
+}
+
+export function NameQuestion({ askClient, onDone }: NameQuestionProps): ReactElement {
   const { t } = useTranslation();
   const { control, clearErrors } = useFormContext<PropertyDetails>();
   const kind = useWatch({ control, name: 'kind' });

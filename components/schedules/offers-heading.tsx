@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAcceptOffers } from '@/api/cleanings';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
-
 import { AcceptAllButton } from '../cleanings/accept-all-button';
 import { Section } from '../section';
 
-export function OffersHeading({
-  offers,
-  clash,
-}: {
+interface OffersHeadingProps {
   offers: CleaningSummary[];
   clash: boolean;
-}): ReactElement {
+}
+
+export function OffersHeading({ offers, clash }: OffersHeadingProps): ReactElement {
   const { t } = useTranslation();
   const accept = useAcceptOffers();
   const acceptAll = offers.length > 1 && (

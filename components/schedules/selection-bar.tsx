@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { errorSentence } from '@/api/errors';
 import { MAX_AT_ONCE } from '@/contract/cleanings/shapes';
-
 import { Button } from '../button';
 import { ChangeCleanerSheet } from '../cleanings/change-cleaner-sheet';
 import { IconButton } from '../icon-button';
@@ -14,14 +12,13 @@ import { useHardwareBack } from '../use-hardware-back';
 import type { Listing } from './use-schedule-view';
 import type { Selection } from './use-selection';
 
-/** The foot of a list while several cleanings are being chosen for one cleaner. */
-export function SelectionBar({
-  selection,
-  listing,
-}: {
+interface SelectionBarProps {
   selection: Selection;
   listing: Listing;
-}): ReactElement {
+}
+
+/** The foot of a list while several cleanings are being chosen for one cleaner. */
+export function SelectionBar({ selection, listing }: SelectionBarProps): ReactElement {
   const { t } = useTranslation();
   const [assigning, setAssigning] = useState(false);
   const chosen = [...(selection.chosen?.values() ?? [])];

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useSetPropertyCleaners } from '@/api/properties';
 import type { SetUp } from '@/contract/schedules/shapes';
-
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Card } from '../card';
@@ -26,15 +24,14 @@ export function stepsLeft({ property, hasCleanings, hasCleaner }: SetUp): Step[]
   return STEPS.filter((step) => !done[step]);
 }
 
-/** Leads a new owner through a property, its cleanings and its cleaner. */
-export function SetUpCard({
-  setUp,
-  ...owner
-}: {
+interface SetUpCardProps {
   setUp: SetUp;
   organisationId: string;
   membershipId: string;
-}): ReactElement {
+}
+
+/** Leads a new owner through a property, its cleanings and its cleaner. */
+export function SetUpCard({ setUp, ...owner }: SetUpCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { property } = setUp;

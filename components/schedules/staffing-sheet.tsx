@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
-
 import { ChoiceCard } from '../choice-card';
 import { ChangeCleanerSheet } from '../cleanings/change-cleaner-sheet';
 import { Sheet } from '../sheet';
 
-/** Finds a cleaning its cleaner. For a date of a series, it first asks how many dates are meant. */
-export function StaffingSheet({
-  cleaning,
-  onClose,
-}: {
+interface StaffingSheetProps {
   cleaning: CleaningSummary;
   onClose: () => void;
-}): ReactElement {
+}
+
+/** Finds a cleaning its cleaner. For a date of a series, it first asks how many dates are meant. */
+export function StaffingSheet({ cleaning, onClose }: StaffingSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [alone, setAlone] = useState(!cleaning.seriesOffer);

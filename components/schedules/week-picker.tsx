@@ -1,11 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PanResponder, StyleSheet } from 'react-native';
-
 import type { DayCounts } from '@/contract/schedules/shapes';
 import { shiftDay } from '@/contract/time';
 import { weekOf } from '@/utils/weeks';
-
 import { Button } from '../button';
 import { IconButton } from '../icon-button';
 import { Row, Stack } from '../layout';
@@ -18,14 +16,13 @@ import type { Period } from './use-period';
 const SWIPE = 30;
 const SPANS = ['day', 'week'] as const;
 
-/** The head of the schedule: day or week, the ways to another date, and the week's days with their dots. */
-export function WeekPicker({
-  period,
-  counts,
-}: {
+interface WeekPickerProps {
   period: Period;
   counts: DayCounts | undefined;
-}): ReactElement {
+}
+
+/** The head of the schedule: day or week, the ways to another date, and the week's days with their dots. */
+export function WeekPicker({ period, counts }: WeekPickerProps): ReactElement {
   const { t } = useTranslation();
   const { day, today, span, goTo } = period;
   const [jumping, setJumping] = useState(false);
@@ -97,13 +94,12 @@ export function WeekPicker({
   );
 }
 
-function JumpSheet({
-  period: { day, today, goTo },
-  onClose,
-}: {
+interface JumpSheetProps {
   period: Period;
   onClose: () => void;
-}): ReactElement {
+}
+
+function JumpSheet({ period: { day, today, goTo }, onClose }: JumpSheetProps): ReactElement {
   const { t } = useTranslation();
   const jump = (date: string): void => {
     goTo(date);

@@ -37,11 +37,11 @@ export function PropertySeries({ propertyId }: { propertyId: string }): ReactEle
   );
 }
 
-function SeriesRow({
-  series: { recurrence, time, lastDay, cleaner, date },
-}: {
+interface SeriesRowProps {
   series: Series;
-}): ReactElement {
+}
+
+function SeriesRow({ series: { recurrence, time, lastDay, cleaner, date } }: SeriesRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();

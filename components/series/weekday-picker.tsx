@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useFormat } from '@/utils/use-format';
 import { WEEKDAYS } from '@/utils/weeks';
-
 import { Row } from '../layout';
 import { Text } from '../text';
 import { radius, size, space, themed } from '../theme';
 import { Touchable } from '../touchable';
 
-export function WeekdayPicker({
-  value = [],
-  onChange,
-}: {
+interface WeekdayPickerProps {
   value?: number[];
   onChange: (weekdays: number[]) => void;
-}): ReactElement {
+}
+
+export function WeekdayPicker({ value = [], onChange }: WeekdayPickerProps): ReactElement {
   const format = useFormat();
   const styles = useStyles();
   return (

@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useCloseOrganisation, useLeaveOrganisation, useRenameOrganisation } from '@/api/teams';
 import * as calls from '@/contract/calls';
 import type { Organisation } from '@/contract/teams/shapes';
-
 import { ActionMenu } from '../action-menu';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
@@ -13,13 +11,12 @@ import { ListRow } from '../list-row';
 import { toast } from '../toast';
 import { confirmParting } from './confirm-parting';
 
-function RenameSheet({
-  organisation,
-  onClose,
-}: {
+interface RenameSheetProps {
   organisation: Organisation;
   onClose: () => void;
-}): ReactElement {
+}
+
+function RenameSheet({ organisation, onClose }: RenameSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(calls.renameOrganisation.body, { name: organisation.name });
   const rename = useRenameOrganisation({ onSuccess: onClose });
