@@ -13,9 +13,18 @@ export async function acceptFirstOffers(company: Company): Promise<void> {
     await cleaner.call(calls.acceptOffers, { body: { offers } });
   }
 
-  await accept(ines, company.harbourLoft, [-4, 0, 5, 11]);
+  await accept(ines, company.harbourLoft, [-4, 0, 5, 11, 20]);
   await accept(ines, company.gardenStudio, [-2, 1, 8]);
   await accept(marek, company.oldTownFlat, [-3, 0, 4, 9]);
+}
+
+/** Pine Cottage has no cleaner yet, so the owner buys time for today's cleaning. */
+export async function postponeUnstaffed({ owner, pineCottage, day, cleaningAt }: Company): Promise<void> {
+  const { id: cleaningId } = await cleaningAt(pineCottage, 0);
+  await owner.call(calls.rescheduleCleaning, {
+    params: { cleaningId },
+    body: { day: day(0), time: '14:00' },
+  });
 }
 
 /** Leaves an offer waiting for Inês, and her proposal waiting for the owner. */

@@ -1,3 +1,4 @@
+import * as calls from '@/contract/calls';
 import type { WorkOf } from '@/contract/job-runs/actions';
 import { restockCounters } from '@/contract/job-runs/rules';
 import type { JobTask } from '@/contract/job-runs/shapes';
@@ -28,7 +29,9 @@ function sceneOf({ room }: JobTask): Scene {
 /** Checks in now, and works through the list while the clock runs on. */
 async function work({ backend, cleaningAt }: Company, visit: Visit): Promise<JobClient> {
   const { cleaner, property, minutes, score, left = 0, issue } = visit;
-  const job = jobClient(backend, cleaner, (await cleaningAt(property, visit.day)).id);
+  const { id: cleaningId } = await cleaningAt(property, visit.day);
+  const job = jobClient(backend, cleaner, cleaningId);
+  await cleaner.call(calls.readJobEntryCode, { params: { cleaningId }, body: { purpose: 'view' } });
   await job.checkIn({ lat: property.lat + 0.0002, lng: property.lng });
   await job.send({ type: 'score', score });
   await job.upload(await drawPhoto('untidy'), { step: 'asFound' });

@@ -1,9 +1,10 @@
 import type { FeedServer } from '../feed-server';
 import type { StagedBackend } from '../staged-backend';
-import { acceptFirstOffers, leaveQuestionsOpen } from './answers';
+import { acceptFirstOffers, leaveQuestionsOpen, postponeUnstaffed } from './answers';
 import { breakCalendar, connectCalendars } from './bookings';
 import { tailorChecklist } from './checklists';
 import { type Company, foundCompany } from './company';
+import { endYesterday } from './evening';
 import { finishPastJobs, startTodaysJob } from './jobs';
 import { recruitAndChat } from './recruiting';
 import { fillOwnSchedule } from './schedules';
@@ -25,6 +26,8 @@ export async function loadSamples(backend: StagedBackend, feeds: FeedServer): Pr
   await fillOwnSchedule(company);
   await finishPastJobs(company);
   await recruitAndChat(company);
+  await postponeUnstaffed(company);
+  await endYesterday(company);
 
   await startTodaysJob(company);
   await leaveQuestionsOpen(company);
