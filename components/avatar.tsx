@@ -21,7 +21,7 @@ function initialsOf(name: string): string {
 }
 
 function toneOf(name: string): Tone {
-  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  const sum = [...name].reduce((total, letter, place) => total + letter.charCodeAt(0) * (place + 1), 0);
   return TONES[sum % TONES.length] ?? 'primary';
 }
 

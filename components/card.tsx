@@ -38,7 +38,7 @@ export function Card({ children, onPress, onLongPress, selected, footer, style }
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       {selected !== undefined && (
         <View style={styles.mark}>
-          <CheckMark checked={selected} />
+          <CheckMark checked={selected} square />
         </View>
       )}
     </View>
@@ -75,12 +75,12 @@ const useStyles = themed(({ color }) =>
       position: 'absolute',
       top: -6,
       left: -6,
-      borderRadius: radius.round,
+      borderRadius: radius.small,
       backgroundColor: color.surface,
       pointerEvents: 'none',
     },
     body: { padding: space.lg, gap: space.sm },
-    aboveFooter: { paddingBottom: space.sm },
+    aboveFooter: { paddingBottom: space.md },
     footer: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
     rows: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
   }),

@@ -4,13 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { radius, type Tone, useTheme } from './theme';
 
-/** The ring that fills with a tick. Its row or card carries the role. */
-export function CheckMark({ checked, tone = 'primary' }: { checked: boolean; tone?: Tone }): ReactElement {
+interface CheckMarkProps {
+  checked: boolean;
+  tone?: Tone;
+  /** Where several can be chosen. */
+  square?: boolean;
+}
+
+/** The ring or box that fills with a tick. Its row or card carries the role. */
+export function CheckMark({ checked, tone = 'primary', square }: CheckMarkProps): ReactElement {
   const { color, tones } = useTheme();
   return (
     <View
       style={[
         styles.mark,
+        square && styles.square,
         checked ? { backgroundColor: tones[tone].solid } : { borderWidth: 1.5, borderColor: color.muted },
       ]}
     >
@@ -21,4 +29,5 @@ export function CheckMark({ checked, tone = 'primary' }: { checked: boolean; ton
 
 const styles = StyleSheet.create({
   mark: { width: 22, height: 22, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+  square: { borderRadius: 6 },
 });

@@ -36,7 +36,11 @@ export function CheckRow({
       onPress={() => onChange(!checked)}
       {...frame}
     >
-      <CheckMark checked={checked} tone={kind === 'task' ? 'green' : 'primary'} />
+      <CheckMark
+        checked={checked}
+        tone={kind === 'task' ? 'green' : 'primary'}
+        square={kind === 'checkbox'}
+      />
       {leading}
       <Stack gap="none" grow>
         <Text tone={kind === 'task' && checked ? 'muted' : 'text'}>{label}</Text>

@@ -65,7 +65,7 @@ const useStyles = themed(({ color }) =>
     fill: { flex: 1 },
     cards: { padding: space.lg, gap: space.md },
     sections: { paddingBottom: space.lg, gap: space.sm },
-    form: { padding: space.xl, gap: space.lg },
+    form: { paddingHorizontal: space.lg, paddingVertical: space.xl, gap: space.lg },
     footer: { backgroundColor: color.surface, borderTopWidth: 1, borderTopColor: color.line },
     actions: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
   }),

@@ -105,12 +105,6 @@ const useStyles = themed(({ color }) =>
     tabTitleBar: { ...column, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md },
     titleBar: { ...column, minHeight: 60, paddingHorizontal: 6, paddingVertical: space.xs },
     side: { minWidth: size.target },
-    header: {
-      ...column,
-      marginTop: -space.xs,
-      paddingHorizontal: space.lg,
-      paddingBottom: 10,
-      gap: space.xs,
-    },
+    header: { ...column, paddingHorizontal: space.lg, paddingBottom: 10, gap: space.xs },
   }),
 );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -24,7 +24,7 @@ export function Section({ title, action, plain, children }: SectionProps): React
           <Text variant="heading" grow>
             {title}
           </Text>
-          {action}
+          {action ? <View style={styles.action}>{action}</View> : null}
         </Row>
       ) : null}
       {children}
@@ -36,5 +36,7 @@ const useStyles = themed(({ color }) =>
   StyleSheet.create({
     band: { backgroundColor: color.surface, paddingHorizontal: space.xl, paddingVertical: space.lg },
     plain: { marginTop: space.sm },
+    // A link's target is taller than the title, and would push the content away.
+    action: { marginVertical: -space.md },
   }),
 );

@@ -41,7 +41,7 @@ function OrganiserRows(): ReactElement {
       />
       {owns && (
         <ListRow
-          icon="link-outline"
+          icon="extension-puzzle-outline"
           title={t('shell.titles.connections')}
           onPress={() => navigation.navigate('Connections')}
         />
@@ -66,13 +66,13 @@ function CleanerRows(): ReactElement {
   return (
     <RowsCard>
       <ListRow
-        icon="id-card-outline"
+        icon="person-circle-outline"
         title={t('shell.titles.cleanerProfile')}
         subtitle={t('settings.profileHint')}
         onPress={() => navigation.navigate('CleanerProfile')}
       />
       <ListRow
-        icon="home-outline"
+        icon="people-outline"
         title={t('properties.clients.title')}
         onPress={() => navigation.navigate('Clients')}
       />

@@ -30,7 +30,7 @@ export function FindJobsScreen({ navigation }: TabProps<'FindJobs'>): ReactEleme
         profile && (
           <IconButton
             variant="filled"
-            icon="person-outline"
+            icon="person-circle-outline"
             label={t('shell.titles.cleanerProfile')}
             onPress={edit}
           />

@@ -70,7 +70,9 @@ function Detail({ cleaning, onRefresh }: DetailProps): ReactElement {
       onRefresh={onRefresh}
     >
       <WhenSection cleaning={cleaning} subtitle={property.clientName}>
-        {move && <MarginNote cleaning={cleaning} slot={slotInQuestion(cleaning)} />}
+        {move && (
+          <MarginNote cleaning={cleaning} slot={slotInQuestion(cleaning)} onlyIfLate={!cleaning.cleaner} />
+        )}
         {cancelReason && <Callout>{t(`cleanings.cancelled.${cancelReason}`)}</Callout>}
       </WhenSection>
       <CleanerSection cleaning={cleaning} change={assign} />

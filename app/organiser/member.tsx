@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useMember, useRemoveMember, useResendInvitation } from '@/api/teams';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
-import { MessageButton } from '@/components/chat/message-button';
 import { InfoRow } from '@/components/info-row';
 import { Row, Stack } from '@/components/layout';
 import { Page } from '@/components/page';
@@ -13,10 +12,10 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Strip } from '@/components/strip';
 import { confirmParting } from '@/components/teams/confirm-parting';
+import { ContactButtons } from '@/components/teams/contact-buttons';
 import { MemberRoleRows } from '@/components/teams/member-role';
 import { useMemberLabel } from '@/components/teams/member-row';
 import { ComingJobs, WorkByMonth } from '@/components/teams/member-work';
-import { useDial } from '@/components/teams/use-dial';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import type { MemberDetail } from '@/contract/teams/member-detail';
@@ -68,7 +67,6 @@ function Actions({ member }: { member: MemberDetail }): ReactElement {
 function About({ member }: { member: MemberDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const dial = useDial();
   const label = useMemberLabel()(member);
   return (
     <Section>
@@ -83,24 +81,14 @@ function About({ member }: { member: MemberDetail }): ReactElement {
           )}
         </Stack>
       </Row>
-      <InfoRow
-        icon="call-outline"
-        caption={t('teams.invite.phone')}
-        value={format.phone(member.phone)}
-        action={
-          !member.isReader && (
-            <Button
-              compact
-              variant="tinted"
-              label={t('teams.member.call')}
-              onPress={() => dial(member.phone)}
-            />
-          )
-        }
-      />
+      <InfoRow icon="call-outline" caption={t('teams.invite.phone')} value={format.phone(member.phone)} />
       <MemberRoleRows member={member} />
-      {member.status === 'active' && member.role !== 'owner' && !member.isReader && (
-        <MessageButton membershipId={member.id} />
+      {!member.isReader && (
+        <ContactButtons
+          membershipId={member.id}
+          phone={member.phone}
+          canChat={member.status === 'active' && member.role !== 'owner'}
+        />
       )}
     </Section>
   );

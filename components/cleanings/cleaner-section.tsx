@@ -7,10 +7,9 @@ import type { MenuAction } from '../action-menu';
 import { Avatar } from '../avatar';
 import { Button } from '../button';
 import { Callout } from '../callout';
-import { MessageButton } from '../chat/message-button';
-import { Columns, Row, Stack } from '../layout';
+import { Row, Stack } from '../layout';
 import { Section } from '../section';
-import { useDial } from '../teams/use-dial';
+import { ContactButtons } from '../teams/contact-buttons';
 import { Text } from '../text';
 
 interface CleanerSectionProps {
@@ -21,7 +20,6 @@ interface CleanerSectionProps {
 
 export function CleanerSection({ cleaning, change }: CleanerSectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const dial = useDial();
   const { cleaner, cleanerPhone, cleanerCompletedCount: count, proposalNote } = cleaning;
   if (!cleaner) return null;
 
@@ -50,16 +48,11 @@ export function CleanerSection({ cleaning, change }: CleanerSectionProps): React
       </Row>
       {proposalNote ? <Callout>{t('cleanings.quoted', { words: proposalNote })}</Callout> : null}
       {cleanerPhone && cleaner.id !== cleaning.readerId && (
-        <Columns>
-          <Button
-            compact
-            variant="outline"
-            icon="call-outline"
-            label={t('teams.member.call')}
-            onPress={() => dial(cleanerPhone)}
-          />
-          {cleaner.status === 'active' && <MessageButton membershipId={cleaner.id} />}
-        </Columns>
+        <ContactButtons
+          membershipId={cleaner.id}
+          phone={cleanerPhone}
+          canChat={cleaner.status === 'active'}
+        />
       )}
     </Section>
   );

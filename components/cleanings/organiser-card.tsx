@@ -60,5 +60,5 @@ export function OrganiserCard({
 const styles = StyleSheet.create({
   cleaner: { flexShrink: 1 },
   // The link keeps its full target, and the card the height of its neighbours.
-  choose: { marginVertical: -space.sm },
+  choose: { marginVertical: -10 },
 });

@@ -38,7 +38,7 @@ export function ChannelTable({ groups, channels, chosen, onChange }: ChannelTabl
         onPress={() => onChange(group, checked ? others : [...others, channel])}
         style={[styles.column, styles.tick]}
       >
-        <CheckMark checked={checked} tone="primary" />
+        <CheckMark checked={checked} square />
       </Touchable>
     );
   };

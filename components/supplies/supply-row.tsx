@@ -34,7 +34,14 @@ export function SupplyRow({ supply, onEnterStock, onEdit }: SupplyRowProps): Rea
       title={name}
       subtitle={dotted(level, outlook())}
       onPress={onEnterStock}
-      action={<IconButton icon="create-outline" label={t('supplies.edit', { name })} onPress={onEdit} />}
+      action={
+        <IconButton
+          icon="create-outline"
+          tone="muted"
+          label={t('supplies.edit', { name })}
+          onPress={onEdit}
+        />
+      }
     />
   );
 }
