@@ -1,6 +1,6 @@
-import type { Shot } from './support/shot';
+import { ofProperty, type Shot, tap } from './support/shot';
 
-const path = ({ harbourLoft }) => `/properties/${harbourLoft.id}/access`;
+const path = ofProperty('harbourLoft', 'access');
 
 export const shots: Shot[] = [
   { name: 'code', who: 'owner', path },
@@ -8,6 +8,6 @@ export const shots: Shot[] = [
     name: 'change',
     who: 'owner',
     path,
-    steps: ({ page, t }) => page.getByRole('button', { name: t('entryCodes.change') }).click(),
+    steps: tap('entryCodes.change'),
   },
 ];

@@ -1,5 +1,5 @@
 import { newPhone } from '../support/backend';
-import type { Shot } from './support/shot';
+import { press, type Shot } from './support/shot';
 
 export const shots: Shot[] = [
   { name: 'sign-in', who: null, path: '/' },
@@ -25,7 +25,7 @@ export const shots: Shot[] = [
     name: 'language',
     who: 'manager',
     path: '/settings',
-    steps: ({ page, t }) => page.getByRole('button', { name: t('settings.language') }).click(),
+    steps: (scene) => press(scene, scene.t('settings.language')),
   },
   { name: 'not-found', who: 'owner', path: '/no-such-page' },
 ];

@@ -1,30 +1,23 @@
-import type { Shot } from './support/shot';
+import { ofProperty, press, type Shot, tap } from './support/shot';
 
-type Scene = Parameters<NonNullable<Shot['steps']>>[0];
-
-const tap = ({ page }: Scene, name: string) => page.getByRole('button', { name }).first().click();
-
-const at = (place: string): Pick<Shot, 'who' | 'path'> => ({
-  who: 'owner',
-  path: ({ harbourLoft }) => `/properties/${harbourLoft.id}/${place}`,
-});
+const at = (screen: string) => ({ who: 'owner', path: ofProperty('harbourLoft', screen) }) as const;
 
 export const shots: Shot[] = [
   { name: 'tab', ...at('calendars') },
   {
     name: 'stay',
     ...at('calendars'),
-    steps: (scene) => tap(scene, scene.t('calendars.entry.kinds.stay', { name: 'Airbnb' })),
+    steps: (scene) => press(scene, scene.t('calendars.entry.kinds.stay', { name: 'Airbnb' })),
   },
   {
     name: 'day',
     ...at('calendars'),
-    steps: (scene) => tap(scene, scene.t('calendars.entry.kinds.stay', { name: 'Vrbo' })),
+    steps: (scene) => press(scene, scene.t('calendars.entry.kinds.stay', { name: 'Vrbo' })),
   },
   {
     name: 'replace-link',
     ...at('calendars'),
-    steps: (scene) => tap(scene, scene.t('calendars.source.replace')),
+    steps: tap('calendars.source.replace'),
   },
   { name: 'add', ...at('add-calendar') },
   {

@@ -1,32 +1,27 @@
-import type { Page } from '@playwright/test';
+import { ofProperty, press, type Shot, tap } from './support/shot';
 
-import type { Shot } from './support/shot';
-
-const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-
-const at = (place: string): Pick<Shot, 'who' | 'path'> => ({
-  who: 'owner',
-  path: ({ gardenStudio }) => `/properties/${gardenStudio.id}/${place}`,
-});
+const at = (screen: string) => ({ who: 'owner', path: ofProperty('gardenStudio', screen) }) as const;
 
 export const shots: Shot[] = [
   { name: 'tab', ...at('checklist') },
-  { name: 'task', ...at('checklist'), steps: ({ page, t }) => tap(page, t('library.tasks.air')) },
+  { name: 'task', ...at('checklist'), steps: tap('library.tasks.air') },
   {
     name: 'room-menu',
     ...at('checklist'),
-    steps: ({ page, t }) => tap(page, t('checklists.actionsFor', { name: t('library.rooms.kitchen') })),
+    steps: (scene) =>
+      press(scene, scene.t('checklists.actionsFor', { name: scene.t('library.rooms.kitchen') })),
   },
   { name: 'library', ...at('library') },
   { name: 'library-theme', ...at('library/floors') },
-  { name: 'copy', ...at('checklist'), steps: ({ page, t }) => tap(page, t('checklists.copy.title')) },
+  { name: 'copy', ...at('checklist'), steps: tap('checklists.copy.title') },
   {
     name: 'copied',
     ...at('checklist'),
-    async steps({ page, t, company }) {
-      await tap(page, t('checklists.copy.title'));
-      await page.getByRole('radio', { name: company.pineCottage.name }).click();
-      await tap(page, t('checklists.copy.action'));
+    leavesTraces: true,
+    async steps(scene) {
+      await tap('checklists.copy.title')(scene);
+      await scene.page.getByRole('radio', { name: scene.company.pineCottage.name }).click();
+      await tap('checklists.copy.action')(scene);
     },
   },
 ];

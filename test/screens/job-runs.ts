@@ -5,16 +5,8 @@ import { drawPhoto } from '@/dev/samples/photos';
 
 import { takePhoto } from '../browser/support/camera';
 import { accept, addCleaning } from '../support/cleanings';
-import type { Shot } from './support/shot';
+import { ofCleaning, press, type Scene, type Shot, tap } from './support/shot';
 
-type Scene = Parameters<Shot['steps']>[0];
-
-const jobAt =
-  (property: 'harbourLoft' | 'oldTownFlat' | 'gardenStudio', day: number, screen = 'jobs') =>
-  async (company: Company) =>
-    `/${screen}/${(await company.cleaningAt(company[property], day)).id}`;
-
-const tap = ({ page }: Scene, name: string) => page.getByRole('button', { name }).first().click();
 const goToStep = ({ page }: Scene, name: string) => page.getByRole('radio', { name }).first().click();
 
 /** Without signal nothing is saved, so the other pictures stay as they are. */
@@ -49,19 +41,19 @@ async function closedJob({ backend, now, owner, ines, pineCottage, day, travelTo
   return `/cleanings/${cleaningId}`;
 }
 
-const atWork = { who: 'marek', path: jobAt('oldTownFlat', 0) } as const;
+const atWork = { who: 'marek', path: ofCleaning('oldTownFlat', 0, 'jobs') } as const;
 
 export const shots: Shot[] = [
-  { name: 'before-its-day', who: 'ines', path: jobAt('harbourLoft', 5) },
-  { name: 'at-the-door', who: 'ines', path: jobAt('harbourLoft', 0) },
+  { name: 'before-its-day', who: 'ines', path: ofCleaning('harbourLoft', 5, 'jobs') },
+  { name: 'at-the-door', who: 'ines', path: ofCleaning('harbourLoft', 0, 'jobs') },
   {
     name: 'as-found',
     who: 'ines',
-    path: jobAt('harbourLoft', 0),
+    path: ofCleaning('harbourLoft', 0, 'jobs'),
     async steps(scene) {
       const { page, t } = scene;
       await loseSignal(scene);
-      await tap(scene, t('jobRuns.checkIn.action'));
+      await press(scene, t('jobRuns.checkIn.action'));
       await takePhoto(page.getByRole('button', { name: t('media.add.photo') }), await drawPhoto('untidy'));
     },
   },
@@ -79,26 +71,26 @@ export const shots: Shot[] = [
     ...atWork,
     steps: (scene) => photographFirstTask(scene, Buffer.from('not a photo')),
   },
-  { name: 'restock', ...atWork, steps: (scene) => tap(scene, scene.t('jobRuns.actions.restock')) },
-  { name: 'issue', ...atWork, steps: (scene) => tap(scene, scene.t('jobRuns.issues.report')) },
+  { name: 'restock', ...atWork, steps: tap('jobRuns.actions.restock') },
+  { name: 'issue', ...atWork, steps: tap('jobRuns.issues.report') },
   { name: 'finish', ...atWork, steps: (scene) => goToStep(scene, scene.t('jobRuns.actions.finish')) },
   {
     name: 'finish-blocked',
     ...atWork,
     async steps(scene) {
       await goToStep(scene, scene.t('jobRuns.actions.finish'));
-      await tap(scene, scene.t('jobRuns.finish.action'));
+      await press(scene, scene.t('jobRuns.finish.action'));
     },
   },
-  { name: 'summary', who: 'ines', path: jobAt('gardenStudio', -2) },
+  { name: 'summary', who: 'ines', path: ofCleaning('gardenStudio', -2, 'jobs') },
   {
     name: 'photo',
     who: 'ines',
-    path: jobAt('gardenStudio', -2),
-    steps: (scene) => tap(scene, scene.t('media.open.photo')),
+    path: ofCleaning('gardenStudio', -2, 'jobs'),
+    steps: (scene) => press(scene, scene.t('media.open.photo')),
   },
   { name: 'not-theirs', who: 'ines', path: atWork.path },
-  { name: 'progress', who: 'owner', path: jobAt('oldTownFlat', 0, 'cleanings') },
-  { name: 'open-issue', who: 'owner', path: jobAt('gardenStudio', -2, 'cleanings') },
-  { name: 'closed-with-addendum', who: 'owner', path: closedJob },
+  { name: 'progress', who: 'owner', path: ofCleaning('oldTownFlat', 0, 'cleanings') },
+  { name: 'open-issue', who: 'owner', path: ofCleaning('gardenStudio', -2, 'cleanings') },
+  { name: 'closed-with-addendum', who: 'owner', path: closedJob, leavesTraces: true },
 ];

@@ -6,7 +6,7 @@ import { sampleAccounts } from '@/dev/samples/vendor-accounts';
 
 import { newPhone } from '../support/backend';
 import { aHost } from '../support/host';
-import type { Shot } from './support/shot';
+import { press, type Shot, tap } from './support/shot';
 
 /** Another host, so that the sample company's pictures stay as they are. Two of her listings are imported. */
 async function connectHost({ backend, now }: Company) {
@@ -53,17 +53,14 @@ export const shots: Shot[] = [
   {
     name: 'import',
     ...account,
-    async steps({ page, t }) {
-      for (const name of [t('management.listings.selectAll'), t('management.import.action', { count: 3 })])
-        await page.getByRole('button', { name }).click();
+    async steps(scene) {
+      await press(scene, scene.t('management.listings.selectAll'));
+      await press(scene, scene.t('management.import.action', { count: 3 }));
     },
   },
   {
     name: 'replace-key',
     ...account,
-    async steps({ page, t }) {
-      for (const name of [t('common.moreActions'), t('management.keys.replace')])
-        await page.getByRole('button', { name }).click();
-    },
+    steps: tap('common.moreActions', 'management.keys.replace'),
   },
 ];

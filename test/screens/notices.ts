@@ -24,6 +24,7 @@ export const shots: Shot[] = [
     name: 'banner',
     who: 'owner',
     path: '/schedule',
+    leavesTraces: true,
     async steps({ company: { backend, owner } }) {
       for (const notice of (await inboxOf(owner)).slice(0, 1))
         backend.ctx.live.emit({ userIds: [owner.id] }, NOTICE_EVENT, notice);

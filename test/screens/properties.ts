@@ -1,9 +1,6 @@
-import type { Shot } from './support/shot';
+import { ofProperty, press, type Scene, type Shot, tap } from './support/shot';
 
-type Scene = Parameters<NonNullable<Shot['steps']>>[0];
-
-const next = ({ page, t }: Scene) =>
-  page.getByRole('button', { name: t('common.next'), exact: true }).click();
+const next = tap('common.next');
 
 async function typeTown(scene: Scene) {
   const { page, t } = scene;
@@ -21,11 +18,7 @@ async function answerUpTo(step: number, scene: Scene) {
   for (let at = 2; at < step; at += 1) await next(scene);
 }
 
-const openMenu = ({ page, t }: Scene) => page.getByRole('button', { name: t('properties.menu') }).click();
-const atLoft =
-  (place: string): Shot['path'] =>
-  ({ harbourLoft }) =>
-    `/properties/${harbourLoft.id}/${place}`;
+const atLoft = (screen: string) => ofProperty('harbourLoft', screen);
 
 export const shots: Shot[] = [
   { name: 'list', who: 'owner', path: '/properties' },
@@ -39,22 +32,22 @@ export const shots: Shot[] = [
   {
     name: 'team-tab-unstaffed',
     who: 'owner',
-    path: ({ pineCottage }) => `/properties/${pineCottage.id}/team`,
+    path: ofProperty('pineCottage', 'team'),
   },
-  { name: 'menu', who: 'owner', path: atLoft('team'), steps: openMenu },
+  { name: 'menu', who: 'owner', path: atLoft('team'), steps: tap('properties.menu') },
   { name: 'edit', who: 'owner', path: atLoft('edit') },
   {
     name: 'time-zone',
     who: 'owner',
     path: atLoft('edit'),
-    steps: ({ page, t }) => page.getByRole('button', { name: t('properties.fields.timeZone') }).click(),
+    steps: (scene) => press(scene, scene.t('properties.fields.timeZone')),
   },
   { name: 'address', who: 'owner', path: atLoft('address') },
   {
     name: 'coordinates',
     who: 'owner',
     path: atLoft('address'),
-    steps: ({ page, t }) => page.getByRole('button', { name: t('properties.position.paste') }).click(),
+    steps: tap('properties.position.paste'),
   },
   { name: 'archive', who: 'owner', path: ({ organisationId }) => `/organisations/${organisationId}/archive` },
   { name: 'own-clients', who: 'ines', path: '/clients' },

@@ -1,16 +1,9 @@
 import * as calls from '@/contract/calls';
 
-import type { Shot } from './support/shot';
+import { ofProperty, type Shot, tap } from './support/shot';
 
-const recruit = ({ pineCottage }) => `/properties/${pineCottage.id}/recruit`;
-const search = ({ harbourLoft }) => `/properties/${harbourLoft.id}/recruit`;
-
-const press =
-  (key, times = 1) =>
-  async ({ page, t }) => {
-    for (let pressed = 0; pressed < times; pressed += 1)
-      await page.getByRole('button', { name: t(key), exact: true }).click();
-  };
+const recruit = ofProperty('pineCottage', 'recruit');
+const search = ofProperty('harbourLoft', 'recruit');
 
 const threadOf = (who, ofRequest) => async (company) => {
   const { threads } = await company[who].call(calls.listThreads, { query: {} });
@@ -19,9 +12,9 @@ const threadOf = (who, ofRequest) => async (company) => {
 
 export const shots: Shot[] = [
   { name: 'search', who: 'owner', path: search },
-  { name: 'request', who: 'owner', path: search, steps: press('recruiting.request.send') },
+  { name: 'request', who: 'owner', path: search, steps: tap('recruiting.request.send') },
   { name: 'replies', who: 'owner', path: recruit },
-  { name: 'hire', who: 'owner', path: recruit, steps: press('recruiting.reply.hire') },
+  { name: 'hire', who: 'owner', path: recruit, steps: tap('recruiting.reply.hire') },
   { name: 'find-jobs', who: 'ines', path: '/find-jobs' },
   { name: 'no-profile', who: 'marek', path: '/find-jobs' },
   { name: 'profile-name', who: 'marek', path: '/profile' },
@@ -29,11 +22,11 @@ export const shots: Shot[] = [
     name: `profile-${question}`,
     who: 'ines',
     path: '/profile',
-    steps: press('common.next', index + 1),
+    steps: tap(...Array(index + 1).fill('common.next')),
   })),
   { name: 'chats', who: 'owner', path: '/chat' },
-  { name: 'new-chat', who: 'owner', path: '/chat', steps: press('chat.start') },
+  { name: 'new-chat', who: 'owner', path: '/chat', steps: tap('chat.start') },
   { name: 'no-chats', who: 'marek', path: '/chat' },
-  { name: 'reply-thread', who: 'owner', path: threadOf('owner', true) },
-  { name: 'team-thread', who: 'ines', path: threadOf('ines', false) },
+  { name: 'reply-thread', who: 'owner', path: threadOf('owner', true), leavesTraces: true },
+  { name: 'team-thread', who: 'ines', path: threadOf('ines', false), leavesTraces: true },
 ];

@@ -10,10 +10,7 @@ import { setChecklist } from '../support/checklist';
 import { accept, addCleaning } from '../support/cleanings';
 import { HARBOUR_LOFT } from '../support/host';
 import { finish } from '../support/job-runs';
-import type { Shot } from './support/shot';
-
-const finished = (screen: string) => async (company: Company) =>
-  `/${screen}/${(await company.cleaningAt(company.gardenStudio, -2)).id}`;
+import { ofCleaning, ofProperty, press, type Shot } from './support/shot';
 
 /** Done without signal, at a place known only by its town. It is archived, to stay out of the other pictures. */
 async function doneOffline({ backend, now, owner, ines, harbourLoft, day, travelTo }: Company) {
@@ -39,15 +36,15 @@ async function doneOffline({ backend, now, owner, ines, harbourLoft, day, travel
 }
 
 export const shots: Shot[] = [
-  { name: 'tab', who: 'owner', path: ({ gardenStudio }) => `/properties/${gardenStudio.id}/reports` },
-  { name: 'tab-empty', who: 'owner', path: ({ pineCottage }) => `/properties/${pineCottage.id}/reports` },
-  { name: 'report', who: 'owner', path: finished('reports') },
+  { name: 'tab', who: 'owner', path: ofProperty('gardenStudio', 'reports') },
+  { name: 'tab-empty', who: 'owner', path: ofProperty('pineCottage', 'reports') },
+  { name: 'report', who: 'owner', path: ofCleaning('gardenStudio', -2, 'reports') },
   {
     name: 'photo',
     who: 'owner',
-    path: finished('reports'),
-    steps: ({ page, t }) => page.getByRole('button', { name: t('jobRuns.asFound.step') }).click(),
+    path: ofCleaning('gardenStudio', -2, 'reports'),
+    steps: (scene) => press(scene, scene.t('jobRuns.asFound.step')),
   },
-  { name: 'in-cleaning', who: 'owner', path: finished('cleanings') },
-  { name: 'done-offline', who: 'owner', path: doneOffline },
+  { name: 'in-cleaning', who: 'owner', path: ofCleaning('gardenStudio', -2, 'cleanings') },
+  { name: 'done-offline', who: 'owner', path: doneOffline, leavesTraces: true },
 ];

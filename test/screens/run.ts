@@ -1,8 +1,10 @@
-// Saves a PNG of every screen, from the samples, and reports console messages and axe's serious findings.
+// Saves a PNG of every screen, from the samples, and reports console messages, broken words and
+// axe's serious findings.
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { basename } from 'node:path';
 
-import { chromium } from '@playwright/test';
+import { type Browser, chromium } from '@playwright/test';
 
 import { startFeedServer } from '@/dev/feed-server';
 import type { Company } from '@/dev/samples/company';
@@ -17,6 +19,7 @@ import { takeShot } from './support/take-shot';
 
 /** A Wednesday morning, with the day's work under way. */
 const NOW = '2027-03-10T10:40:00.000Z';
+const AT_ONCE = Math.min(availableParallelism(), 4);
 
 const options = readOptions();
 
@@ -36,6 +39,14 @@ async function replacePeopleWithNewcomers(company: Company) {
   }
 }
 
+async function takeAll(browser: Browser, company: Company, queue: Iterable<Shot>) {
+  for (const shot of queue) {
+    const complaints = await takeShot(browser, company, shot, options);
+    console.log([`${shot.name}.png`, ...complaints].join('\n    '));
+    if (complaints.length > 0) process.exitCode = 1;
+  }
+}
+
 const files = readdirSync(import.meta.dirname).filter((name) => name.endsWith('.ts') && name !== 'run.ts');
 const shots = (await Promise.all(files.map(shotsIn)))
   .flat()
@@ -49,11 +60,13 @@ try {
   const company = await loadSamples(backend, feeds);
   if (options.state === 'empty') await replacePeopleWithNewcomers(company);
   await backend.work();
-  for (const shot of shots) {
-    const complaints = await takeShot(browser, company, shot, options);
-    console.log([`${shot.name}.png`, ...complaints].join('\n    '));
-    if (complaints.length > 0) process.exitCode = 1;
-  }
+  const queue = shots.filter((shot) => !shot.leavesTraces).values();
+  await Promise.all(Array.from({ length: AT_ONCE }, () => takeAll(browser, company, queue)));
+  await takeAll(
+    browser,
+    company,
+    shots.filter((shot) => shot.leavesTraces),
+  );
 } finally {
   await browser.close();
   await Promise.all([backend.close(), feeds.close()]);

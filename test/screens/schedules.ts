@@ -4,7 +4,7 @@ import type { Company } from '@/dev/samples/company';
 import { newPhone } from '../support/backend';
 import { aHost } from '../support/host';
 import { addSeries, weekly } from '../support/schedules';
-import type { Shot } from './support/shot';
+import { type Shot, tap } from './support/shot';
 
 const aNewHost = ({ backend }: Company) =>
   aHost({
@@ -32,20 +32,20 @@ export const shots: Shot[] = [
     name: 'go-to-date',
     who: 'owner',
     path: '/schedule',
-    steps: ({ page, t }) => page.getByRole('button', { name: t('schedules.goToDate') }).click(),
+    steps: tap('schedules.goToDate'),
   },
   {
     name: 'filter',
     who: 'owner',
     path: '/schedule',
-    steps: ({ page, t }) => page.getByRole('button', { name: t('schedules.filters.status') }).click(),
+    steps: tap('schedules.filters.open', 'schedules.filters.status'),
   },
   {
     name: 'search',
     who: 'owner',
     path: '/schedule',
     async steps({ page, t }) {
-      await page.getByRole('button', { name: t('common.search') }).click();
+      await page.getByRole('button', { name: t('schedules.filters.open') }).click();
       await page.getByLabel(t('schedules.filters.search')).fill('garden');
       await page.getByRole('button', { name: t('schedules.empty.showNext') }).waitFor();
     },

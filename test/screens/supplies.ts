@@ -1,10 +1,10 @@
-import type { Shot } from './support/shot';
+import { ofProperty, type Shot } from './support/shot';
 
-const path = ({ harbourLoft }) => `/properties/${harbourLoft.id}/supplies`;
+const path = ofProperty('harbourLoft', 'supplies');
 
 export const shots: Shot[] = [
   { name: 'list', who: 'owner', path },
-  { name: 'untracked', who: 'owner', path: ({ pineCottage }) => `/properties/${pineCottage.id}/supplies` },
+  { name: 'untracked', who: 'owner', path: ofProperty('pineCottage', 'supplies') },
   {
     name: 'stock',
     who: 'owner',

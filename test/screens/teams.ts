@@ -2,7 +2,7 @@ import type { Company } from '@/dev/samples/company';
 
 import { newPhone } from '../support/backend';
 import { aHost } from '../support/host';
-import type { Shot } from './support/shot';
+import { press, type Shot } from './support/shot';
 
 /** Somebody with a firm of their own, who manages one host's flat and is invited by another. */
 async function aBusyFirm({ backend }: Company) {
@@ -28,7 +28,7 @@ export const shots: Shot[] = [
     name: 'managed-properties',
     who: 'owner',
     path: ({ manager }) => `/team/${manager.membershipId}`,
-    steps: ({ page, t }) => page.getByRole('button', { name: t('teams.managed.title') }).click(),
+    steps: (scene) => press(scene, scene.t('teams.managed.title')),
   },
   { name: 'invite', who: 'owner', path: ({ pineCottage }) => `/invite?propertyId=${pineCottage.id}` },
   {

@@ -10,6 +10,7 @@ const USAGE = `npm run screens -- DIR [options]
   --language en|fr|es|de|it|pt
   --dark
   --tall                   a window tall enough to show a long screen whole
+  --sharp                  at twice the resolution
   --state empty|failing    new accounts, or a backend that answers with errors
   --no-axe                 skip the accessibility check`;
 
@@ -23,6 +24,7 @@ const optionsShape = z.object({
   state: z.enum(['full', 'empty', 'failing']).default('full'),
   dark: flag,
   tall: flag,
+  sharp: flag,
   'no-axe': flag,
 });
 
@@ -40,6 +42,7 @@ export function readOptions() {
         state: text,
         dark: boolean,
         tall: boolean,
+        sharp: boolean,
         'no-axe': boolean,
       },
     });

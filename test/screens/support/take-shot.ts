@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { type Browser, expect, type Page, type Request } from '@playwright/test';
 
 import { Refusal } from '@/backend/src/platform/refusal';
@@ -9,6 +8,7 @@ import type { Company } from '@/dev/samples/company';
 import { translatorFor } from '@/locales/translator';
 
 import { newPhonePage, watchConsole } from '../../browser/support/phone';
+import { axeFindings, brokenWords } from './findings';
 import type { Options } from './options';
 import type { Shot } from './shot';
 
@@ -44,16 +44,6 @@ function watchLoading(page: Page) {
   };
 }
 
-async function axeFindings(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, nodes }) =>
-        `axe ${id} (${nodes.length}): ${nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`,
-    );
-}
-
 async function personOf({ who }: Shot, company: Company, { language }: Options) {
   if (who === null) return null;
   const person = typeof who === 'string' ? company[who] : await who(company);
@@ -66,6 +56,7 @@ export async function takeShot(browser: Browser, company: Company, shot: Shot, o
   const window = WINDOWS[options.width];
   const page = await newPhonePage(browser, company.backend, await personOf(shot, company, options), {
     viewport: options.tall ? { ...window, height: TALL } : window,
+    deviceScaleFactor: options.sharp ? 2 : 1,
     isMobile: options.width !== 'desktop',
     locale: `${options.language}-PT`,
     colorScheme: options.dark ? 'dark' : 'light',
@@ -86,6 +77,7 @@ export async function takeShot(browser: Browser, company: Company, shot: Shot, o
     complaints.push(String(error));
   }
   await page.screenshot({ path: join(options.folder, `${shot.name}.png`) });
+  complaints.push(...(await brokenWords(page)));
   if (!options['no-axe']) complaints.push(...(await axeFindings(page)));
   await page.context().close();
   return complaints.filter(
