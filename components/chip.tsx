@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
-
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -16,7 +15,6 @@ interface ChipProps extends Pick<ViewProps, 'aria-label' | 'onLayout'> {
   icon?: IconName;
   iconTone?: Ink;
   trailingIcon?: IconName;
-  disabled?: boolean;
 }
 
 export function Chip({

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { CheckMark } from './check-mark';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -16,7 +15,6 @@ interface ChoiceCardProps {
   /** Leave out for a card that leads on at once. */
   selected?: boolean;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 export function ChoiceCard({ title, description, icon, selected, ...rest }: ChoiceCardProps): ReactElement {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -9,19 +8,16 @@ import { space, type Tone, useTheme } from './theme';
 interface StripProps {
   label: string;
   icon: IconName;
-  /** `slate` is the dark band that says there is no signal. */
-  tone: Tone | 'slate';
+  tone: Tone;
 }
 
 /** A band across the screen, under its header. */
 export function Strip({ label, icon, tone }: StripProps): ReactElement {
-  const { color, tones } = useTheme();
-  const ink = tone === 'slate' ? 'onSolid' : tone;
-  const backgroundColor = tone === 'slate' ? color.slate : tones[tone].tint;
+  const backgroundColor = useTheme().tones[tone].tint;
   return (
     <Row role="status" justify="center" style={[styles.strip, { backgroundColor }]}>
-      <Icon name={icon} size={18} tone={ink} />
-      <Text variant="small" weight="semibold" tone={ink}>
+      <Icon name={icon} size={18} tone={tone} />
+      <Text variant="small" weight="semibold" tone={tone}>
         {label}
       </Text>
     </Row>

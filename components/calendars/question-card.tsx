@@ -1,25 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAnswerCalendarQuestion } from '@/api/calendars';
 import type { CalendarQuestion } from '@/contract/calendars/shapes';
 import { useFormat } from '@/utils/use-format';
-
 import { Button } from '../button';
 import { Card } from '../card';
 import { confirm } from '../confirm';
 import { IconTile } from '../icon-tile';
-import { Columns, Row, Stack } from '../layout';
+import { Columns, Row } from '../layout';
 import { Text } from '../text';
 import { toast } from '../toast';
 
-interface QuestionCardProps {
-  question: CalendarQuestion;
-  showProperty?: boolean;
-}
-
 /** Something that a calendar cannot tell, settled with one tap. */
-export function QuestionCard({ question, showProperty }: QuestionCardProps): ReactElement {
+export function QuestionCard({ question }: { question: CalendarQuestion }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const answering = useAnswerCalendarQuestion({ onSuccess: () => toast(t('calendars.questions.settled')) });
@@ -53,14 +46,9 @@ export function QuestionCard({ question, showProperty }: QuestionCardProps): Rea
     <Card footer={<Columns>{buttons}</Columns>}>
       <Row>
         <IconTile icon="help" tone="amber" />
-        <Stack gap="none" grow>
-          <Text variant="strong">{words('title')}</Text>
-          {showProperty && (
-            <Text variant="caption" tone="muted">
-              {question.propertyName}
-            </Text>
-          )}
-        </Stack>
+        <Text variant="strong" grow>
+          {words('title')}
+        </Text>
       </Row>
       <Text variant="small" tone="secondary">
         {words('message')}

@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-
 import { readNumber } from '@/utils/read-number';
 import { useFormat } from '@/utils/use-format';
-
 import { Text } from '../text';
 import { space } from '../theme';
 import { Field, type FieldProps } from './field';
@@ -12,8 +10,6 @@ import { Input, type InputProps } from './input';
 
 interface NumberOptions extends Pick<InputProps, 'placeholder' | 'autoFocus' | 'onSubmitEditing'> {
   unit?: string;
-  /** A keypad without the decimal mark. */
-  whole?: boolean;
 }
 
 /** Text that is no number stays text, so that the form's shape refuses it and the error can say why. */
@@ -30,7 +26,6 @@ export function NumberField<Values extends FieldValues, Output>({
   label,
   hint,
   unit,
-  whole,
   ...input
 }: FieldProps<Values, Output> & NumberOptions): ReactElement {
   const format = useFormat();
@@ -49,7 +44,7 @@ export function NumberField<Values extends FieldValues, Output>({
       <Input
         ref={ref}
         aria-label={label}
-        inputMode={whole ? 'numeric' : 'decimal'}
+        inputMode="decimal"
         value={valueOf(typed) === value ? typed : setByForm}
         onChangeText={type}
         onBlur={onBlur}

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { clockTime, day, id, instant } from '../shapes';
 
 export const FEED_LIMITS = { megabytes: 5, events: 20_000, seconds: 20, redirects: 5 } as const;
@@ -60,8 +59,6 @@ export type QuestionKind = (typeof QUESTION_KINDS)[number];
 export const calendarQuestionShape = z.object({
   id,
   kind: z.enum(QUESTION_KINDS),
-  propertyId: id,
-  propertyName: z.string(),
   calendarName: z.string(),
   day,
 });

@@ -5,7 +5,7 @@ import { recurrenceShape } from '../series/recurrence';
 import { clockTime, day, id, instant, text } from '../shapes';
 import { colleagueShape } from '../teams/shapes';
 import { historyDetails, historyKind } from './history';
-import { cancelReason, checkInPlace, cleaningOrigin, cleaningStatus, extraTaskShape } from './state';
+import { cancelReason, cleaningOrigin, cleaningStatus, extraTaskShape } from './state';
 
 /** How many cleanings one bulk action takes. */
 export const MAX_AT_ONCE = 500;
@@ -155,7 +155,6 @@ export const cleaningDetailShape = particularsShape.extend({
   reservationCode: z.string().nullable(),
   cleanerPhone: z.string().nullable(),
   cleanerCompletedCount: z.int(),
-  checkInPlace: checkInPlace.nullable(),
   conditionScore: z.int().nullable(),
   /** The reader's own membership, with which they can take the job themselves. */
   readerId: id,

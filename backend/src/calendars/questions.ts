@@ -1,8 +1,6 @@
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
-
 import type { CalendarQuestion, QuestionKind } from '@/contract/calendars/shapes';
 import type { NoticeKind } from '@/contract/notices/kinds';
-
 import { calendarQuestions, calendarSources } from '../database/schema/calendars';
 import { properties, type PropertyRow } from '../database/schema/properties';
 import { storeNotices } from '../notices/store';
@@ -26,7 +24,7 @@ export function findQuestions(
 ): Promise<CalendarQuestion[]> {
   const { id, kind, day, propertyId, sourceId } = calendarQuestions;
   return ctx.db
-    .select({ id, kind, day, propertyId, propertyName: properties.name, calendarName: calendarSources.name })
+    .select({ id, kind, day, calendarName: calendarSources.name })
     .from(calendarQuestions)
     .innerJoin(properties, eq(properties.id, propertyId))
     .innerJoin(calendarSources, eq(calendarSources.id, sourceId))

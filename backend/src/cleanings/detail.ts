@@ -1,8 +1,6 @@
 import { eq } from 'drizzle-orm';
-
 import type { CleaningDetail, CleaningParticulars } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
-
 import type { PropertyRow } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';
 import type { Context } from '../platform/context';
@@ -26,7 +24,7 @@ export async function describeCleaning(
   reader: Member,
   cleaning: Cleaning,
 ): Promise<CleaningDetail> {
-  const { cleanerId, stayStartDay, checkoutDay, reservationCode, checkInPlace, conditionScore } = cleaning;
+  const { cleanerId, stayStartDay, checkoutDay, reservationCode, conditionScore } = cleaning;
   const [particulars, history, [cleaner]] = await Promise.all([
     loadProperty(ctx, cleaning.propertyId).then((property) => loadParticulars(ctx, cleaning, property)),
     listHistory(ctx, cleaning.id),
@@ -37,7 +35,6 @@ export async function describeCleaning(
     stayStartDay,
     checkoutDay,
     reservationCode,
-    checkInPlace,
     conditionScore,
     history,
     cleanerPhone: cleaner?.phone ?? null,
