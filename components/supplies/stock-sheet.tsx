@@ -28,7 +28,7 @@ export function StockSheet({ supply, onClose }: { supply: Supply; onClose: () =>
     <FormSheet
       title={supplyName(t, supply)}
       subtitle={amount && t('supplies.stock.now', { amount })}
-      dirty={formState.dirtyFields.amount}
+      dirty={Boolean(formState.dirtyFields.amount)}
       onClose={onClose}
       saving={enter}
       onSubmit={save}
