@@ -6,14 +6,18 @@ export const DAY = 24 * HOUR;
 
 export type Moment = Date | string | number;
 
-const MAX_REMEMBERED = 50_000;
-const midnightOffsets = new Map<string, number>();
+const MAX_ZONES = 200;
+const MAX_DAYS_A_ZONE = 4000;
+const midnightOffsets = new Map<string, Map<number, number>>();
 
 function offsetAtMidnight(timeZone: string, utcDay: number): number {
-  const key = `${utcDay} ${timeZone}`;
-  const offset = midnightOffsets.get(key) ?? tzOffset(timeZone, new Date(utcDay * DAY));
-  if (midnightOffsets.size >= MAX_REMEMBERED) midnightOffsets.clear();
-  midnightOffsets.set(key, offset);
+  const ofZone = midnightOffsets.get(timeZone) ?? new Map<number, number>();
+  const known = ofZone.get(utcDay);
+  if (known !== undefined) return known;
+  const offset = tzOffset(timeZone, new Date(utcDay * DAY));
+  if (ofZone.size >= MAX_DAYS_A_ZONE) ofZone.clear();
+  if (midnightOffsets.size >= MAX_ZONES) midnightOffsets.clear();
+  midnightOffsets.set(timeZone, ofZone.set(utcDay, offset));
   return offset;
 }
 

@@ -679,6 +679,7 @@ CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");
 CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attempt_at");--> statement-breakpoint
 CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outbox_invitation_id_index" ON "outbox" USING btree ("invitation_id");--> statement-breakpoint
+CREATE INDEX "street_addresses_by_number" ON "street_addresses" USING btree ("cell","street_key",length(number_key),"number_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "street_phrases_once" ON "street_phrases" USING btree ("cell","phrase" text_pattern_ops,"street_key");--> statement-breakpoint
 CREATE INDEX "backup_cleaners_membership_id_index" ON "backup_cleaners" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "manager_scopes_property_id_index" ON "manager_scopes" USING btree ("property_id");--> statement-breakpoint

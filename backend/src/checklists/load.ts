@@ -1,17 +1,39 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Checklist, Room, Task } from '@/contract/checklists/shapes';
 import { localDay } from '@/contract/time';
 
+import { among, prepared } from '../database/prepared';
 import { checklistRooms, checklistTasks, skippedLibraryTasks } from '../database/schema/checklists';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 
-function toRoom({ id, kind, number, name }: typeof checklistRooms.$inferSelect): Room {
-  return { id, kind, name: name ?? { key: kind ?? 'general', number }, tasks: [] };
+type StoredTask = Omit<typeof checklistTasks.$inferSelect, 'roomId' | 'position' | 'lastDoneAt'> & {
+  lastDoneAt: string | null;
+};
+
+// A week of jobs has a thousand tasks, which are far quicker to read as JSON than as rows.
+const tasksOfRoom = sql<StoredTask[]>`(
+  select coalesce(json_agg(task order by position), '[]') from (
+    select id, library_key as "libraryKey", title, frequency, photo_required as "photoRequired",
+      last_done_at as "lastDoneAt", position
+    from ${checklistTasks} where room_id = checklist_rooms.id) task)`;
+
+const selectRooms = prepared((db) =>
+  db
+    .select({ room: checklistRooms, tasks: tasksOfRoom, timeZone: properties.timeZone })
+    .from(checklistRooms)
+    .innerJoin(properties, eq(properties.id, checklistRooms.propertyId))
+    .where(among(checklistRooms.propertyId, 'propertyIds'))
+    .orderBy(checklistRooms.position, checklistRooms.id)
+    .prepare('checklist_rooms'),
+);
+
+function toRoom({ id, kind, number, name }: typeof checklistRooms.$inferSelect, tasks: Task[]): Room {
+  return { id, kind, name: name ?? { key: kind ?? 'general', number }, tasks };
 }
 
-function toTask(row: typeof checklistTasks.$inferSelect, timeZone: string): Task {
+function toTask(row: StoredTask, timeZone: string): Task {
   const { id, libraryKey, frequency, photoRequired } = row;
   return {
     id,
@@ -25,20 +47,12 @@ function toTask(row: typeof checklistTasks.$inferSelect, timeZone: string): Task
 
 /** Each property's rooms with their tasks, all in order. */
 export async function roomsByProperty(ctx: Context, propertyIds: string[]): Promise<Map<string, Room[]>> {
-  const rows = await ctx.db
-    .select({ room: checklistRooms, task: checklistTasks, timeZone: properties.timeZone })
-    .from(checklistRooms)
-    .innerJoin(properties, eq(properties.id, checklistRooms.propertyId))
-    .leftJoin(checklistTasks, eq(checklistTasks.roomId, checklistRooms.id))
-    .where(inArray(checklistRooms.propertyId, propertyIds))
-    .orderBy(checklistRooms.position, checklistRooms.id, checklistTasks.position);
-
   const byProperty = new Map<string, Room[]>();
-  for (const { room, task, timeZone } of rows) {
+  for (const { room, tasks, timeZone } of await selectRooms(ctx.db).execute({ propertyIds })) {
     const rooms = byProperty.get(room.propertyId) ?? [];
     byProperty.set(room.propertyId, rooms);
-    if (rooms.at(-1)?.id !== room.id) rooms.push(toRoom(room));
-    if (task) rooms.at(-1)?.tasks.push(toTask(task, timeZone));
+    const shown = tasks.map((task) => toTask(task, timeZone));
+    rooms.push(toRoom(room, shown));
   }
   return byProperty;
 }

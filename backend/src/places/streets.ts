@@ -63,7 +63,7 @@ export async function suggestStreets(
       lateral (
         select * from street_addresses
         where cell = near.cell and street_key = named.street_key and starts_with(number_key, reading.number)
-        order by length(number_key), number_key limit ${MAX_SUGGESTIONS * 4}
+        order by length(number_key), number_key fetch first (${MAX_SUGGESTIONS}) rows with ties
       ) as house
     order by
       house.number_key = reading.number desc, length(house.number_key), house.number_key,

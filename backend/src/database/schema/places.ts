@@ -1,4 +1,5 @@
-import { doublePrecision, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { doublePrecision, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
 /** Imported by the operator. A `cell` is a square of the map, and a key is text as it is searched. */
 export const streetAddresses = pgTable(
@@ -19,6 +20,12 @@ export const streetAddresses = pgTable(
       name: 'street_addresses_once',
       columns: [table.cell, table.streetKey, table.numberKey, table.town, table.postcode],
     }),
+    index('street_addresses_by_number').on(
+      table.cell,
+      table.streetKey,
+      sql`length(number_key)`,
+      table.numberKey,
+    ),
   ],
 );
 export type StreetAddressRow = typeof streetAddresses.$inferSelect;
