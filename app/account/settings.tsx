@@ -3,7 +3,6 @@ import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
-
 import { useUpdateAccount } from '@/api/accounts';
 import { backendUrl } from '@/api/client';
 import { useCleanerProfile } from '@/api/recruiting';
@@ -13,16 +12,16 @@ import { RowsCard } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { TabScreen } from '@/components/screen';
-import { LANGUAGE_NAMES, LanguageSheet } from '@/components/shell/language-sheet';
+import { LanguageSheet } from '@/components/shell/language-sheet';
 import { NameSheet } from '@/components/shell/name-sheet';
 import { useSignOut } from '@/components/shell/use-sign-out';
 import { Text } from '@/components/text';
 import { space } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
+import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { useOrganisation } from '@/store/organisation';
 import { updateUser, useUser } from '@/store/session';
 import { useFormat } from '@/utils/use-format';
-
 import type { TabProps } from '../navigation/routes';
 
 function OrganiserRows(): ReactElement {

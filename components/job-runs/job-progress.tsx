@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useCloseJob, useJobProgress } from '@/api/job-runs';
 import { allows } from '@/contract/cleanings/commands';
 import type { JobProgress as Progress } from '@/contract/job-runs/shapes';
 import { mediaSubject } from '@/locales/report-words';
-
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { confirm } from '../confirm';
@@ -14,8 +12,9 @@ import { Stack } from '../layout';
 import { Gallery } from '../media/gallery';
 import { Section } from '../section';
 import { AddendumSection } from './addendum-section';
+import { CheckInFact } from './check-in-fact';
 import { OrganiserIssues } from './organiser-issues';
-import { CheckInFact, TaskProgress } from './task-progress';
+import { TaskProgress } from './task-progress';
 
 function LiveSection({ job }: { job: Progress }): ReactElement {
   const { t } = useTranslation();

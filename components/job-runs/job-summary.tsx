@@ -15,6 +15,7 @@ import { PICTURES } from '../illustrations/pictures';
 import { Divider, Stack } from '../layout';
 import { Page } from '../page';
 import { Text } from '../text';
+import { CheckInFact } from './check-in-fact';
 import { EntryCode } from './entry-code';
 import { counts, useEvidence } from './evidence';
 import { JobExtras } from './job-extras';
@@ -22,7 +23,6 @@ import { JobFigures } from './job-figures';
 import { RefusedWork } from './refused-work';
 import { RestockLines } from './restock-lines';
 import { SendingLine } from './sending-state';
-import { CheckInFact } from './task-progress';
 
 function Outcome({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();

@@ -1,15 +1,14 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { roomsOf } from '@/contract/job-runs/rules';
 import type { Job } from '@/contract/job-runs/shapes';
-
 import { Button } from '../button';
 import { Card, RowsCard } from '../card';
 import { Page } from '../page';
 import { space } from '../theme';
 import { AsFoundStep } from './as-found-step';
+import { CheckInFact } from './check-in-fact';
 import { EntryCode } from './entry-code';
 import { type Evidence, useEvidence } from './evidence';
 import { FinishButton } from './finish-button';
@@ -21,7 +20,7 @@ import { RestockSheet } from './restock-sheet';
 import { SendingLine } from './sending-state';
 import { StepChips } from './step-chips';
 import { AS_FOUND, FINISH, stepToResume } from './steps';
-import { CheckInFact, TaskProgress } from './task-progress';
+import { TaskProgress } from './task-progress';
 import { TaskRow } from './task-row';
 import { useStepScroll } from './use-step-scroll';
 import { useSteps } from './use-steps';

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useJobQueue } from '@/store/job-queue/queue';
-
 import { Fact } from '../fact';
 import { Row } from '../layout';
 import { Strip } from '../strip';
-import { useWaitingSentence } from './unsent-line';
+import { useWaitingSentence } from './use-waiting-sentence';
 
 /** Warns that the phone could not store unsent work. */
 export function UnsavedStrip(): ReactElement | null {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useImportListings } from '@/api/management';
 import { useMembers } from '@/api/teams';
 import {
@@ -10,14 +9,13 @@ import {
   type ListingImport,
   VENDOR_NAMES,
 } from '@/contract/management/shapes';
-
 import { PickerField } from '../fields/picker-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';
 import { cleanersFirst } from '../teams/by-role';
-import { useMemberLabel } from '../teams/member-row';
+import { useMemberLabel } from '../teams/use-member-label';
 
 const cleanerChoice = listingImport.pick({ defaultCleanerId: true });
 

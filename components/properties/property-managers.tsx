@@ -8,7 +8,8 @@ import { Avatar } from '../avatar';
 import { RowsCard } from '../card';
 import { CheckRow } from '../check-row';
 import { Section } from '../section';
-import { MemberRow, useMemberLabel } from '../teams/member-row';
+import { MemberRow } from '../teams/member-row';
+import { useMemberLabel } from '../teams/use-member-label';
 import { Text } from '../text';
 
 interface PropertyManagersProps {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { backendUrl } from '@/api/client';
 import type { NearbyCleaner } from '@/contract/recruiting/shapes';
 import { dotted } from '@/locales/common-words';
+import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { Avatar } from '../avatar';
 import { Card } from '../card';
 import { Fact } from '../fact';
 import { Icon } from '../icon';
 import { Row, Stack } from '../layout';
-import { LANGUAGE_NAMES } from '../shell/language-sheet';
 import { Text } from '../text';
 import { useKilometres } from './distances';
 

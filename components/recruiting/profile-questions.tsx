@@ -2,14 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-
 import { backendUrl } from '@/api/client';
 import { personName } from '@/contract/accounts/shapes';
 import { experience, profileInput } from '@/contract/recruiting/shapes';
 import { language } from '@/contract/shapes';
 import { locate } from '@/device/location';
 import { choosePortrait } from '@/device/portrait';
-
+import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { Avatar } from '../avatar';
 import { Button } from '../button';
 import { RowsCard } from '../card';
@@ -17,7 +16,6 @@ import { CheckRow } from '../check-row';
 import { ChoiceCard } from '../choice-card';
 import { Stack } from '../layout';
 import { TownField } from '../properties/town-field';
-import { LANGUAGE_NAMES } from '../shell/language-sheet';
 import { toast } from '../toast';
 import { RADII, useKilometres } from './distances';
 import { ListedSwitch } from './listed-switch';

@@ -12,17 +12,10 @@ import { PICTURES } from '../illustrations/pictures';
 import { Row, Stack } from '../layout';
 import { ProgressBar } from '../progress-bar';
 import { Text } from '../text';
+import { type Step, STEPS, stepsLeft } from './set-up-steps';
 import { type FirstProperty, useSetUpActions } from './use-set-up-actions';
 
-export const STEPS = ['property', 'cleanings', 'cleaner'] as const;
-type Step = (typeof STEPS)[number];
-
 const ICONS = { property: 'home-outline', cleanings: 'calendar-outline', cleaner: 'person-outline' } as const;
-
-export function stepsLeft({ property, hasCleanings, hasCleaner }: SetUp): Step[] {
-  const done = { property: property !== null, cleanings: hasCleanings, cleaner: hasCleaner };
-  return STEPS.filter((step) => !done[step]);
-}
 
 interface SetUpCardProps {
   setUp: SetUp;

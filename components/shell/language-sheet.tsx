@@ -1,22 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { type Language, language as languages } from '@/contract/shapes';
+import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { useLanguage } from '@/utils/use-format';
-
 import { CheckRow } from '../check-row';
 import { Sheet } from '../sheet';
-
-/** Each in its own words, so that its readers can find it from any other. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  en: 'English',
-  fr: 'Français',
-  es: 'Español',
-  de: 'Deutsch',
-  it: 'Italiano',
-  pt: 'Português',
-};
 
 interface LanguageSheetProps {
   visible: boolean;

@@ -3,10 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-
+import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { showLanguage } from '@/store/language';
 import { useLanguage } from '@/utils/use-format';
-
 import { Icon } from '../icon';
 import { IconTile } from '../icon-tile';
 import { Row, Stack } from '../layout';
@@ -15,7 +14,7 @@ import { Text } from '../text';
 import { radius, size, space, themed } from '../theme';
 import { toast } from '../toast';
 import { Touchable } from '../touchable';
-import { LANGUAGE_NAMES, LanguageSheet } from './language-sheet';
+import { LanguageSheet } from './language-sheet';
 
 const STEPS = [
   { name: 'checkout', icon: 'calendar-outline', tone: 'amber', alignSelf: 'flex-start' },

@@ -1,25 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { TeamMember } from '@/contract/teams/shapes';
-import { useUser } from '@/store/session';
 import { useFormat } from '@/utils/use-format';
-
 import { Avatar } from '../avatar';
 import { ListRow } from '../list-row';
 import { Pill } from '../pill';
-
-/** What to call a member in a list: a bare number is spaced for reading, and the reader is marked. */
-export function useMemberLabel(): (member: TeamMember) => string {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const reader = useUser();
-  return ({ name, phone }) => {
-    if (phone === reader.phone) return t('teams.you', { name });
-    return name === phone ? format.phone(phone) : name;
-  };
-}
+import { useMemberLabel } from './use-member-label';
 
 interface MemberRowProps {
   member: TeamMember;

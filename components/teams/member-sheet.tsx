@@ -10,7 +10,7 @@ import { NoMatches } from '../no-matches';
 import { SearchField, WORTH_SEARCHING } from '../search-field';
 import { Sheet } from '../sheet';
 import { cleanersFirst } from './by-role';
-import { useMemberLabel } from './member-row';
+import { useMemberLabel } from './use-member-label';
 
 interface MemberSheetProps {
   title: string;

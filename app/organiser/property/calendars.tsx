@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useCalendars, useSyncProperty } from '@/api/calendars';
 import { Button } from '@/components/button';
 import { MonthCard } from '@/components/calendars/month-card';
@@ -8,10 +7,9 @@ import { QuestionCard } from '@/components/calendars/question-card';
 import { SourceCard } from '@/components/calendars/source-card';
 import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
-import { useNextStep } from '@/components/properties/next-step';
+import { useNextStep } from '@/components/properties/use-next-step';
 import { QueryState } from '@/components/query-state';
 import { PropertySeries } from '@/components/series/property-series';
-
 import type { PropertyTabProps } from '../../navigation/property-tabs';
 
 export function PropertyCalendarsScreen({ propertyId, navigation }: PropertyTabProps): ReactNode {

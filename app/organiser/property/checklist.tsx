@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useChecklist } from '@/api/checklists';
 import { useProperty } from '@/api/properties';
 import { useHasSeveralProperties } from '@/api/teams';
@@ -12,10 +11,9 @@ import { EmptyState } from '@/components/empty-state';
 import { Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Page } from '@/components/page';
-import { useNextStep } from '@/components/properties/next-step';
+import { useNextStep } from '@/components/properties/use-next-step';
 import { QueryState } from '@/components/query-state';
 import { Text } from '@/components/text';
-
 import type { PropertyTabProps } from '../../navigation/property-tabs';
 
 export function PropertyChecklistScreen({ propertyId, navigation }: PropertyTabProps): ReactElement {

@@ -5,7 +5,7 @@ import { useSetUp } from '@/api/schedules';
 import type { Property } from '@/contract/properties/shapes';
 import { dotted } from '@/locales/common-words';
 import { Button } from '../button';
-import { STEPS, stepsLeft } from '../schedules/set-up-card';
+import { STEPS, stepsLeft } from '../schedules/set-up-steps';
 import { useSetUpActions } from '../schedules/use-set-up-actions';
 import { Text } from '../text';
 
