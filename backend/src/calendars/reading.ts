@@ -4,6 +4,7 @@ import type { SyncError } from '@/contract/calendars/shapes';
 
 /** Days and times are the property's. A time is given only where the source states it. */
 export interface Entry {
+  /** That of one occurrence of a repeating event ends in `#` and the day for which it was planned. */
   uid: string;
   /** A `range` is Booking.com's, and may be a stay, a closure or the echo of another platform's stay. */
   kind: 'stay' | 'range' | 'block' | 'tentative' | 'cancelled';
@@ -15,6 +16,11 @@ export interface Entry {
   pet?: boolean;
   baby?: boolean;
   reservationCode?: string | null;
+}
+
+/** What the occurrences of one event have in common. */
+export function eventUid(uid: string): string {
+  return uid.replace(/#.*/, '');
 }
 
 /** All that a source holds. A stored stay that is not here has left it. */

@@ -1,4 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+
+import { bookings } from '@/backend/src/database/schema/calendars';
 
 import { booked, closed, march } from '../../support/calendars';
 import { rentalsForFile } from './support';
@@ -41,6 +44,33 @@ describe('stay or closure', () => {
     await rental.answer(true);
     await rental.sync({ booking: [closed(10, 18)] });
     expect(await rental.days()).toEqual([18]);
+  });
+
+  test('what is left when most of a closure is opened may be a stay, so the organiser is asked', async () => {
+    const rental = await rentalWith({ booking: [closed(10, 100)] });
+    await rental.sync({ booking: [closed(10, 14)] });
+    expect([await rental.days(), await rental.questions()]).toEqual([[], ['hiddenCheckout 14']]);
+    await rental.answer(true);
+    await rental.sync({ booking: [closed(10, 14)] });
+    expect([await rental.days(), await rental.questions()]).toEqual([[14], []]);
+  });
+
+  test('a closure that rolls at both ends leaves nothing behind', async () => {
+    const rental = await rentalWith({ booking: [closed(100, 548)] });
+    rental.at(2);
+    await rental.sync({ booking: [closed(101, 549)] });
+    expect(await backend.ctx.db.$count(bookings, eq(bookings.sourceId, rental.calendarIds.booking))).toBe(1);
+  });
+
+  test('a stay that is cut at both ends in one poll takes its cleaning along', async () => {
+    const rental = await rentalWith({ booking: [closed(5, 12)] });
+    rental.at(7);
+    await rental.sync({ booking: [closed(7, 10)] });
+    expect([await rental.days(), await rental.news(), await rental.questions()]).toEqual([
+      [10],
+      ['moved'],
+      [],
+    ]);
   });
 
   test('a stay booked where a closure was lifted is a stay', async () => {
@@ -91,6 +121,15 @@ describe('echoes', () => {
     rental.at(6, '00:15');
     await rental.sync({ booking: [closed(6, 9)] });
     expect(await rental.days()).toEqual([6, 9]);
+  });
+
+  test('own guests who follow an echo arrive as its guests leave', async () => {
+    const rental = await rentalWith({ airbnb: [booked('a', 6, 9)], booking: [closed(6, 9)] });
+    await rental.sync({ booking: [closed(6, 12)] });
+    expect(await rental.live()).toMatchObject([
+      { windowEnd: new Date('2027-03-09T16:00Z') },
+      { stayStartDay: march(9) },
+    ]);
   });
 
   test('a range first seen running into another calendar’s stay is asked about', async () => {
@@ -163,6 +202,21 @@ describe('hidden turnovers', () => {
     const rental = await grown();
     await rental.sync({ booking: [range] });
     expect([await rental.days(), await rental.questions()]).toEqual([[day], []]);
+  });
+
+  test('a fused range that goes and returns has all its cleanings back', async () => {
+    const rental = await grown();
+    await rental.sync({ booking: [closed(100, 548)] });
+    expect(await rental.days()).toEqual([]);
+    await rental.sync({ booking: [closed(5, 12)] });
+    expect([await rental.days(), await rental.questions()]).toEqual([[8, 12], ['sameGuests 8']]);
+  });
+
+  test('stays within a closure count when the calendar is suddenly empty', async () => {
+    const rental = await rentalWith({ booking: [closed(5, 8), closed(8, 12), closed(14, 548)] });
+    await rental.sync({ booking: [closed(5, 548)] });
+    await rental.sync({ booking: [] });
+    expect([await rental.days(), await rental.errors()]).toEqual([[8, 12], ['suddenlyEmpty']]);
   });
 
   test('a range that splits hands its turnovers on, and today’s stays whoever cancels', async () => {

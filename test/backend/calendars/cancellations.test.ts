@@ -98,8 +98,12 @@ describe('guests who had arrived', () => {
     expect(await rental.questions()).toEqual([]);
   });
 
-  test('are asked about when their checkout moves into the past', async () => {
-    const rental = await cutShort([booked('a', 5, 6), LATER]);
+  test.each([
+    ['their checkout moves into the past', booked('a', 5, 6)],
+    ['their stay turns into a block', booked('a', 5, 10, { title: 'Blocked' })],
+  ])('are asked about when %s', async (_, changed) => {
+    const rental = await cutShort([changed, LATER]);
+    await rental.sync({ airbnb: [changed, LATER] });
     expect(await rental.questions()).toEqual(['leftEarly 7']);
   });
 });
@@ -159,4 +163,14 @@ test('an event whose dates turn unreadable keeps its cleaning, and the rest of t
   });
   expect(await rental.days()).toEqual([10, 14]);
   expect((await rental.tab()).calendars).toMatchObject([{ unreadable: 1, lastError: null }]);
+});
+
+test('a repeating event’s cleanings follow a moved occurrence, and outlast a rule that turns unreadable', async () => {
+  const weekends = (rule: string) => ['UID:a', 'DTSTART:20270305', 'DTEND:20270307', `RRULE:${rule}`];
+  const twice = weekends('FREQ=WEEKLY;COUNT=2');
+  const moved = ['UID:a', 'RECURRENCE-ID:20270312', 'DTSTART:20270313', 'DTEND:20270315'];
+  const rental = await rentalWith({ site: ics(twice) });
+  await rental.sync({ site: ics(twice, moved) });
+  await rental.sync({ site: ics(weekends('FREQ=SOMETIMES'), moved) });
+  expect([await rental.days(), await rental.news()]).toEqual([[7, 15], ['moved']]);
 });

@@ -44,6 +44,13 @@ describe('identity', () => {
     expect(await rental.news()).toEqual([]);
   });
 
+  test('a reservation that is put off on its checkout day takes its cleaning along', async () => {
+    const rental = await rentalWith({ airbnb: [booked('a1b2c3', 4, 5)] });
+    rental.at(5);
+    await rental.sync({ airbnb: [booked('a1b2c3', 11, 12)] });
+    expect([await rental.days(), await rental.questions()]).toEqual([[12], ['leftEarly 5']]);
+  });
+
   test('one sync is one message, however many jobs it brings', async () => {
     const rental = await rentalWith({ airbnb: [booked('a', 2, 5), booked('b', 5, 8), booked('c', 9, 12)] });
     await backend.runJobs();

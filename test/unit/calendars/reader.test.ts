@@ -107,6 +107,11 @@ test.each([
   expect(read(text).entries).toMatchObject([{ checkOut: '2027-03-10', checkOutTime: time }]);
 });
 
+test('without UIDs, a cancelled event does not hide a stay on the same dates', () => {
+  const cancelled = [...NIGHTS, 'STATUS:CANCELLED'];
+  expect(entries(cancelled, NIGHTS, cancelled)).toMatchObject([{ kind: 'stay' }]);
+});
+
 describe('repeated UIDs', () => {
   const on = (from: string, to: string, ...more: string[]) => [
     'UID:x',
@@ -119,6 +124,7 @@ describe('repeated UIDs', () => {
     expect(dates(on('05', '10'), on('12', '15'))).toEqual(['03-05 to 03-10', '03-12 to 03-15']);
     expect(dates(on('05', '10'), on('05', '11'))).toEqual(['03-05 to 03-11']);
     expect(dates(on('12', '15', 'SEQUENCE:2'), on('05', '10', 'SEQUENCE:1'))).toEqual(['03-12 to 03-15']);
+    expect(dates(on('05', '10'), on('06', '11', 'RECURRENCE-ID:20270305'))).toEqual(['03-06 to 03-11']);
   });
 
   test('of a repeating event give each occurrence, less those left out or moved', () => {

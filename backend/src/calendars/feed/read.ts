@@ -6,7 +6,7 @@ import { daysBetween } from '@/contract/time';
 import { groupBy } from '../lists';
 import type { Contents, Entry } from '../reading';
 import { type Component, lineOf, parseCalendars, textOf } from './components';
-import { type Place, readSpan, type StayDates, stayDates } from './dates';
+import { type Place, readSpan, readStamp, type StayDates, stayDates } from './dates';
 import { readDescription } from './description';
 import { FeedError } from './feed-error';
 import { platformIn } from './platforms';
@@ -43,7 +43,7 @@ function datesOf(event: Component, exceptions: Component[], reader: Reader): Sta
   const first = readSpan(event, reader);
   const dates = first && stayDates(first, reader.timeZone);
   if (!dates || dates.checkOut < dates.checkIn) return undefined;
-  if (!repeats(event) || isException(event)) return [dates];
+  if (isException(event) || (!repeats(event) && exceptions.length === 0)) return [dates];
 
   if (reader.spentOnRecurrence > RECURRENCE_BUDGET_MS) throw new FeedError('tooManyEvents');
   const began = performance.now();
@@ -52,12 +52,19 @@ function datesOf(event: Component, exceptions: Component[], reader: Reader): Sta
   return all?.filter(({ checkIn, checkOut }) => checkIn <= checkOut);
 }
 
+function uidOf(event: Component, { checkIn, checkOut }: StayDates, reader: Reader): string {
+  const uid = hashed(textOf(event, 'UID') || `${checkIn} ${checkOut} ${textOf(event, 'SUMMARY')}`);
+  const replaced = lineOf(event, 'RECURRENCE-ID');
+  const planned = replaced && readStamp(replaced, reader);
+  if (planned) return `${uid}#${stayDates({ start: planned, end: planned }, reader.timeZone).checkIn}`;
+  return repeats(event) ? `${uid}#${checkIn}` : uid;
+}
+
 function entryOf(event: Component, dates: StayDates, reader: Reader): Entry | [] {
   const kind = kindOf(event, dates, reader);
   if (kind === 'marker') return [];
-  const uid = textOf(event, 'UID') || `${dates.checkIn} ${dates.checkOut} ${textOf(event, 'SUMMARY')}`;
-  const occurrence = repeats(event) || isException(event) ? ` ${dates.checkIn}` : '';
-  return { uid: hashed(uid + occurrence), kind, ...dates, ...readDescription(textOf(event, 'DESCRIPTION')) };
+  const uid = uidOf(event, dates, reader);
+  return { uid, kind, ...dates, ...readDescription(textOf(event, 'DESCRIPTION')) };
 }
 
 /** Whether an event stands in for one occurrence of a repeating one. */
@@ -80,9 +87,11 @@ function readEvents(events: Component[], reader: Reader): Required<Omit<Contents
     for (const event of [...(uid ? withoutOldRevisions(others) : others), ...exceptions]) {
       const dates = datesOf(event, exceptions, reader);
       if (!dates && !isCancelled(event)) unreadableUids.push(hashed(uid));
-      // Of two copies with the same UID and arrival, the later is the newer.
-      for (const entry of dates?.flatMap((each) => entryOf(event, each, reader)) ?? [])
-        entries.set(entry.uid + entry.checkIn, entry);
+      for (const entry of dates?.flatMap((each) => entryOf(event, each, reader)) ?? []) {
+        const key = entry.uid + entry.checkIn;
+        // Of two copies the later is the newer. Without a UID, a cancelled one may be other guests'.
+        if (uid || entry.kind !== 'cancelled' || !entries.has(key)) entries.set(key, entry);
+      }
       if (entries.size > FEED_LIMITS.events) throw new FeedError('tooManyEvents');
     }
   }

@@ -2,9 +2,9 @@
 
 import { atLocalTime, daysBetween } from '@/contract/time';
 
-import type { Booking } from '../../database/schema/calendars';
+import type { Booking, Turnover } from '../../database/schema/calendars';
 import type { Entry } from '../reading';
-import { needsCleaning, type Setting } from './state';
+import { hasGuests, isCleaned, needsCleaning, type Setting } from './state';
 
 /** In nights. A longer Booking.com range is a closure. */
 export const LONGEST_STAY = 60;
@@ -46,7 +46,15 @@ export function asListed(entry: Entry, known: Pick<Booking, 'id' | 'sourceId'> &
 
 /** Turnovers that have come already happened, whatever becomes of the rest of the range. */
 export function asCancelled(booking: Booking, today: string): Booking {
-  return { ...booking, state: 'cancelled', turnovers: booking.turnovers.filter(({ day }) => day <= today) };
+  const turnovers = booking.turnovers.map((each): Turnover =>
+    isCleaned(each) && each.day > today ? { ...each, verdict: 'lapsed' } : each,
+  );
+  return { ...booking, state: 'cancelled', turnovers };
+}
+
+/** A range that comes back on the same nights is likely the same stays. */
+export function revivedTurnovers({ turnovers }: Booking): Turnover[] {
+  return turnovers.map((each) => (each.verdict === 'lapsed' ? { ...each, verdict: 'likely' } : each));
 }
 
 /** Platforms drop a stay once it is over, Booking.com just after midnight on checkout day. That cancels nothing. */
@@ -55,12 +63,18 @@ export function asUnlisted(booking: Booking, today: string): Booking {
   return booking.checkOut > today ? asCancelled(booking, today) : { ...booking, state: 'departed' };
 }
 
+/** Some blocks shift under a new UID every day. Those that they leave behind would pile up for over a year. */
+export function isWorthKeeping({ kind, state, cleaningByHand, cleaningId, turnovers }: Booking): boolean {
+  if (kind !== 'block' || state !== 'cancelled') return true;
+  return cleaningByHand !== null || cleaningId !== null || turnovers.length > 0;
+}
+
 /** Notes the day on which a stay went away with its guests already there, since they may have left a mess. */
 export function noteCutShort(before: Booking, after: Booking, { property, now, today }: Setting): Booking {
-  const cancelled = after.state === 'cancelled';
-  if (!cancelled && after.checkIn <= today && after.checkOut >= today) return { ...after, cutShortOn: null };
-  if (!needsCleaning(before) || before.checkIn > today || (before.checkOut < today && !cancelled))
-    return after;
+  // A stay that turns into a block is gone too, but a range does that by fusing with a closure.
+  const gone = after.range ? after.state === 'cancelled' : !hasGuests(after);
+  if (!gone && after.checkIn <= today && after.checkOut >= today) return { ...after, cutShortOn: null };
+  if (!needsCleaning(before) || before.checkIn > today || (before.checkOut < today && !gone)) return after;
 
   const arrival = atLocalTime(before.checkIn, before.checkInTime ?? property.checkInTime, property.timeZone);
   return arrival <= now ? { ...after, cutShortOn: today } : after;

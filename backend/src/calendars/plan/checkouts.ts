@@ -6,17 +6,26 @@ import { atLocalTime } from '@/contract/time';
 import type { Booking } from '../../database/schema/calendars';
 import type { PropertyRow } from '../../database/schema/properties';
 import { firstIndex, groupBy, sortedByDay } from '../lists';
-import { hasGuests, isCleaned, supportedDays } from './state';
+import { hasGuests, supportedDays } from './state';
 
 export interface SupportedCheckout {
   checkout: Checkout;
   supporters: Booking[];
 }
 
-/** The days on which a booking's guests, or each party of a fused range, come to stay the night. */
-function arrivalDays(booking: Booking): string[] {
-  if (!hasGuests(booking) || booking.checkIn === booking.checkOut) return [];
-  return [booking.checkIn, ...booking.turnovers.filter(isCleaned).map(({ day }) => day)];
+/**
+ * The days on which a booking's guests come to stay the night. Where a Booking.com range goes on past a checkout,
+ * its own or another calendar's, the next party comes that day.
+ */
+function arrivalDays(booking: Booking, checkoutDays: string[]): string[] {
+  const { checkIn, checkOut, range } = booking;
+  if (!hasGuests(booking) || checkIn === checkOut) return [];
+  if (!range) return [checkIn];
+  const within = checkoutDays.slice(
+    firstIndex(checkoutDays, (day) => day > checkIn),
+    firstIndex(checkoutDays, (day) => day >= checkOut),
+  );
+  return [checkIn, ...within];
 }
 
 /** In order of day. Each day's bookings are in a fixed order too, so that a repeated plan comes out the same. */
@@ -49,7 +58,10 @@ function statedTimes(bookings: Booking[], day: string, end: 'checkIn' | 'checkOu
 }
 
 export function checkoutsOf(bookings: Booking[], property: PropertyRow): Map<string, SupportedCheckout> {
-  const arrivals = byDay(bookings, arrivalDays);
+  const departures = byDay(bookings, supportedDays);
+  const checkoutDays = departures.map(([day]) => day);
+  const arrivalsOf = (booking: Booking): string[] => arrivalDays(booking, checkoutDays);
+  const arrivals = byDay(bookings, arrivalsOf);
 
   function nextGuestsFrom(checkoutDay: string): Pick<Checkout, 'nextArrival' | 'nextGuests'> {
     const next = arrivals[firstIndex(arrivals, ([day]) => day >= checkoutDay)];
@@ -61,7 +73,7 @@ export function checkoutsOf(bookings: Booking[], property: PropertyRow): Map<str
 
   function checkoutOn(day: string, leaving: Booking[]): Checkout {
     const time = statedTimes(leaving, day, 'checkOut').at(-1) ?? property.checkoutTime;
-    const arrived = leaving.flatMap(arrivalDays).filter((arrival) => arrival < day);
+    const arrived = leaving.flatMap(arrivalsOf).filter((arrival) => arrival < day);
     return {
       checkoutDay: day,
       checkoutAt: atLocalTime(day, time, property.timeZone),
@@ -73,9 +85,6 @@ export function checkoutsOf(bookings: Booking[], property: PropertyRow): Map<str
   }
 
   return new Map(
-    byDay(bookings, supportedDays).map(([day, supporters]) => [
-      day,
-      { checkout: checkoutOn(day, supporters), supporters },
-    ]),
+    departures.map(([day, supporters]) => [day, { checkout: checkoutOn(day, supporters), supporters }]),
   );
 }

@@ -1,7 +1,7 @@
 import type { Booking } from '../../database/schema/calendars';
 import { sortedByDay } from '../lists';
-import type { Contents, Entry } from '../reading';
-import { asCancelled, asListed, asUnlisted, noteCutShort } from './booking';
+import { type Contents, type Entry, eventUid } from '../reading';
+import { asCancelled, asListed, asUnlisted, isWorthKeeping, noteCutShort, revivedTurnovers } from './booking';
 import { matchEntries } from './identity';
 import { followRange, rangesWithin, turnoversWithin, withTurnovers } from './ranges';
 import { type Setting, startOfHindsight } from './state';
@@ -29,7 +29,8 @@ export function followContents(
     const known = match && isLiveRange(match) ? match : parts[0];
     const listed = asListed(entry, known ?? match ?? { id: setting.newId(), sourceId });
     if (known) return followRange(listed, { known, parts, turnovers }, today);
-    return withTurnovers(listed, turnoversWithin(listed, turnovers));
+    const revived = match ? revivedTurnovers(match) : [];
+    return withTurnovers(listed, turnoversWithin(listed, [...revived, ...turnovers]));
   }
 
   const present = entries.flatMap((entry) => {
@@ -41,7 +42,8 @@ export function followContents(
   const unreadable = new Set(contents.unreadableUids);
   const absent = stored
     .filter((booking) => !accountedFor.has(booking))
-    .map((booking) => (unreadable.has(booking.externalUid) ? booking : asUnlisted(booking, today)));
+    .map((booking) => (unreadable.has(eventUid(booking.externalUid)) ? booking : asUnlisted(booking, today)))
+    .filter(isWorthKeeping);
 
   const storedById = new Map(stored.map((booking) => [booking.id, booking]));
   return [...present, ...absent].map((booking) => {

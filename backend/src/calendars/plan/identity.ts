@@ -18,8 +18,13 @@ function ownsUid({ range, cancelled }: Marks): boolean {
   return !(range && cancelled);
 }
 
+/** Its check-in day is as good as today's, since Booking.com cuts off the nights gone by. */
+function isRangeUnderWay({ range, cancelled, checkIn, checkOut }: Marks, today: string): boolean {
+  return range && !cancelled && checkIn <= today && checkOut > today;
+}
+
 /** Tried in order on whatever is still unmatched. Those with the same key are the same, and false is no key. */
-const KEYS: ((marks: Marks) => string | false)[] = [
+const KEYS: ((marks: Marks, today: string) => string | false)[] = [
   (marks) => marks.uid + marks.checkOut,
   (marks) => ownsUid(marks) && marks.uid + marks.checkIn,
   (marks) => ownsUid(marks) && !marks.uidShared && marks.uid,
@@ -27,16 +32,22 @@ const KEYS: ((marks: Marks) => string | false)[] = [
   (marks) => !marks.cancelled && marks.range && marks.checkOut,
   (marks) => !marks.cancelled && marks.kind + marks.checkOut,
   (marks) => !marks.cancelled && marks.kind + marks.checkIn,
+  (marks, today) => isRangeUnderWay(marks, today) && marks.kind,
 ];
 
 function sharedUids(uids: string[]): string[] {
   return [...groupBy(uids, (uid) => uid)].flatMap(([uid, uses]) => (uses.length > 1 ? uid : []));
 }
 
-/** A stay that has run its course does not turn into a block or a later stay, whatever takes over its UID. */
+/**
+ * A stay that has run its course does not turn into a block or a later stay, whatever takes over its UID.
+ * Only its own reservation code shows that it has been put off.
+ */
 function isOverFor(entry: Entry, booking: Booking, today: string): boolean {
   if (booking.kind !== 'stay' || booking.checkOut > today) return false;
-  return entry.kind === 'block' || (entry.checkIn >= booking.checkOut && entry.checkOut > booking.checkOut);
+  if (entry.kind === 'block') return true;
+  if (entry.reservationCode && entry.reservationCode === booking.reservationCode) return false;
+  return entry.checkIn >= booking.checkOut && entry.checkOut > booking.checkOut;
 }
 
 export function matchEntries(entries: Entry[], bookings: Booking[], today: string): Map<Entry, Booking> {
@@ -64,9 +75,9 @@ export function matchEntries(entries: Entry[], bookings: Booking[], today: strin
   const free = new Set([...listed, ...bookings]);
   for (const keyOf of KEYS) {
     if (free.size === 0) break;
-    const candidates = groupBy(free, (booking) => keyOf(marksOfBooking(booking)));
+    const candidates = groupBy(free, (booking) => keyOf(marksOfBooking(booking), today));
     for (const entry of entries.filter((each) => !matches.has(each))) {
-      const key = keyOf(marksOfEntry(entry));
+      const key = keyOf(marksOfEntry(entry), today);
       const match =
         key && candidates.get(key)?.find((each) => free.has(each) && !isOverFor(entry, each, today));
       if (!match) continue;

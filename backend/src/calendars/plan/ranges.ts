@@ -70,6 +70,11 @@ function checkoutsBesideClosure(range: Booking, parts: Booking[]): string[] {
   ];
 }
 
+/** When a closure is opened but for a few nights, those may be a stay that was fused with it from the start. */
+function checkoutsLeftOfClosure(listed: Booking, { known, parts }: Past): string[] {
+  return known.kind === 'block' && listed.kind === 'stay' && !parts.includes(known) ? [listed.checkOut] : [];
+}
+
 /** A closure has no cleaning of its own, so a turnover can lie at its very end. */
 export function turnoversWithin(range: Booking, turnovers: Turnover[]): Turnover[] {
   return turnovers.filter(
@@ -94,8 +99,9 @@ export function followRange(listed: Booking, past: Past, today: string): Booking
   const { echo, uncoveredAt } = grown ? listed : known;
   const range = { ...listed, checkIn, echo, uncoveredAt, ...natureOf(listed, past, today) };
 
+  const hidden = [...checkoutsBesideClosure(range, parts), ...checkoutsLeftOfClosure(listed, past)];
   const found: Turnover[] = [
-    ...checkoutsBesideClosure(range, parts).map((day) => ({ day, verdict: 'possible' as const })),
+    ...hidden.map((day) => ({ day, verdict: 'possible' as const })),
     ...oldBoundaries(range, parts).map((day) => ({ day, verdict: 'likely' as const })),
   ];
   const bookable = found.filter(({ day }) => daysBetween(today, day) <= BOOKABLE_DAYS);

@@ -14,20 +14,23 @@ function failing(source: SourceRow, lastError: SyncError, { now }: Setting): Sou
   return { ...source, lastError, failingSince: source.failingSince ?? now, digest: null };
 }
 
+/** A fused range is several stays, and a closure may have swallowed some. */
+function staysIn(booking: Booking, today: string): number {
+  const fused = booking.turnovers.filter((each) => isCleaned(each) && each.day > today);
+  return Number(hasGuests(booking)) + fused.length;
+}
+
 /** Whether too much would go at once for an empty calendar to be believed. A lone stay not yet begun can go. */
 function isTooMuchToLose(source: SourceRow, bookings: Booking[], today: string): boolean {
   const ahead = bookings.filter(({ state, checkOut }) => state === 'listed' && checkOut > today);
-  const stays = ahead.filter(hasGuests);
-  if (stays.length === 0) return false;
-  // The echo of a stay that still stands has no reason to vanish, and a fused range is several stays.
+  const stays = ahead.reduce((sum, booking) => sum + staysIn(booking, today), 0);
+  if (stays === 0) return false;
+  // The echo of a stay that still stands has no reason to vanish.
   const echoes = ahead.filter((booking) => booking.echo && !booking.uncoveredAt && !hasGuests(booking));
-  const fused = stays
-    .flatMap(({ turnovers }) => turnovers)
-    .filter((each) => isCleaned(each) && each.day > today);
   return (
     source.emptiness !== null ||
-    stays.length + echoes.length + fused.length >= 2 ||
-    stays.some(({ checkIn }) => checkIn < today)
+    stays + echoes.length >= 2 ||
+    ahead.some((booking) => booking.checkIn < today && staysIn(booking, today) > 0)
   );
 }
 

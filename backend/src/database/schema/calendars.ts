@@ -74,11 +74,11 @@ const sourceReference = () =>
 
 /**
  * A day within a Booking.com range on which guests may change. The organiser is asked about a `possible`
- * or `likely` one. A `likely` or `confirmed` one has a cleaning.
+ * or `likely` one. A `likely` or `confirmed` one has a cleaning. A `lapsed` one had, until its range went.
  */
 export interface Turnover {
   day: string;
-  verdict: 'possible' | 'likely' | 'confirmed' | 'dismissed';
+  verdict: 'possible' | 'likely' | 'confirmed' | 'dismissed' | 'lapsed';
 }
 
 /** An entry of a calendar: a stay, a block or a request. */
