@@ -72,10 +72,10 @@ export async function finishPastJobs(company: Company): Promise<void> {
   }
 }
 
-/** Marek has been at work for 50 minutes, or since midnight if the day is younger than that. */
+/** Marek has been at work for 38 minutes, or since midnight if the day is younger than that. */
 export async function startTodaysJob(company: Company): Promise<void> {
   const { backend, now, day, marek, oldTownFlat } = company;
-  const start = Math.max(now.getTime() - 50 * MINUTE, atLocalTime(day(0), '00:00', SAMPLE_ZONE).getTime());
+  const start = Math.max(now.getTime() - 38 * MINUTE, atLocalTime(day(0), '00:00', SAMPLE_ZONE).getTime());
   backend.clock.set(start);
   await work(company, {
     cleaner: marek,

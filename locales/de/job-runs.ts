@@ -23,7 +23,7 @@ export default {
     cannotOpen: 'Auf diesem Gerät gibt es dafür keine App.',
   },
   code: {
-    logged: 'Zugangscode · Abruf protokolliert',
+    logged: 'Zugangscode · protokolliert',
     onTheDay: 'Der Zugangscode ist nur am Tag des Auftrags sichtbar.',
     needsSignal:
       'Der Zugangscode ist noch nicht auf diesem Telefon. Suchen Sie Empfang oder rufen Sie den Organisator an.',
@@ -106,7 +106,7 @@ export default {
     change: 'Anderer Termin oder zurückgeben',
   },
   unsent: {
-    noSignal: 'Kein Empfang · Ihre Arbeit ist auf dem Telefon gespeichert',
+    noSignal: 'Kein Empfang · alles bleibt gespeichert',
     notSaved:
       'Das Telefon konnte Ihre Arbeit nicht speichern. Lassen Sie die App offen, bis alles gesendet ist.',
     savedForOffline: 'Auch ohne Empfang verfügbar',

@@ -94,7 +94,7 @@ export default {
       message: 'Damit belegen Berichte, dass die Reinigungskraft vor Ort war. Das geht auch später.',
     },
     useMine: 'Mein Standort',
-    paste: 'Koordinaten einfügen',
+    paste: 'Koordinaten',
     pasteLabel: 'Koordinaten oder Kartenlink',
     pasteHint: 'Halten Sie in Ihrer Karten-App das Gebäude gedrückt und kopieren Sie die beiden Zahlen.',
     use: 'Diese Position verwenden',

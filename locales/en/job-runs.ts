@@ -24,7 +24,7 @@ export default {
   },
   code: {
     logged: 'Entry code · views are logged',
-    onTheDay: 'The entry code shows only on the day of the job.',
+    onTheDay: 'The entry code shows on the day of the job.',
     needsSignal: 'The entry code isn’t on this phone yet. Find a signal, or call the organiser.',
   },
   checkIn: {

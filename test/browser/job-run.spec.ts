@@ -54,7 +54,7 @@ test('acceptance 6: the entry code is hidden until the job’s day, and each vie
   await setCode('K-4817');
   const views = async () => (await codeLog()).filter(({ kind }) => kind === 'view');
   const page = await open(cleaner, `/jobs/${cleaning.id}`);
-  await expect(page.getByText('The entry code shows only on the day of the job.')).toBeVisible();
+  await expect(page.getByText('The entry code shows on the day of the job.')).toBeVisible();
   await expect(button(page, 'Check in')).toBeDisabled();
   await expect(page.getByText('K-4817')).toBeHidden();
   expect(await codeLog()).toMatchObject([{ kind: 'change' }]);
