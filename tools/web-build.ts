@@ -44,7 +44,7 @@ async function addCompressedCopies(folder: string): Promise<void> {
 }
 
 export async function buildWeb(folder = 'dist/web'): Promise<void> {
-  console.log(`Building the web app into ${folder}…`);
+  console.error(`Building the web app into ${folder}…`);
   expoExport(folder, ['--platform', 'web']);
   await addServiceWorker(folder);
   await addCompressedCopies(folder);
