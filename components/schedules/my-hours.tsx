@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useMyHours } from '@/api/schedules';
+import { groupBy } from '@/contract/lists';
 import type { ClientHours } from '@/contract/schedules/shapes';
 import { useFormat } from '@/utils/use-format';
-
 import { RowsCard } from '../card';
 import { List } from '../list';
 import { ListRow } from '../list-row';
@@ -19,9 +18,9 @@ export function MyHours({ empty }: { empty: ReactElement }): ReactElement {
     <QueryState query={query}>
       {({ hours }) => (
         <List
-          items={[...new Set(hours.map(({ month }) => month))]}
-          keyOf={(month) => month}
-          renderItem={(month) => <Month month={month} clients={hours.filter((row) => row.month === month)} />}
+          items={[...groupBy(hours, ({ month }) => month)]}
+          keyOf={([month]) => month}
+          renderItem={([month, clients]) => <Month month={month} clients={clients} />}
           empty={empty}
           onRefresh={query.refetch}
         />

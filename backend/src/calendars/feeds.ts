@@ -1,12 +1,11 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-
+import { groupBy } from '@/contract/lists';
 import { calendarSources, type SourceRow } from '../database/schema/calendars';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import { applyReadingsOf } from './apply';
 import { ownProperty } from './due';
 import { type Fetched, fetchFeed } from './feed/fetch';
-import { groupBy } from './lists';
 import type { Reading } from './reading';
 
 /** What it takes to fetch a stored feed. */

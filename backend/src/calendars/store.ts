@@ -1,4 +1,5 @@
 import { and, type Column, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
+import { groupBy } from '@/contract/lists';
 import type { Database } from '../database/connection';
 import { differences } from '../database/differences';
 import { prepared } from '../database/prepared';
@@ -8,7 +9,6 @@ import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
-import { groupBy } from './lists';
 import { type Calendars, startOfHindsight, type Stored } from './plan/state';
 
 const since = sql.placeholder('since');

@@ -1,5 +1,5 @@
 import { and, inArray, lte, sql } from 'drizzle-orm';
-import { distinct } from '@/contract/lists';
+import { distinct, groupBy } from '@/contract/lists';
 import { noticeKinds } from '@/contract/notices/kinds';
 import type { Channel } from '@/contract/notices/settings';
 import { type NoticeRow, notices } from '../database/schema/notices';
@@ -99,17 +99,10 @@ export function composeMessages(ctx: Context, { userIds }: { userIds: string[] }
 
     const people = await findSettings(tx, distinct(due.map(({ userId }) => userId)));
     const wanted = due.filter((row) => channelsOf(row, people.get(row.userId)).length > 0);
-    const ready = await keepQuietHours(tx, wanted, people);
+    const readyFor = groupBy(await keepQuietHours(tx, wanted, people), ({ userId }) => userId);
     const messages: NewMessage[] = [];
     for (const [userId, preferences] of people) {
-      messages.push(
-        ...(await messagesTo(
-          tx,
-          userId,
-          preferences,
-          ready.filter((row) => row.userId === userId),
-        )),
-      );
+      messages.push(...(await messagesTo(tx, userId, preferences, readyFor.get(userId) ?? [])));
     }
     await queueMessages(tx, messages);
   });

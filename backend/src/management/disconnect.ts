@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
-
+import { groupBy } from '@/contract/lists';
 import { makePlan, tallyOf } from '../calendars/apply';
-import { groupBy } from '../calendars/lists';
 import { withoutSource } from '../calendars/plan/decisions';
 import { removeSource } from '../calendars/sources';
 import { type ConnectionRow, connections } from '../database/schema/management';

@@ -1,9 +1,8 @@
 // Which property a listing seems to be. A likeness counts only where it points one way, from both sides.
 
+import { groupBy } from '@/contract/lists';
 import { metresBetween } from '@/contract/places/distance';
 import type { Position } from '@/contract/shapes';
-
-import { groupBy } from '../calendars/lists';
 import { keyOf } from '../places/keys';
 
 const SAME_DOOR_METRES = 40;

@@ -1,11 +1,9 @@
 import { and, eq, exists, lte, or } from 'drizzle-orm';
-
+import { groupBy } from '@/contract/lists';
 import { after, DAY } from '@/contract/time';
-
 import { applyReadings } from '../calendars/apply';
 import { isDue, ownProperty } from '../calendars/due';
 import { pollAccountsJob } from '../calendars/jobs';
-import { groupBy } from '../calendars/lists';
 import { calendarSources } from '../database/schema/calendars';
 import { type ConnectionRow, connections, listings } from '../database/schema/management';
 import { properties } from '../database/schema/properties';

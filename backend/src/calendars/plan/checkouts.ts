@@ -1,11 +1,11 @@
 // What all of a property's calendars together say about each day on which guests leave.
 
 import type { Checkout } from '@/contract/cleanings/commands';
+import { groupBy } from '@/contract/lists';
 import { atLocalTime } from '@/contract/time';
-
 import type { Booking } from '../../database/schema/calendars';
 import type { PropertyRow } from '../../database/schema/properties';
-import { firstIndex, groupBy, sortedByDay } from '../lists';
+import { firstIndex, sortedByDay } from './sorted';
 import { hasGuests, supportedDays } from './state';
 
 export interface SupportedCheckout {

@@ -1,9 +1,8 @@
 // One cleaning a checkout day, which lives while any booking supports it.
 
 import { allows, type Command } from '@/contract/cleanings/commands';
-
+import { groupBy } from '@/contract/lists';
 import type { Booking } from '../../database/schema/calendars';
-import { groupBy } from '../lists';
 import { checkoutsOf, type SupportedCheckout } from './checkouts';
 import { type CheckoutCleaning, needsCleaning, type Setting, type Stored, supportedDays } from './state';
 

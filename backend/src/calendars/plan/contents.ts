@@ -1,9 +1,9 @@
 import type { Booking } from '../../database/schema/calendars';
-import { sortedByDay } from '../lists';
 import { type Contents, type Entry, eventUid } from '../reading';
 import { asCancelled, asListed, asUnlisted, isWorthKeeping, noteCutShort, revivedTurnovers } from './booking';
 import { matchEntries } from './identity';
 import { followRange, rangesWithin, turnoversWithin, withTurnovers } from './ranges';
+import { sortedByDay } from './sorted';
 import { type Setting, startOfHindsight } from './state';
 
 /** One source's bookings, brought in line with what it holds now. Ranges that have fused into another are left out. */

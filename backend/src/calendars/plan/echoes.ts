@@ -1,10 +1,9 @@
 // Booking.com closes the nights that other platforms have sold, and lists them like its own stays.
 
 import { HOUR } from '@/contract/time';
-
 import type { Booking, SourceRow, Turnover } from '../../database/schema/calendars';
-import { firstIndex, sortedByDay } from '../lists';
 import { withTurnovers } from './ranges';
+import { firstIndex, sortedByDay } from './sorted';
 import { type Calendars, hasGuests, needsCleaning, type Setting } from './state';
 
 /** How long Booking.com is given to reopen the nights of a stay that has gone. */

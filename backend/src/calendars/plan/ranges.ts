@@ -2,11 +2,10 @@
 // So when a range grows or fuses, a change of guests may hide at an old boundary.
 
 import { daysBetween } from '@/contract/time';
-
 import type { Booking, Turnover } from '../../database/schema/calendars';
-import { firstIndex, sortedByDay } from '../lists';
 import type { Entry } from '../reading';
 import { LONGEST_STAY } from './booking';
+import { firstIndex, sortedByDay } from './sorted';
 import { isCleaned } from './state';
 
 /** Guests can book about 16 months ahead. A range that grows beyond that is the end of the bookable calendar. */
