@@ -35,7 +35,7 @@ export default {
     deleteAccount: 'Konto löschen',
     recruit: 'In der Nähe suchen',
     thread: 'Chat',
-    cleanerProfile: 'Profil als Reinigungskraft',
+    cleanerProfile: 'Mein Profil',
   },
   errors: {
     unreachable: 'Stayswept ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
