@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-
 import { useAddProperty } from '@/api/properties';
 import { useCreateOrganisation } from '@/api/teams';
 import { Button } from '@/components/button';
@@ -13,11 +12,11 @@ import { AddressFields, NO_ADDRESS } from '@/components/properties/address-field
 import { GuestsField, GuestTimeFields } from '@/components/properties/size-fields';
 import { NameQuestion, PetsQuestion, RoomsQuestion } from '@/components/properties/wizard-questions';
 import { Wizard } from '@/components/wizard';
+import { usualGuests } from '@/contract/properties/estimates';
 import { type Property, propertyAnswers, USUAL_TIMES } from '@/contract/properties/shapes';
 import type { Organisation } from '@/contract/teams/shapes';
 import { useChosenOrganisation } from '@/store/organisation';
 import { chooseOrganisation } from '@/store/session';
-
 import type { ScreenProps } from '../navigation/routes';
 
 const QUESTIONS = [
@@ -78,7 +77,7 @@ export function AddPropertyScreen({ route, navigation }: ScreenProps<'AddPropert
   async function next(): Promise<void> {
     if (!(await form.trigger(fields, { shouldFocus: true }))) return;
     if (topic === 'rooms' && !guestsAsked) {
-      form.setValue('maxGuests', Math.max(1, form.getValues('bedrooms')) * 2);
+      form.setValue('maxGuests', usualGuests(form.getValues('bedrooms')));
       setGuestsAsked(true);
     }
     setStep(step + 1);

@@ -13,7 +13,7 @@ import { holdConnection } from './connections';
 import { describeListings, storedListings, storeListings } from './listings';
 import { propertyFrom } from './new-property';
 import { pollAccountSoon } from './polling';
-import { askVendor, keysOf } from './sessions';
+import { askVendor, unsealKeys } from './sessions';
 
 interface Choice {
   listing: ListingRow;
@@ -49,7 +49,7 @@ async function fetchMissingDetails(
   choices: Choice[],
 ): Promise<void> {
   const wanted = choices.flatMap(({ listing, propertyId }) => (propertyId || listing.details ? [] : listing));
-  const described = await askVendor(ctx, connection.vendor, keysOf(ctx, connection), (session) =>
+  const described = await askVendor(ctx, connection.vendor, unsealKeys(ctx, connection), (session) =>
     describeListings(session, wanted),
   );
   await storeListings(ctx, connection, described);

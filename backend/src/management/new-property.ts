@@ -1,6 +1,6 @@
 // A property made from a listing. What the listing leaves out is estimated from the rest, for the owner to correct.
 
-import { metresBetween } from '@/contract/places/distance';
+import { GUESTS_A_BEDROOM, usualGuests } from '@/contract/properties/estimates';
 import {
   MAX_GUESTS,
   MAX_ROOMS,
@@ -8,35 +8,18 @@ import {
   type NewProperty,
   propertyDetails,
 } from '@/contract/properties/shapes';
-import type { Position } from '@/contract/shapes';
-
 import type { ListingDetails } from '../database/schema/management';
-import { keyOf } from '../places/keys';
-import { townIndex } from '../places/town-index';
-import { labelOf, positionOf, rankTowns } from '../places/town-ranking';
+import { locateTown, nearestTownName } from '../places/towns';
 import type { VendorListing } from './vendors/adapter';
-
-const GUESTS_A_BEDROOM = 2;
 
 type Place = Pick<NewProperty, 'town' | 'lat' | 'lng' | 'positionExact'>;
 
-async function nearestTown(position: Position): Promise<string> {
-  const index = await townIndex();
-  let nearest = { town: 0, metres: Infinity };
-  for (let town = 0; town < index.towns.lat.length; town += 1) {
-    const metres = metresBetween(position, positionOf(index, town));
-    if (metres < nearest.metres) nearest = { town, metres };
-  }
-  return labelOf(index, nearest.town).name;
-}
-
 /** Without coordinates the position is the town's. Without a known town either, its clock would be a guess. */
 async function placeOf({ position, town, country = '' }: ListingDetails): Promise<Place | undefined> {
-  if (position) return { ...position, positionExact: true, town: town ?? (await nearestTown(position)) };
-  if (!town || !keyOf(town)) return undefined;
-  const index = await townIndex();
-  const match = rankTowns(index, { name: keyOf(town), rest: keyOf(country) }, {}).find(({ whole }) => whole);
-  return match && { ...positionOf(index, match.town), positionExact: false, town };
+  if (position) return { ...position, positionExact: true, town: town ?? (await nearestTownName(position)) };
+  if (!town) return undefined;
+  const centre = await locateTown(town, country);
+  return centre && { ...centre, positionExact: false, town };
 }
 
 function sizeOf(given: ListingDetails): Pick<NewProperty, 'bedrooms' | 'bathrooms' | 'maxGuests'> {
@@ -44,7 +27,7 @@ function sizeOf(given: ListingDetails): Pick<NewProperty, 'bedrooms' | 'bathroom
   return {
     bedrooms: Math.min(bedrooms, MAX_ROOMS),
     bathrooms: Math.min(given.bathrooms || 1, MAX_ROOMS),
-    maxGuests: Math.min(given.maxGuests || Math.max(1, bedrooms) * GUESTS_A_BEDROOM, MAX_GUESTS),
+    maxGuests: Math.min(given.maxGuests || usualGuests(bedrooms), MAX_GUESTS),
   };
 }
 

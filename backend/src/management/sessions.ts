@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import { and, type Column, eq, isNull, lte, or, type SQL } from 'drizzle-orm';
-
 import { type Vendor, VENDOR_NAMES } from '@/contract/management/shapes';
 import { after, MINUTE } from '@/contract/time';
-
 import { type ConnectionRow, connections } from '../database/schema/management';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
@@ -26,8 +23,8 @@ export function sealKeys(ctx: Context, keys: Keys): string {
   return ctx.vault.encrypt(JSON.stringify(keys));
 }
 
-export function keysOf(ctx: Context, connection: ConnectionRow): Keys {
-  return JSON.parse(ctx.vault.decrypt(connection.keys)) as Keys;
+export function unsealKeys(ctx: Context, connection: ConnectionRow): Keys {
+  return JSON.parse(ctx.vault.decrypt(connection.keys));
 }
 
 function openSession(start: Omit<Session, 'keep'>, store?: (keys: Keys) => Promise<unknown>): Session {
@@ -92,7 +89,7 @@ export async function withLease(
   }
 
   const session = openSession(
-    { ctx, vendor: connection.vendor, keys: keysOf(ctx, connection), deadline: after(now, LONGEST_POLL) },
+    { ctx, vendor: connection.vendor, keys: unsealKeys(ctx, connection), deadline: after(now, LONGEST_POLL) },
     (keys) => update({ keys: sealKeys(ctx, keys) }),
   );
   const renewal = setInterval(() => {

@@ -1,5 +1,5 @@
 import { type Language, language } from '@/contract/shapes';
-
+import { CONVENTIONS } from '@/locales/conventions';
 import { keyOf } from './keys';
 
 const OTHER_NAMES: Record<string, string[]> = {
@@ -12,11 +12,8 @@ const namers: Partial<Record<Language, Intl.DisplayNames>> = {};
 const keys = new Map<string, string[]>();
 
 export function countryName(code: string, reader: Language): string {
-  return (
-    (namers[reader] ??= new Intl.DisplayNames(reader === 'pt' ? 'pt-PT' : reader, { type: 'region' })).of(
-      code,
-    ) ?? code
-  );
+  const namer = (namers[reader] ??= new Intl.DisplayNames(CONVENTIONS[reader].tag, { type: 'region' }));
+  return namer.of(code) ?? code;
 }
 
 function keysOf(code: string): string[] {

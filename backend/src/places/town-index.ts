@@ -5,7 +5,6 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
-
 import { readTowns, type SourceTown } from './geonames';
 import { type PackedTexts, packTexts } from './packed-texts';
 
@@ -66,7 +65,7 @@ let loading: Promise<TownIndex> | undefined;
 /** Loaded for the first search, and then kept. */
 export function townIndex(): Promise<TownIndex> {
   return (loading ??= prepareTownIndex()
-    .then(async () => deserialize(await readFile(INDEX_FILE)) as TownIndex)
+    .then(async (): Promise<TownIndex> => deserialize(await readFile(INDEX_FILE)))
     .catch((error: unknown) => {
       loading = undefined;
       throw error;

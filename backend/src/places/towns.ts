@@ -1,7 +1,6 @@
 import { metresBetween } from '@/contract/places/distance';
 import { MIN_SEARCH_LENGTH, type Town } from '@/contract/places/shapes';
-import type { Language } from '@/contract/shapes';
-
+import type { Language, Position } from '@/contract/shapes';
 import { countryName } from './countries';
 import { keyOf } from './keys';
 import { textAt } from './packed-texts';
@@ -28,15 +27,27 @@ function readingsOf(typed: string): Reading[] {
   ].filter(({ name }) => name.length >= MIN_SEARCH_LENGTH);
 }
 
+/** Towns are listed largest first, so the search ends at the first that is too small. */
+function nearest(
+  index: TownIndex,
+  here: Position,
+  isLargeEnough: (town: number) => boolean,
+  country?: number,
+): number | undefined {
+  let best: { town?: number; metres: number } = { metres: Infinity };
+  for (let town = 0; town < index.towns.lat.length && isLargeEnough(town); town += 1) {
+    if (country !== undefined && index.towns.country[town] !== country) continue;
+    const metres = metresBetween(here, positionOf(index, town));
+    if (metres < best.metres) best = { town, metres };
+  }
+  return best.town;
+}
+
 function nearestCity(index: TownIndex, town: number): string | null {
   const { population, country } = index.towns;
-  const here = positionOf(index, town);
-  let nearest = { city: town, metres: Infinity };
-  for (let city = 0; (population[city] ?? 0) >= CITY_POPULATION; city += 1) {
-    const metres = country[city] === country[town] ? metresBetween(here, positionOf(index, city)) : Infinity;
-    if (metres < nearest.metres) nearest = { city, metres };
-  }
-  return nearest.city === town ? null : labelOf(index, nearest.city).name;
+  const isCity = (other: number): boolean => (population[other] ?? 0) >= CITY_POPULATION;
+  const city = nearest(index, positionOf(index, town), isCity, country[town]);
+  return city === undefined || city === town ? null : labelOf(index, city).name;
 }
 
 function hasNamesake(index: TownIndex, town: number, matches: Match[]): boolean {
@@ -85,4 +96,17 @@ export async function suggestTowns(
     if (matches.length > 0) return matches.map((match) => describe(index, match, matches, typed, language));
   }
   return [];
+}
+
+export async function nearestTownName(position: Position): Promise<string> {
+  const index = await townIndex();
+  return labelOf(index, nearest(index, position, () => true) ?? 0).name;
+}
+
+/** Where the likeliest town of exactly that name lies. `country` is a code or a name, and may be empty. */
+export async function locateTown(name: string, country: string): Promise<Position | undefined> {
+  if (!keyOf(name)) return undefined;
+  const index = await townIndex();
+  const match = rankTowns(index, { name: keyOf(name), rest: keyOf(country) }, {}).find(({ whole }) => whole);
+  return match && positionOf(index, match.town);
 }

@@ -1,12 +1,12 @@
 import tzLookup from '@photostructure/tz-lookup';
 import { eq } from 'drizzle-orm';
 import { inSameArea } from '@/contract/places/distance';
-import { usualDuration } from '@/contract/properties/duration';
+import { usualDuration } from '@/contract/properties/estimates';
 import type { NewProperty } from '@/contract/properties/shapes';
 import { backupCleaners, properties, type PropertyRow } from '../database/schema/properties';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import { keysOf } from './search';
+import { searchKeysOf } from './search';
 
 function announce(tx: Transaction, property: PropertyRow): PropertyRow {
   tx.live.refresh({ organisationIds: [property.organisationId] }, ['properties']);
@@ -22,7 +22,7 @@ export async function insertProperty(
     .insert(properties)
     .values({
       ...given,
-      ...keysOf(given),
+      ...searchKeysOf(given),
       organisationId,
       timeZone: given.timeZone ?? tzLookup(given.lat, given.lng),
       durationMin: given.durationMin ?? usualDuration(given),
@@ -43,7 +43,7 @@ export async function updateProperty(
     changes.timeZone ?? (inSameArea(before, changed) ? before.timeZone : tzLookup(changed.lat, changed.lng));
   const [property] = await tx.db
     .update(properties)
-    .set({ ...changes, ...keysOf(changed), timeZone })
+    .set({ ...changes, ...searchKeysOf(changed), timeZone })
     .where(eq(properties.id, before.id))
     .returning();
   return announce(tx, found(property));

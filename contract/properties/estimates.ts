@@ -12,3 +12,9 @@ export function usualDuration(size: Pick<PropertyDetails, 'kind' | 'bedrooms' | 
   const { shared, bedroom, bathroom } = MINUTES[size.kind];
   return Math.min(MAX_DURATION, shared + size.bedrooms * bedroom + size.bathrooms * bathroom);
 }
+
+export const GUESTS_A_BEDROOM = 2;
+
+export function usualGuests(bedrooms: number): number {
+  return Math.max(1, bedrooms) * GUESTS_A_BEDROOM;
+}
