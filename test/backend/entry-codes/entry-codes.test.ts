@@ -1,12 +1,11 @@
 import { expect, it } from 'vitest';
-
 import { codeLog, entryCodes } from '@/backend/src/database/schema/entry-codes';
 import { propertiesWithCodeSeenBy } from '@/backend/src/entry-codes/log';
 import * as calls from '@/contract/calls';
 import { atLocalTime, DAY, MINUTE } from '@/contract/time';
-import { addCleaning, aJob } from '@/test/support/cleanings';
-import { aHost } from '@/test/support/host';
-import { backendForFile } from '@/test/support/shared-backend';
+import { addCleaning, aJob } from '../../support/cleanings';
+import { aHost } from '../../support/host';
+import { backendForFile } from '../../support/shared-backend';
 
 const backend = await backendForFile();
 const CODE = 'Gate #4817';
@@ -58,14 +57,14 @@ it('logs every read as what it was', async () => {
   ]);
 });
 
-it('pages a long log without a gap', async () => {
+it('pages a long log without a gap or an empty last page', async () => {
   const { owner, cleaner, property, cleaning } = await aJob(backend, { day: '2027-03-01' });
   await setCode(owner, property);
-  await Promise.all(Array.from({ length: 60 }, () => readForJob(cleaner, cleaning)));
+  await Promise.all(Array.from({ length: 99 }, () => readForJob(cleaner, cleaning)));
 
   const first = await readLog(owner, property);
   const second = await readLog(owner, property, { before: first.next });
-  expect(new Set([...first.items, ...second.items].map(({ sequence }) => sequence)).size).toBe(61);
+  expect(new Set([...first.items, ...second.items].map(({ sequence }) => sequence)).size).toBe(100);
   expect(second.next).toBeNull();
 });
 
