@@ -17,7 +17,7 @@ export const STATUS_LOOKS = {
   cancelled: { label: 'common.status.cancelled', tone: 'neutral', icon: 'close' },
 } as const satisfies Record<string, { label: string; tone: Tone; icon: IconName }>;
 
-export type ShownStatus = keyof typeof STATUS_LOOKS;
+type ShownStatus = keyof typeof STATUS_LOOKS;
 
 interface StatusProps {
   status: ShownStatus;

@@ -1,7 +1,5 @@
 import { randomBytes } from 'node:crypto';
-
 import pg from 'pg';
-
 import { openPool } from '@/backend/src/database/connection';
 import { SetupError } from '@/backend/src/platform/settings';
 
@@ -10,7 +8,7 @@ export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhos
 
 const NO_SUCH_DATABASE = '3D000';
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   url: string;
   drop(): Promise<void>;
 }

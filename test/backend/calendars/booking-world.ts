@@ -1,12 +1,10 @@
 // A model of a rental's real reservations, and of what each platform's feed makes of them.
 
 import fc from 'fast-check';
-
 import type { SampleStay } from '@/dev/feed-server';
-
 import { blocked, booked, closed } from '../../support/calendars';
 
-export const PLATFORMS = ['airbnb', 'vrbo', 'booking'] as const;
+const PLATFORMS = ['airbnb', 'vrbo', 'booking'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
 interface Reservation {

@@ -14,7 +14,7 @@ const FEATURES_OFF = [
 
 /** Starts the Chromium named in `CHROMIUM_PATH`, or else the one on the PATH. */
 export function launchOptions() {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
