@@ -43,7 +43,12 @@ export function saveOnly(jobs: readonly Job[]): void {
   });
   // The disk keeps the newest reads that fit, so the soonest job must count as the newest.
   const now = Date.now();
-  jobs.forEach((job, place) => queryClient.setQueryData(jobKey(job.id), job, { updatedAt: now - place }));
+  // A job that was restored from the disk before this file ran lacks the defaults above.
+  jobs.forEach((job, place) =>
+    queryClient.setQueryData(jobKey(job.id), (known: unknown) => newerJob(known, job), {
+      updatedAt: now - place,
+    }),
+  );
 }
 
 /** The user's coming jobs. Each is saved as `useJob` reads it, so that it opens without signal. */
