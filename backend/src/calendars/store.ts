@@ -2,7 +2,7 @@ import { and, type Column, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
 import { groupBy } from '@/contract/lists';
 import type { Database } from '../database/connection';
 import { differences } from '../database/differences';
-import { prepared } from '../database/prepared';
+import { isAnyOf, prepared } from '../database/prepared';
 import { givenRows, givenValues } from '../database/recordset';
 import { bookings, calendarQuestions, calendarSources } from '../database/schema/calendars';
 import { cleanings } from '../database/schema/cleanings';
@@ -13,7 +13,7 @@ import { type Calendars, startOfHindsight, type Stored } from './plan/state';
 
 const since = sql.placeholder('since');
 
-const amongIds = (column: Column): SQL => sql`${column} = any(${sql.placeholder('ids')})`;
+const amongIds = (column: Column): SQL => isAnyOf(column, sql.placeholder('ids'));
 
 const selectSources = prepared((db) =>
   db

@@ -3,7 +3,7 @@ import type { HistoryEvent } from '@/contract/cleanings/history';
 import type { HistoryEntry } from '@/contract/cleanings/shapes';
 import { distinct } from '@/contract/lists';
 import type { Channel } from '@/contract/notices/settings';
-import { prepared } from '../database/prepared';
+import { isAnyOf, prepared } from '../database/prepared';
 import { cleaningHistory, cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';
@@ -38,7 +38,12 @@ export async function recordDelivery(tx: Transaction, deliveries: Delivery[]): P
   const remaining = await tx.db
     .select({ id: cleanings.id, organisationId: cleanings.organisationId })
     .from(cleanings)
-    .where(sql`${cleanings.id} = any(${sql.param(deliveries.map(({ cleaningId }) => cleaningId))})`);
+    .where(
+      isAnyOf(
+        cleanings.id,
+        deliveries.map(({ cleaningId }) => cleaningId),
+      ),
+    );
   const remainingIds = new Set(remaining.map(({ id }) => id));
   await storeHistory(
     tx,

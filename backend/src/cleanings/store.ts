@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
-
 import type { Cleaning } from '@/contract/cleanings/state';
-
-import { prepared } from '../database/prepared';
+import { isAnyOf, prepared } from '../database/prepared';
 import { givenRows, givenValues } from '../database/recordset';
 import { cleanings } from '../database/schema/cleanings';
 import type { Transaction } from '../platform/transaction';
@@ -27,7 +25,7 @@ const vacateDays = prepared((db) =>
   db
     .update(cleanings)
     .set({ checkoutDay: null })
-    .where(sql`${cleanings.id} = any(${sql.placeholder('ids')})`)
+    .where(isAnyOf(cleanings.id, sql.placeholder('ids')))
     .prepare('vacate_checkout_days'),
 );
 

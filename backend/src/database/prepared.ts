@@ -1,4 +1,4 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { type Column, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './connection';
 
@@ -42,4 +42,9 @@ export function rowsBy<Table extends PgTable>(
     if (ids.length === 0) return [];
     return ids.length === 1 ? byOne(db).execute({ id: ids[0] }) : byMany(db).execute({ ids });
   };
+}
+
+/** Unlike `inArray`, it takes all the values in one parameter, which a prepared statement needs. */
+export function isAnyOf(column: Column, values: string[] | Placeholder): SQL {
+  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }

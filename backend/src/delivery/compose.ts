@@ -2,6 +2,7 @@ import { and, inArray, lte, sql } from 'drizzle-orm';
 import { distinct, groupBy } from '@/contract/lists';
 import { noticeKinds } from '@/contract/notices/kinds';
 import type { Channel } from '@/contract/notices/settings';
+import { isAnyOf } from '../database/prepared';
 import { type NoticeRow, notices } from '../database/schema/notices';
 import { composeMessagesJob } from '../notices/jobs';
 import { type NewMessage, queueMessages } from '../notices/outbox';
@@ -26,7 +27,7 @@ function takeDueNotices(tx: Transaction, userIds: string[]): Promise<NoticeRow[]
   const due = tx.db
     .select({ id: notices.id })
     .from(notices)
-    .where(and(sql`${notices.userId} = any(${sql.param(userIds)})`, lte(notices.dueAt, tx.now)))
+    .where(and(isAnyOf(notices.userId, userIds), lte(notices.dueAt, tx.now)))
     .orderBy(notices.userId, notices.dueAt)
     .limit(NOTICES_AT_ONCE)
     .for('no key update');

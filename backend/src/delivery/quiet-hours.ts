@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm';
 import { quietUntil } from '@/contract/cleanings/answer-clock';
 import { distinct } from '@/contract/lists';
 import type { Subject } from '@/contract/notices/shapes';
 import { after, HOUR, localDay } from '@/contract/time';
+import { isAnyOf } from '../database/prepared';
 import type { NoticeRow } from '../database/schema/notices';
 import { properties } from '../database/schema/properties';
 import type { Transaction } from '../platform/transaction';
@@ -30,7 +30,7 @@ async function findZones(tx: Transaction, rows: NoticeRow[]): Promise<Map<string
   const zones = await tx.db
     .selectDistinctOn([organisationId], { organisationId, timeZone })
     .from(properties)
-    .where(sql`${organisationId} = any(${sql.param(ids)})`);
+    .where(isAnyOf(organisationId, ids));
   return new Map(zones.map((zone) => [zone.organisationId, zone.timeZone]));
 }
 

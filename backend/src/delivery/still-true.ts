@@ -1,9 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { allows } from '@/contract/cleanings/commands';
 import { distinct } from '@/contract/lists';
 import { noticeKinds, type Premise } from '@/contract/notices/kinds';
 import type { Subject } from '@/contract/notices/shapes';
 import { localDay } from '@/contract/time';
+import { isAnyOf } from '../database/prepared';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import type { NoticeRow } from '../database/schema/notices';
 import { memberships } from '../database/schema/teams';
@@ -41,10 +42,7 @@ const HOLDS: Record<Premise, Test> = {
 
 async function findJobs(ctx: Context, rows: NoticeRow[]): Promise<Map<string | undefined, Job>> {
   const ids = distinct(rows.flatMap(({ subjects }) => subjects.map(({ cleaningId }) => cleaningId)));
-  const jobs = await ctx.db
-    .select(jobColumns)
-    .from(cleanings)
-    .where(sql`${cleanings.id} = any(${sql.param(ids)})`);
+  const jobs = await ctx.db.select(jobColumns).from(cleanings).where(isAnyOf(cleanings.id, ids));
   return new Map(jobs.map((job) => [job.id, job]));
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { distinct } from '@/contract/lists';
-import { prepared } from '../database/prepared';
+import { isAnyOf, prepared } from '../database/prepared';
 import { managerScopes, properties } from '../database/schema/properties';
 import { memberships, organisations } from '../database/schema/teams';
 import type { Context } from '../platform/context';
@@ -41,7 +41,7 @@ const propertyOrigins = prepared((db) =>
     })
     .from(properties)
     .innerJoin(organisations, eq(organisations.id, properties.organisationId))
-    .where(sql`${properties.id} = any(${sql.placeholder('ids')})`)
+    .where(isAnyOf(properties.id, sql.placeholder('ids')))
     .prepare('notice_property_origins'),
 );
 
@@ -54,7 +54,7 @@ async function findOrigins(ctx: Context, drafts: NoticeDraft[]): Promise<Map<str
       ? await ctx.db
           .select({ id: organisations.id, ...organisationColumns })
           .from(organisations)
-          .where(sql`${organisations.id} = any(${sql.param(organisationIds)})`)
+          .where(isAnyOf(organisations.id, organisationIds))
       : [];
   return new Map([...atProperties, ...elsewhere].map((origin) => [origin.id, origin]));
 }

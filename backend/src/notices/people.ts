@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { distinct } from '@/contract/lists';
-import { prepared } from '../database/prepared';
+import { isAnyOf, prepared } from '../database/prepared';
 import { users } from '../database/schema/accounts';
 import { memberships } from '../database/schema/teams';
 import type { Context } from '../platform/context';
@@ -24,12 +24,12 @@ const peopleQuery = prepared((db) =>
     })
     .from(memberships)
     .leftJoin(users, eq(users.id, memberships.userId))
-    .where(sql`${memberships.id} = any(${sql.placeholder('ids')})`)
+    .where(isAnyOf(memberships.id, sql.placeholder('ids')))
     .unionAll(
       db
         .select({ id: users.id, userId: users.id, name: users.name, reachable: sql<boolean>`true` })
         .from(users)
-        .where(sql`${users.id} = any(${sql.placeholder('ids')})`),
+        .where(isAnyOf(users.id, sql.placeholder('ids'))),
     )
     .prepare('notice_people'),
 );

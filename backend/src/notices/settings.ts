@@ -1,12 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
-
 import {
   channelsFor,
   noticeGroup,
   type NoticeSettings,
   type SettingsChange,
 } from '@/contract/notices/settings';
-
+import { isAnyOf } from '../database/prepared';
 import { users } from '../database/schema/accounts';
 import { noticeSettings } from '../database/schema/notices';
 import type { Context } from '../platform/context';
@@ -20,7 +19,7 @@ export async function findSettings(ctx: Context, userIds: string[]): Promise<Map
     .select({ id: users.id, email: users.email, chosen: noticeSettings })
     .from(users)
     .leftJoin(noticeSettings, eq(noticeSettings.userId, users.id))
-    .where(sql`${users.id} = any(${sql.param(userIds)})`);
+    .where(isAnyOf(users.id, userIds));
   return new Map(
     rows.map(({ id, email, chosen }) => {
       const hasEmail = email !== null;
