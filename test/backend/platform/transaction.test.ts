@@ -1,5 +1,7 @@
 import { expect, it, vi } from 'vitest';
+
 import { transact } from '@/backend/src/platform/transaction';
+
 import { backendForFile } from '../../support/shared-backend';
 
 const backend = await backendForFile();
