@@ -1,4 +1,5 @@
 import * as calls from '@/contract/accounts/calls';
+
 import { readHook, writeHook } from './query';
 
 export const useRequestCode = writeHook(calls.requestCode, { inline: true });

@@ -1,4 +1,5 @@
 import * as calls from '@/contract/notices/calls';
+
 import { queryClient } from './cache';
 import { keyOf, pagedHook, readHook, writeHook } from './query';
 

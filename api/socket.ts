@@ -1,5 +1,7 @@
 import { io, type Socket } from 'socket.io-client';
+
 import { CHANGED_EVENT, changedEventShape, topicShape } from '@/contract/topics';
+
 import { refreshTopics } from './cache';
 import { connection } from './client';
 import { ApiError, UNREACHABLE } from './errors';

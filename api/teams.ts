@@ -1,5 +1,5 @@
-import * as portfolio from '@/contract/portfolio/calls';
 import * as offboarding from '@/contract/offboarding/calls';
+import * as portfolio from '@/contract/portfolio/calls';
 import * as calls from '@/contract/teams/calls';
 
 import { refreshTopics } from './cache';

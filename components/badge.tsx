@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
 import { Text } from './text';
 import { radius, themed } from './theme';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { type Ink, radius, size, space, themed, useInk } from './theme';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { CheckMark } from './check-mark';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Sheet } from './sheet';
 import { type Saving, SubmitButton } from './submit-button';
 

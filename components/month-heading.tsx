@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+
 import { shiftMonth } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { WEEKDAYS } from '@/utils/weeks';
+
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';

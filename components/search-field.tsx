@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Input } from './fields/input';
 import { IconButton } from './icon-button';
 

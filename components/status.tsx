@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
+
 import type { IconName } from './icon';
 import { Pill } from './pill';
 import { Strip } from './strip';

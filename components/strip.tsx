@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Button, type ButtonProps } from './button';
 import { ErrorNote } from './error-note';
 

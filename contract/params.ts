@@ -1,5 +1,6 @@
 // The path parameters that several capabilities' calls take.
 import { z } from 'zod';
+
 import { id } from './shapes';
 
 export const ofOrganisation = z.object({ organisationId: id });

@@ -1,8 +1,8 @@
 import axios from 'axios';
 
+import type { User, UserRole } from '@/contract/accounts/shapes';
 import { type AnyInput, type Call, type CallArguments, type CallResponse, pathOf } from '@/contract/call';
 import * as calls from '@/contract/calls';
-import type { User, UserRole } from '@/contract/accounts/shapes';
 import { type Language, type RefusalBody, refusalShape } from '@/contract/shapes';
 
 export type Caller = <C extends Call>(call: C, ...input: CallArguments<C>) => Promise<CallResponse<C>>;

@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+
 import pg from 'pg';
+
 import { openPool } from '@/backend/src/database/connection';
 import { SetupError } from '@/backend/src/platform/settings';
 

@@ -3,9 +3,11 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
 import { smallestUnitsIn } from '@/contract/billing/currency';
 import type { Language } from '@/contract/shapes';
 import { daysBetween, localDateTime, MINUTE, type Moment, shiftDay } from '@/contract/time';
+
 import { CONVENTIONS, type Conventions } from './conventions';
 
 /** Writes a moment in a time zone (the reader's, if none is given), or a calendar day such as `2027-03-10`. */

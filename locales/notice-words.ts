@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
+
 import { noticeKinds } from '@/contract/notices/kinds';
 import type { Notice, Subject } from '@/contract/notices/shapes';
+
 import type { Formatter } from './format';
 import { supplyName } from './supply-words';
 

@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
+
 import type { RefusalBody } from '@/contract/shapes';
+
 import type { Translations } from './options';
 
 type WithoutPlural<Key> = Key extends `${infer Base}_${string}` ? Base : Key;

@@ -1,10 +1,12 @@
 // What a report says on the screen and in its PDF alike.
 
 import type { TFunction } from 'i18next';
+
 import type { JobProgress } from '@/contract/job-runs/shapes';
 import type { Media } from '@/contract/media/shapes';
 import type { Report } from '@/contract/reports/shapes';
 import { MINUTE } from '@/contract/time';
+
 import { roomName, taskTitle } from './checklist-words';
 import { dotted } from './common-words';
 import type { Formatter } from './format';

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
+
 import type { SupplyLabel } from '@/contract/supplies/shapes';
 import { USUAL_SUPPLIES } from '@/contract/supplies/usual';
+
 import type { Formatter } from './format';
 
 export function supplyName(t: TFunction, { usual, name }: Omit<SupplyLabel, 'unit'>): string {

@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
+
 import type { Formatter } from '@/locales/format';
 import { isRefusalCode, refusalSentence } from '@/locales/refusals';
+
 import { readNumber } from './read-number';
 
 /** What to tell the user about a value that its shape refused. The issue must carry its input. */

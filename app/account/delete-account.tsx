@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useDeleteAccount, useHandovers } from '@/api/teams';
 import { Button } from '@/components/button';
 import { CheckRow } from '@/components/check-row';

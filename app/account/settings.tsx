@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
+
 import { useUpdateAccount } from '@/api/accounts';
 import { backendUrl } from '@/api/client';
 import { useCleanerProfile } from '@/api/recruiting';
@@ -22,6 +23,7 @@ import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { useOrganisation } from '@/store/organisation';
 import { updateUser, useUser } from '@/store/session';
 import { useFormat } from '@/utils/use-format';
+
 import type { TabProps } from '../navigation/routes';
 
 function OrganiserRows(): ReactElement {

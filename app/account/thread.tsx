@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useLeaveThread, useMarkThreadRead, useThread } from '@/api/chat';
 import { useReply } from '@/api/recruiting';
 import { ActionMenu } from '@/components/action-menu';
@@ -17,6 +18,7 @@ import { ReplyActions } from '@/components/recruiting/reply-actions';
 import { Screen } from '@/components/screen';
 import type { Thread } from '@/contract/chat/shapes';
 import { nameOf } from '@/locales/common-words';
+
 import type { ScreenProps } from '../navigation/routes';
 
 export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>): ReactElement {

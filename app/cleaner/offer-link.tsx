@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAcceptLinkedOffers, useAnswerLinkedOffer, useLinkedOffer, useOfferLink } from '@/api/delivery';
 import { AcceptAllButton } from '@/components/cleanings/accept-all-button';
 import { JobCard } from '@/components/cleanings/job-card';
@@ -16,6 +17,7 @@ import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { clashingIds } from '@/contract/schedules/clashes';
 import { showLanguage } from '@/store/language';
 import { useSession } from '@/store/session';
+
 import type { ScreenProps } from '../navigation/routes';
 
 /** What the link in an offer's message opens, with or without a session. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCleanerProfile } from '@/api/recruiting';
 import { Button } from '@/components/button';
 import { useDiscardGuard } from '@/components/discard-guard';

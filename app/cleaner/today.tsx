@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Callout } from '@/components/callout';
 import { OfferCard } from '@/components/cleanings/offer-card';
 import { UnsentLine } from '@/components/job-runs/unsent-line';

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAddCalendar } from '@/api/calendars';
 import { useProperty } from '@/api/properties';
 import { Button } from '@/components/button';
@@ -16,6 +17,7 @@ import { Screen } from '@/components/screen';
 import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { calendarLinkForm } from '@/contract/calendars/link';
+
 import type { ScreenProps } from '../navigation/routes';
 
 export function AddCalendarScreen({ route, navigation }: ScreenProps<'AddCalendar'>): ReactNode {

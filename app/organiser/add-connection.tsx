@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAddConnection } from '@/api/management';
 import { useDiscardGuard } from '@/components/discard-guard';
 import { useZodForm } from '@/components/fields/use-zod-form';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/screen';
 import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { credentialsForm, VENDOR_NAMES } from '@/contract/management/shapes';
+
 import type { ScreenProps } from '../navigation/routes';
 
 export function AddConnectionScreen({ route, navigation }: ScreenProps<'AddConnection'>): ReactNode {

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+
 import { useAddProperty } from '@/api/properties';
 import { useCreateOrganisation } from '@/api/teams';
 import { Button } from '@/components/button';
@@ -17,6 +18,7 @@ import { type Property, propertyAnswers, USUAL_TIMES } from '@/contract/properti
 import type { Organisation } from '@/contract/teams/shapes';
 import { useChosenOrganisation } from '@/store/organisation';
 import { chooseOrganisation } from '@/store/session';
+
 import type { ScreenProps } from '../navigation/routes';
 
 const QUESTIONS = [

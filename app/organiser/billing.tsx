@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useBilling } from '@/api/billing';
 import { PlanCard } from '@/components/billing/plan-card';
 import { RowsCard } from '@/components/card';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCleaning } from '@/api/cleanings';
 import { ActionMenu } from '@/components/action-menu';
 import { Button } from '@/components/button';
@@ -21,6 +22,7 @@ import { SeriesSection } from '@/components/series/series-section';
 import { allows } from '@/contract/cleanings/commands';
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
 import { slotInQuestion } from '@/contract/cleanings/timing';
+
 import type { ScreenProps } from '../navigation/routes';
 
 export function CleaningDetailScreen({ route }: ScreenProps<'Cleaning'>): ReactElement {

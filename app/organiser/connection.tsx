@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useConnection } from '@/api/management';
 import { useProperty } from '@/api/properties';
 import { ActionMenu, type MenuActions } from '@/components/action-menu';
@@ -17,6 +18,7 @@ import { SearchField, WORTH_SEARCHING } from '@/components/search-field';
 import { toast } from '@/components/toast';
 import { type ImportOutcome, type ListingImport, VENDOR_NAMES } from '@/contract/management/shapes';
 import { useFormat } from '@/utils/use-format';
+
 import type { ScreenProps } from '../navigation/routes';
 
 export function ConnectionScreen({ route }: ScreenProps<'Connection'>): ReactNode {

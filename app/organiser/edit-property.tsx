@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useProperty } from '@/api/properties';
 import { useHasSeveralProperties } from '@/api/teams';
 import { Callout } from '@/components/callout';
@@ -26,6 +27,7 @@ import {
   propertyDetails,
 } from '@/contract/properties/shapes';
 import { useUser } from '@/store/session';
+
 import type { ScreenProps } from '../navigation/routes';
 
 /** A host with one place has no clients. */

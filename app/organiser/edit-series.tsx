@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useProperty } from '@/api/properties';
 import { useChangeSeries, useSeries } from '@/api/series';
 import { QueryState } from '@/components/query-state';
@@ -11,6 +12,7 @@ import type { PlannedCleaning, Series } from '@/contract/series/shapes';
 import { laterDay, localDay } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import type { ScreenProps } from '../navigation/routes';
 
 export function EditSeriesScreen({ route: { params } }: ScreenProps<'EditSeries'>): ReactElement {

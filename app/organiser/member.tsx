@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useMember, useRemoveMember, useResendInvitation } from '@/api/teams';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
@@ -20,6 +21,7 @@ import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import type { MemberDetail } from '@/contract/teams/member-detail';
 import { useFormat } from '@/utils/use-format';
+
 import type { ScreenProps } from '../navigation/routes';
 
 function Actions({ member }: { member: MemberDetail }): ReactElement {

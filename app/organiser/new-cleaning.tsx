@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCreateCleaning } from '@/api/cleanings';
 import { useProperty } from '@/api/properties';
 import { useCreateSeries } from '@/api/series';
@@ -14,6 +15,7 @@ import type { PlannedCleaning } from '@/contract/series/shapes';
 import { laterDay, localClockTime, localDay, shiftDay } from '@/contract/time';
 import { showScheduleDay } from '@/store/schedule-day';
 import { useFormat } from '@/utils/use-format';
+
 import type { RootParams, ScreenProps } from '../navigation/routes';
 
 type Wishes = NonNullable<RootParams['NewCleaning']>;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useProperty } from '@/api/properties';
 import { Button } from '@/components/button';
 import { ErrorNote } from '@/components/error-note';
@@ -11,6 +12,7 @@ import { useSaveProperty } from '@/components/properties/use-save-property';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { type Property, propertyAnswers } from '@/contract/properties/shapes';
+
 import type { ScreenProps } from '../navigation/routes';
 
 const formShape = propertyAnswers.pick({ address: true });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useProperty } from '@/api/properties';
 import { useNearbyPages, useRecruitRequest } from '@/api/recruiting';
 import { Button } from '@/components/button';
@@ -14,6 +15,7 @@ import { RequestSheet } from '@/components/recruiting/request-sheet';
 import { Screen } from '@/components/screen';
 import { SegmentedSwitch } from '@/components/segmented-switch';
 import { MAX_RADIUS_KM } from '@/contract/recruiting/shapes';
+
 import type { ScreenProps } from '../navigation/routes';
 
 export function RecruitScreen({ route }: ScreenProps<'Recruit'>): ReactElement {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useSyncOrganisation } from '@/api/calendars';
 import { useSetUp } from '@/api/schedules';
 import { IconButton } from '@/components/icon-button';

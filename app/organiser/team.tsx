@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useMembers } from '@/api/teams';
 import { RowsCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -14,6 +15,7 @@ import { MemberRow } from '@/components/teams/member-row';
 import { OrganisationSwitcher } from '@/components/teams/organisation-switcher';
 import { useOrganisation } from '@/store/organisation';
 import { matchesSearch } from '@/utils/matches-search';
+
 import type { TabProps } from '../navigation/routes';
 
 export function TeamScreen({ navigation }: TabProps<'Team'>): ReactElement {

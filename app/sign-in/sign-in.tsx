@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useRequestCode } from '@/api/accounts';
 import { PhoneField } from '@/components/fields/phone-field';
 import { useZodForm } from '@/components/fields/use-zod-form';

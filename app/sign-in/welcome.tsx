@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useUpdateAccount } from '@/api/accounts';
 import { Button } from '@/components/button';
 import { ChoiceCard } from '@/components/choice-card';

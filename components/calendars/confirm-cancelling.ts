@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+
 import { confirm } from '../confirm';
 
 /** Asks before calendars are removed, and says how many cleanings that cancels. */

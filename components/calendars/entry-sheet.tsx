@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useUpdateCalendarEntry } from '@/api/calendars';
 import { type CalendarEntry, entryChangesShape, MAX_ENTRY_GUESTS } from '@/contract/calendars/shapes';
 import { useFormat } from '@/utils/use-format';
+
 import { confirmDiscard } from '../discard-guard';
 import { changedFields } from '../fields/changed-fields';
 import { StepperField } from '../fields/stepper-field';

@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { useCalendarMonth } from '@/api/calendars';
 import type { Calendar, CalendarMonth } from '@/contract/calendars/shapes';
 import { monthOf } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { weeksOfMonth } from '@/utils/weeks';
+
 import { Card } from '../card';
 import { ErrorNote } from '../error-note';
 import { Icon } from '../icon';

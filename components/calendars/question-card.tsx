@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAnswerCalendarQuestion } from '@/api/calendars';
 import type { CalendarQuestion } from '@/contract/calendars/shapes';
 import { useFormat } from '@/utils/use-format';
+
 import { Button } from '../button';
 import { Card } from '../card';
 import { confirm } from '../confirm';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useReplaceCalendarLink } from '@/api/calendars';
 import { calendarLinkForm } from '@/contract/calendars/link';
 import type { Calendar } from '@/contract/calendars/shapes';
+
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';
 import { toast } from '../toast';

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+
 import { usePreviewCalendarRemoval, useRemoveCalendar } from '@/api/calendars';
 import type { Calendar } from '@/contract/calendars/shapes';
+
 import { toast } from '../toast';
 import { confirmCancelling } from './confirm-cancelling';
 

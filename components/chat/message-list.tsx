@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+
 import type { Message, Thread } from '@/contract/chat/shapes';
 import { dotted, nameOf } from '@/locales/common-words';
 import { useUser } from '@/store/session';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Fact } from '../fact';

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { backendUrl } from '@/api/client';
 import type { Thread } from '@/contract/chat/shapes';
 import { nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Avatar } from '../avatar';
 import { Badge } from '../badge';
 import { Card } from '../card';

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCopyChecklist } from '@/api/checklists';
 import { useProperty, usePropertyNames } from '@/api/properties';
 import type { Additions } from '@/contract/checklists/shapes';
 import { roomName, taskTitle } from '@/locales/checklist-words';
+
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { CheckRow } from '../check-row';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+
 import { frequency, type Room, taskDetails } from '@/contract/checklists/shapes';
 import { roomName } from '@/locales/checklist-words';
+
 import { PickerField } from '../fields/picker-field';
 import { SwitchField } from '../fields/switch-field';
 import { TextField } from '../fields/text-field';

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Candidate } from '@/contract/cleanings/shapes';
 import { endOf } from '@/contract/cleanings/timing';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Avatar } from '../avatar';
 import { CheckRow } from '../check-row';
 import { Pill } from '../pill';

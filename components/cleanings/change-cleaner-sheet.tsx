@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAssignCleanings, useCandidates, useChangeCleaner } from '@/api/cleanings';
 import type { Candidate, CleaningSummary } from '@/contract/cleanings/shapes';
 import { clashingIds } from '@/contract/schedules/clashes';
 import { matchesSearch } from '@/utils/matches-search';
+
 import { Callout } from '../callout';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';

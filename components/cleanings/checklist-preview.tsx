@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import type { JobOffer } from '@/contract/cleanings/shapes';
 import { roomName, taskTitle } from '@/locales/checklist-words';
 import { dotted } from '@/locales/common-words';
+
 import { Icon } from '../icon';
 import { InfoRow } from '../info-row';
 import { Row } from '../layout';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
 import { nameOf } from '@/locales/common-words';
+
 import type { MenuAction } from '../action-menu';
 import { Avatar } from '../avatar';
 import { Button } from '../button';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { shownStatus, StatusStrip } from '../status';
 
 interface CleaningStripProps {

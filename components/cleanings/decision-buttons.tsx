@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useDecideProposal } from '@/api/cleanings';
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
 import { minutesToSpare, slotInQuestion } from '@/contract/cleanings/timing';
 import { nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Button } from '../button';
 import { confirm } from '../confirm';
 import { Columns } from '../layout';

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import type { MenuAction } from '../action-menu';
 import { Button } from '../button';
 import { InfoRow } from '../info-row';

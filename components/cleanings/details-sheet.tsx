@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useEditCleaning } from '@/api/cleanings';
 import { type CleaningDetail, detailsInput } from '@/contract/cleanings/shapes';
+
 import { changedFields } from '../fields/changed-fields';
 import { StepperField } from '../fields/stepper-field';
 import { SwitchField } from '../fields/switch-field';

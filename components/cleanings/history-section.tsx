@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { HistoryKind } from '@/contract/cleanings/history';
 import type { CleaningDetail, HistoryEntry } from '@/contract/cleanings/shapes';
 import { dotted, nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Button } from '../button';
 import type { IconName } from '../icon';
 import { InfoRow } from '../info-row';

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { dotted } from '@/locales/common-words';
+
 import { Card } from '../card';
 import { Fact } from '../fact';
 import { Row } from '../layout';

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
+
 import { useAnswerOffer, useJobOffer } from '@/api/cleanings';
 import { allows } from '@/contract/cleanings/commands';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
+
 import { useFromHome } from '../recruiting/distances';
 import { JobCard } from './job-card';
 import { ProposeSheet } from './propose-sheet';

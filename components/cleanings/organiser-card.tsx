@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { dotted, nameOf } from '@/locales/common-words';
+
 import { Avatar } from '../avatar';
 import { Button } from '../button';
 import { Card } from '../card';

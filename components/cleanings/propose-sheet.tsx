@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { type Diary, suggestTimes } from '@/contract/cleanings/diary';
 import { type CleaningSummary, proposalInput } from '@/contract/cleanings/shapes';
 import { localTimeOf, momentOf, proposalProblem } from '@/contract/cleanings/timing';
@@ -8,6 +9,7 @@ import { localDay } from '@/contract/time';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Callout } from '../callout';
 import { Chip, ChipRow } from '../chip';
 import { DateField, TimeField } from '../fields/date-time-fields';

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+
 import { remarkInput } from '@/contract/cleanings/shapes';
+
 import { Button } from '../button';
 import { Chip, ChipRow } from '../chip';
 import { ErrorNote } from '../error-note';

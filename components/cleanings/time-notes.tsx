@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { clashesWith, type Diary } from '@/contract/cleanings/diary';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { endOf, minutesToSpare, roundUp, type Slot } from '@/contract/cleanings/timing';
@@ -7,6 +8,7 @@ import { DAY, localDay, MINUTE } from '@/contract/time';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Callout } from '../callout';
 
 const MINUTES_A_DAY = DAY / MINUTE;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useRescheduleCleaning } from '@/api/cleanings';
 import { type CleaningDetail, LONGEST_CLEANING, rescheduleInput } from '@/contract/cleanings/shapes';
 import { localTimeOf, momentOf } from '@/contract/cleanings/timing';
@@ -8,6 +9,7 @@ import { localDay } from '@/contract/time';
 import { nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Callout } from '../callout';
 import { DateField, TimeField } from '../fields/date-time-fields';
 import { DurationField } from '../fields/duration-field';

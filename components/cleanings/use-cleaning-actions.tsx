@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCancelCleaning, useChangeCleaner, useRestoreCleaning } from '@/api/cleanings';
 import { allows } from '@/contract/cleanings/commands';
 import type { CleaningDetail } from '@/contract/cleanings/shapes';
 import { nameOf } from '@/locales/common-words';
+
 import type { MenuAction } from '../action-menu';
 import { confirm } from '../confirm';
 import { toast } from '../toast';

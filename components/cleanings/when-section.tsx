@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Icon } from '../icon';
 import { Row, Stack } from '../layout';
 import { Section } from '../section';

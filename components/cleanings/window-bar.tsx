@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { endOf, minutesToSpare } from '@/contract/cleanings/timing';
 import { localDay, MINUTE } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
+
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { radius, space, themed, useTheme } from '../theme';

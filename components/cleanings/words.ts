@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+
 import type { CleaningParticulars, CleaningSummary } from '@/contract/cleanings/shapes';
 import { addressLine, dotted } from '@/locales/common-words';
 

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { CodeLogEntry } from '@/contract/entry-codes/shapes';
 import { dotted, nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Avatar } from '../avatar';
 import { Card } from '../card';
 import { Row, Stack } from '../layout';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+
 import { DURATION_STEP } from '@/contract/properties/shapes';
 import { useFormat } from '@/utils/use-format';
+
 import type { FieldProps } from './field';
 import { StepperField } from './stepper-field';
 

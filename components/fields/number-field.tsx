@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+
 import { readNumber } from '@/utils/read-number';
 import { useFormat } from '@/utils/use-format';
+
 import { Text } from '../text';
 import { space } from '../theme';
 import { Field, type FieldProps } from './field';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import type { FieldProps } from './field';
 import type { InputProps } from './input';
 import { TextField } from './text-field';

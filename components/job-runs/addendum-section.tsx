@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { type Addendum, BEST_SCORE } from '@/contract/job-runs/shapes';
 import { roomName, taskTitle } from '@/locales/checklist-words';
 import { dotted, nameOf } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Callout } from '../callout';
 import { Fact } from '../fact';
 import { InfoRow } from '../info-row';

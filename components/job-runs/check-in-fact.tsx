@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useFormat } from '@/utils/use-format';
+
 import { Fact } from '../fact';
 
 const PLACE_WORDS = { on_site: 'onSite', off_site: 'offSite', no_location: 'noLocation' } as const;

@@ -1,10 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Media } from '@/contract/media/shapes';
 import { keptFileUri } from '@/device/kept-files';
 import type { QueuedUpload } from '@/store/job-queue/entries';
 import { useUploadProgress } from '@/store/job-queue/upload-progress';
 import { useFormat } from '@/utils/use-format';
+
 import { Row, Stack } from '../layout';
 import { MediaViewer } from '../media/media-viewer';
 import { Thumbnail } from '../media/thumbnail';

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+
 import type { Job } from '@/contract/job-runs/shapes';
 import type { Media } from '@/contract/media/shapes';
 import type { QueuedUpload } from '@/store/job-queue/entries';

@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { restockCounters } from '@/contract/job-runs/rules';
 import type { Job, JobTask } from '@/contract/job-runs/shapes';
 import { roomName, taskTitle } from '@/locales/checklist-words';
 import { dotted } from '@/locales/common-words';
 import { queueWork } from '@/store/job-queue/queue';
+
 import { Button } from '../button';
 import { confirm } from '../confirm';
 import { Stack } from '../layout';

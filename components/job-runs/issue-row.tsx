@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Issue } from '@/contract/job-runs/shapes';
 import { dotted } from '@/locales/common-words';
+
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';
 import type { Evidence } from './evidence';

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { issueInput, issueKind, type Job } from '@/contract/job-runs/shapes';
 import { supplyName } from '@/locales/supply-words';
 import { queueWork } from '@/store/job-queue/queue';
+
 import { Button } from '../button';
 import { Chip, ChipRow } from '../chip';
 import { TextField } from '../fields/text-field';

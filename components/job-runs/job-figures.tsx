@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { BEST_SCORE, type JobRecord } from '@/contract/job-runs/shapes';
+
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { useTimeSpent } from './use-time-spent';

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCloseJob, useJobProgress } from '@/api/job-runs';
 import { allows } from '@/contract/cleanings/commands';
 import type { JobProgress as Progress } from '@/contract/job-runs/shapes';
 import { mediaSubject } from '@/locales/report-words';
+
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { confirm } from '../confirm';

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { givesEntryCode, restockCounters } from '@/contract/job-runs/rules';
 import type { Job } from '@/contract/job-runs/shapes';
 import { useWaitingActions } from '@/store/job-queue/hooks';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Card } from '../card';

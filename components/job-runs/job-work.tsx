@@ -1,8 +1,10 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { roomsOf } from '@/contract/job-runs/rules';
 import type { Job } from '@/contract/job-runs/shapes';
+
 import { Button } from '../button';
 import { Card, RowsCard } from '../card';
 import { Page } from '../page';

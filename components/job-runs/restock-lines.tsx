@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Restock } from '@/contract/supplies/shapes';
 import { supplyName, supplyQuantity } from '@/locales/supply-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Row } from '../layout';
 import { Text } from '../text';
 

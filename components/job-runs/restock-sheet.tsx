@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { restockCounters } from '@/contract/job-runs/rules';
 import type { Job } from '@/contract/job-runs/shapes';
 import { supplyName, supplyUnit } from '@/locales/supply-words';
 import { queueWork } from '@/store/job-queue/queue';
+
 import { Button } from '../button';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { BEST_SCORE, type Job } from '@/contract/job-runs/shapes';
 import { queueWork } from '@/store/job-queue/queue';
+
 import { Row, Stack } from '../layout';
 import { SegmentedSwitch } from '../segmented-switch';
 import { Text } from '../text';

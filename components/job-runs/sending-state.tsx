@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useJobQueue } from '@/store/job-queue/queue';
+
 import { Fact } from '../fact';
 import { Row } from '../layout';
 import { Strip } from '../strip';

@@ -1,5 +1,6 @@
 import { type JobRoom, tasksLackingPhoto } from '@/contract/job-runs/rules';
 import type { Job, JobTask } from '@/contract/job-runs/shapes';
+
 import { counts, type Evidence } from './evidence';
 
 /** A job goes from the place as found, through its rooms (each step has its room's id), to the finish. */

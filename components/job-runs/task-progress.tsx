@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { JobRecord } from '@/contract/job-runs/shapes';
+
 import { Fact } from '../fact';
 import { Row } from '../layout';
 import { ProgressBar } from '../progress-bar';

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useJobsAhead } from '@/api/job-runs';
 import { useEntries } from '@/store/job-queue/hooks';
+
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Fact } from '../fact';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { type Entry, isAction, isUpload, isWaiting, isWork } from '@/store/job-queue/entries';
 import { useEntries } from '@/store/job-queue/hooks';
 import { useFormat } from '@/utils/use-format';

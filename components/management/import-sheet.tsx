@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useImportListings } from '@/api/management';
 import { useMembers } from '@/api/teams';
 import {
@@ -9,6 +10,7 @@ import {
   type ListingImport,
   VENDOR_NAMES,
 } from '@/contract/management/shapes';
+
 import { PickerField } from '../fields/picker-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Listing } from '@/contract/management/shapes';
 import { dotted } from '@/locales/common-words';
+
 import { Button } from '../button';
 import { RowsCard } from '../card';
 import { CheckRow } from '../check-row';

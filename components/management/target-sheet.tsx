@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { usePropertyNames } from '@/api/properties';
+
 import { CheckRow } from '../check-row';
 import { List } from '../list';
 import { searchProperties } from '../properties/search';

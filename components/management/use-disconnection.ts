@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import { usePreviewConnectionRemoval, useRemoveConnection } from '@/api/management';
+
 import { confirmCancelling } from '../calendars/confirm-cancelling';
 import { toast } from '../toast';
 

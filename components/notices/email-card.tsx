@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useRemoveEmail } from '@/api/accounts';
 import { updateUser, useUser } from '@/store/session';
+
 import { RowsCard } from '../card';
 import { confirm } from '../confirm';
 import { IconButton } from '../icon-button';

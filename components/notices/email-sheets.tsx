@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useRequestEmailCode, useVerifyEmail } from '@/api/accounts';
 import * as calls from '@/contract/calls';
 import { updateUser } from '@/store/session';
+
 import { Button } from '../button';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';

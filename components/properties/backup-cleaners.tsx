@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useSetPropertyCleaners } from '@/api/properties';
 import { MAX_BACKUPS, type Property } from '@/contract/properties/shapes';
 import type { TeamMember } from '@/contract/teams/shapes';
+
 import { RowsCard } from '../card';
 import { IconButton } from '../icon-button';
 import { ListRow } from '../list-row';

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useSetPropertyCleaners } from '@/api/properties';
 import type { Property } from '@/contract/properties/shapes';
 import type { TeamMember } from '@/contract/teams/shapes';
+
 import { Button } from '../button';
 import { RowsCard } from '../card';
 import { ListRow } from '../list-row';

@@ -1,9 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useDuplicateProperty } from '@/api/properties';
 import * as calls from '@/contract/calls';
 import type { Property } from '@/contract/properties/shapes';
+
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { ListedProperty } from '@/contract/properties/listed';
 import { addressLine, dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Avatar } from '../avatar';
 import { Card } from '../card';
 import { Fact } from '../fact';

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { refreshTopics } from '@/api/cache';
 import { useChangeMember } from '@/api/teams';
 import type { Property } from '@/contract/properties/shapes';
 import type { TeamMember } from '@/contract/teams/shapes';
+
 import { Avatar } from '../avatar';
 import { RowsCard } from '../card';
 import { CheckRow } from '../check-row';

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useProperty } from '@/api/properties';
 import { useSetUp } from '@/api/schedules';
 import type { Property } from '@/contract/properties/shapes';
 import { dotted } from '@/locales/common-words';
+
 import { Button } from '../button';
 import { STEPS, stepsLeft } from '../schedules/set-up-steps';
 import { useSetUpActions } from '../schedules/use-set-up-actions';

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import { useEditProperty } from '@/api/properties';
 import type { PropertyDetails } from '@/contract/properties/shapes';
+
 import { useDiscardGuard } from '../discard-guard';
 import type { Saving } from '../submit-button';
 import { toast } from '../toast';

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { usualDuration } from '@/contract/properties/estimates';
 import type { PropertyDetails } from '@/contract/properties/shapes';
 import { useFormat } from '@/utils/use-format';
+
 import { Callout } from '../callout';
 import { ChoiceCard } from '../choice-card';
 import { TextField } from '../fields/text-field';

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { backendUrl } from '@/api/client';
 import type { NearbyCleaner } from '@/contract/recruiting/shapes';
 import { dotted } from '@/locales/common-words';
 import { LANGUAGE_NAMES } from '@/locales/language-names';
+
 import { Avatar } from '../avatar';
 import { Card } from '../card';
 import { Fact } from '../fact';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { useDistancesFromHome } from '@/api/recruiting';
 import { MAX_RADIUS_KM } from '@/contract/recruiting/shapes';
 import { useFormat } from '@/utils/use-format';

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+
 import { metresBetween } from '@/contract/places/distance';
 import type { NearbyCleaner } from '@/contract/recruiting/shapes';
 import type { Position } from '@/contract/shapes';
+
 import { font, radius, themed, useTheme } from '../theme';
 import { useKilometres } from './distances';
 

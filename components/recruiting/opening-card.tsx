@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useShowInterest } from '@/api/chat';
 import type { Opening } from '@/contract/recruiting/shapes';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Button } from '../button';
 import { Card } from '../card';
 import { sizeOf } from '../cleanings/words';

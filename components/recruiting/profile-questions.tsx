@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+
 import { backendUrl } from '@/api/client';
 import { personName } from '@/contract/accounts/shapes';
 import { experience, profileInput } from '@/contract/recruiting/shapes';
@@ -9,6 +10,7 @@ import { language } from '@/contract/shapes';
 import { locate } from '@/device/location';
 import { choosePortrait } from '@/device/portrait';
 import { LANGUAGE_NAMES } from '@/locales/language-names';
+
 import { Avatar } from '../avatar';
 import { Button } from '../button';
 import { RowsCard } from '../card';

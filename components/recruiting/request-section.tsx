@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCloseRecruitRequest } from '@/api/recruiting';
 import type { RecruitRequest } from '@/contract/recruiting/shapes';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { confirm } from '../confirm';

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { BEST_SCORE } from '@/contract/job-runs/shapes';
 import type { ListedReport } from '@/contract/reports/shapes';
 import { dotted, nameOf } from '@/locales/common-words';
 import { timeTaken } from '@/locales/report-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Avatar } from '../avatar';
 import { Card } from '../card';
 import { Fact } from '../fact';

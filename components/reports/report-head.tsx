@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Report } from '@/contract/reports/shapes';
 import { dotted, nameOf } from '@/locales/common-words';
 import { stayFact } from '@/locales/report-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Card } from '../card';
 import { Fact } from '../fact';
 import { InfoRow } from '../info-row';

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Concern, ConcernKind } from '@/contract/schedules/attention';
 import { DAY } from '@/contract/time';
 import { dotted, nameOf } from '@/locales/common-words';
 import type { Formatter } from '@/locales/format';
 import { supplyName } from '@/locales/supply-words';
 import { useFormat } from '@/utils/use-format';
+
 import type { IconName } from '../icon';
 import { ListRow } from '../list-row';
 import type { Tone } from '../theme';

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
+
 import { monthOf } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { weeksOfMonth } from '@/utils/weeks';
+
 import { Row, Stack } from '../layout';
 import { MonthHeading, WeekdayInitials } from '../month-heading';
 

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useMyHours } from '@/api/schedules';
 import { groupBy } from '@/contract/lists';
 import type { ClientHours } from '@/contract/schedules/shapes';
 import { useFormat } from '@/utils/use-format';
+
 import { RowsCard } from '../card';
 import { List } from '../list';
 import { ListRow } from '../list-row';

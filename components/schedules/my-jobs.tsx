@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useDaysOff, useMyJobs } from '@/api/schedules';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import { clashingIds } from '@/contract/schedules/clashes';
@@ -7,6 +8,7 @@ import { dotted } from '@/locales/common-words';
 import { useUnsentStatuses } from '@/store/job-queue/hooks';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { List } from '../list';
 import { QueryState } from '../query-state';
 import { MyJobCard } from './my-job-card';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAcceptOffers } from '@/api/cleanings';
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
+
 import { AcceptAllButton } from '../cleanings/accept-all-button';
 import { Section } from '../section';
 

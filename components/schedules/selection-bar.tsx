@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { errorSentence } from '@/api/errors';
 import { MAX_AT_ONCE } from '@/contract/cleanings/shapes';
+
 import { Button } from '../button';
 import { ChangeCleanerSheet } from '../cleanings/change-cleaner-sheet';
 import { IconButton } from '../icon-button';

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useSetPropertyCleaners } from '@/api/properties';
 import type { SetUp } from '@/contract/schedules/shapes';
+
 import { Button } from '../button';
 import { Callout } from '../callout';
 import { Card } from '../card';

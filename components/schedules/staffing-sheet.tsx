@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
+
 import { ChoiceCard } from '../choice-card';
 import { ChangeCleanerSheet } from '../cleanings/change-cleaner-sheet';
 import { Sheet } from '../sheet';

@@ -1,9 +1,11 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PanResponder, StyleSheet } from 'react-native';
+
 import type { DayCounts } from '@/contract/schedules/shapes';
 import { shiftDay } from '@/contract/time';
 import { weekOf } from '@/utils/weeks';
+
 import { Button } from '../button';
 import { IconButton } from '../icon-button';
 import { Row, Stack } from '../layout';

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useMembers } from '@/api/teams';
 import { MAX_DURATION, type Property } from '@/contract/properties/shapes';
 import type { PlannedCleaning } from '@/contract/series/shapes';
 import { localDay } from '@/contract/time';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Callout } from '../callout';
 import { useDiscardGuard } from '../discard-guard';
 import { DateField, TimeField } from '../fields/date-time-fields';

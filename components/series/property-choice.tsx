@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { usePropertyNames } from '@/api/properties';
 import { dotted } from '@/locales/common-words';
 import { useOrganisation } from '@/store/organisation';
+
 import { ChoiceCard } from '../choice-card';
 import { EmptyState } from '../empty-state';
 import { List } from '../list';

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { usePropertySeries } from '@/api/series';
 import type { Series } from '@/contract/series/shapes';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
+
 import { Button } from '../button';
 import { RowsCard } from '../card';
 import { ListRow } from '../list-row';

@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { MAX_WEEKS_APART } from '@/contract/series/recurrence';
 import { shiftDay } from '@/contract/time';
+
 import { DateField } from '../fields/date-time-fields';
 import { Field } from '../fields/field';
 import { PickerField } from '../fields/picker-field';

@@ -1,9 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
+
 import type { Recurrence } from '@/contract/series/recurrence';
 import { type PlannedCleaning, plannedCleaning } from '@/contract/series/shapes';
 import { weekdayOf } from '@/utils/weeks';
+
 import { useZodForm } from '../fields/use-zod-form';
 
 export type Frequency = Recurrence['every'] | 'once';

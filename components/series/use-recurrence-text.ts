@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { Recurrence } from '@/contract/series/recurrence';
 import { useFormat } from '@/utils/use-format';
 import { WEEKDAYS } from '@/utils/weeks';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { useFormat } from '@/utils/use-format';
 import { WEEKDAYS } from '@/utils/weeks';
+
 import { Row } from '../layout';
 import { Text } from '../text';
 import { radius, size, space, themed } from '../theme';

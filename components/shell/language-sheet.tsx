@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { type Language, language as languages } from '@/contract/shapes';
 import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { useLanguage } from '@/utils/use-format';
+
 import { CheckRow } from '../check-row';
 import { Sheet } from '../sheet';
 

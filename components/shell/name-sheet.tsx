@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useUpdateAccount } from '@/api/accounts';
 import * as calls from '@/contract/calls';
 import { updateUser } from '@/store/session';
+
 import { OwnNameField } from '../fields/own-name-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';

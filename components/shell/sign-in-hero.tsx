@@ -3,9 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+
 import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { showLanguage } from '@/store/language';
 import { useLanguage } from '@/utils/use-format';
+
 import { Icon } from '../icon';
 import { IconTile } from '../icon-tile';
 import { Row, Stack } from '../layout';

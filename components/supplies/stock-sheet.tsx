@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useEnterStock } from '@/api/supplies';
 import { stockEntryInput, type Supply } from '@/contract/supplies/shapes';
 import { supplyName, supplyQuantity, supplyUnit } from '@/locales/supply-words';
 import { useFormat } from '@/utils/use-format';
+
 import { NumberField } from '../fields/number-field';
 import { useZodForm } from '../fields/use-zod-form';
 import { FormSheet } from '../form-sheet';

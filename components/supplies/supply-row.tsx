@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Supply } from '@/contract/supplies/shapes';
 import { dotted } from '@/locales/common-words';
 import { supplyName, supplyQuantity } from '@/locales/supply-words';
 import { useFormat } from '@/utils/use-format';
+
 import { IconButton } from '../icon-button';
 import { ListRow } from '../list-row';
 

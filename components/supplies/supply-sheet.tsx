@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAddSupply, useEditSupply, useRemoveSupply } from '@/api/supplies';
 import { type Supply, supplyInput } from '@/contract/supplies/shapes';
 import { supplyName, supplyUnit } from '@/locales/supply-words';
+
 import { Button } from '../button';
 import { confirm } from '../confirm';
 import { ErrorNote } from '../error-note';

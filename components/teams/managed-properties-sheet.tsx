@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { usePropertyNames } from '@/api/properties';
 import { dotted } from '@/locales/common-words';
+
 import { Button } from '../button';
 import { CheckRow } from '../check-row';
 import { EmptyState } from '../empty-state';

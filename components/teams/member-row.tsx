@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { TeamMember } from '@/contract/teams/shapes';
 import { useFormat } from '@/utils/use-format';
+
 import { Avatar } from '../avatar';
 import { ListRow } from '../list-row';
 import { Pill } from '../pill';

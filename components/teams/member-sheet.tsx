@@ -1,7 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { TeamMember } from '@/contract/teams/shapes';
 import { matchesSearch } from '@/utils/matches-search';
+
 import { Avatar } from '../avatar';
 import { CheckRow } from '../check-row';
 import { Stack } from '../layout';

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { MemberDetail } from '@/contract/teams/member-detail';
 import { dotted } from '@/locales/common-words';
 import { useFormat } from '@/utils/use-format';
 import { useNow } from '@/utils/use-now';
+
 import { Button } from '../button';
 import { Stack } from '../layout';
 import { ListRow } from '../list-row';

@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCloseOrganisation, useLeaveOrganisation, useRenameOrganisation } from '@/api/teams';
 import * as calls from '@/contract/calls';
 import type { Organisation } from '@/contract/teams/shapes';
+
 import { ActionMenu } from '../action-menu';
 import { TextField } from '../fields/text-field';
 import { useZodForm } from '../fields/use-zod-form';

@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { dotted } from '@/locales/common-words';
 import { useOrganisation } from '@/store/organisation';
 import { chooseOrganisation } from '@/store/session';
+
 import { CheckRow } from '../check-row';
 import { Chip, ChipRow } from '../chip';
 import { Stack } from '../layout';

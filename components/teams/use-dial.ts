@@ -1,5 +1,7 @@
 import { Linking } from 'react-native';
+
 import { useFormat } from '@/utils/use-format';
+
 import { toast } from '../toast';
 
 /** Calls a number. A tablet has no phone app, so there the number is shown instead. */

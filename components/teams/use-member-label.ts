@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { TeamMember } from '@/contract/teams/shapes';
 import { useUser } from '@/store/session';
 import { useFormat } from '@/utils/use-format';

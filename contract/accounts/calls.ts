@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { defineCall } from '../call';
 import { channelShape } from '../notices/settings';
 import { language, nothing } from '../shapes';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { clockTime, day, id, instant } from '../shapes';
 
 export const FEED_LIMITS = { megabytes: 5, events: 20_000, seconds: 20, redirects: 5 } as const;

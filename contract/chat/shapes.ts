@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { id, instant, text } from '../shapes';
 
 const MAX_MESSAGE_LENGTH = 2_000;

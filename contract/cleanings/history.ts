@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { channelShape } from '../notices/settings';
 import { instant } from '../shapes';
 import { cancelReason } from './state';

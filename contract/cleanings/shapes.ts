@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { dueTaskShape } from '../checklists/shapes';
 import { DURATION_STEP, propertyKind } from '../properties/shapes';
 import { recurrenceShape } from '../series/recurrence';

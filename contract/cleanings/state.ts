@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { id, text } from '../shapes';
 
 export const cleaningStatus = z.enum(['pending', 'accepted', 'proposed', 'in_progress', 'done', 'cancelled']);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { defineCall } from '../call';
 import { mediaShape, mediaStep } from '../media/shapes';
 import { ofCleaning } from '../params';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { defineCall } from '../call';
 import { ofOrganisation } from '../params';
 import { id, nothing } from '../shapes';

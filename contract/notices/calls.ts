@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { defineCall } from '../call';
 import { id, nothing } from '../shapes';
 import { noticeSettingsShape, settingsChangeShape } from './settings';

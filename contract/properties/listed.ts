@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { cleaningStatus } from '../cleanings/state';
 import { instant } from '../shapes';
-import { propertyShape } from './shapes';
 import { colleagueShape } from '../teams/shapes';
+import { propertyShape } from './shapes';
 
 /** A property in the list. */
 export const listedPropertyShape = propertyShape

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { defineCall } from '../call';
 import { ofProperty, ofThread } from '../params';
 import { id, listPlace, nothing } from '../shapes';

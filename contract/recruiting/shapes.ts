@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { propertyKind } from '../properties/shapes';
 import { id, instant, language, position, text } from '../shapes';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { defineCall } from '../call';
 import { ofCleaning, ofProperty } from '../params';
 import { day, id, nothing } from '../shapes';

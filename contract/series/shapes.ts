@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { cleaningDuration, detailsInput, localTimeInput } from '../cleanings/shapes';
 import { clockTime, day, id } from '../shapes';
 import { colleagueShape } from '../teams/shapes';

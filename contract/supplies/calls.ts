@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { defineCall } from '../call';
 import { ofProperty } from '../params';
 import { id, nothing } from '../shapes';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { defineCall } from '../call';
 import { ofMembership, ofOrganisation } from '../params';
 import { nothing } from '../shapes';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { phoneNumber } from '../accounts/phone';
 import { id, text } from '../shapes';
 

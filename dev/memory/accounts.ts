@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+
 import { CODE_LIFE_MINUTES, MAX_TRIES, randomCode } from '@/backend/src/accounts/codes';
 import { Refusal } from '@/backend/src/platform/refusal';
 import type { User } from '@/contract/accounts/shapes';
 import * as calls from '@/contract/calls';
 import { after, MINUTE } from '@/contract/time';
+
 import type { AddRoute } from './route';
 import { ORGANISATION, type World } from './world';
 

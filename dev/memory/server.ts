@@ -2,12 +2,14 @@ import fastifyCors from '@fastify/cors';
 import fastifyMultipart from '@fastify/multipart';
 import { fastify, type FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
+
 import { Refusal } from '@/backend/src/platform/refusal';
 import type { User } from '@/contract/accounts/shapes';
 import { API_PREFIX } from '@/contract/call';
 import { MAX_MEGABYTES, MEGABYTE } from '@/contract/media/shapes';
 import type { RefusalBody } from '@/contract/shapes';
 import { CHANGED_EVENT } from '@/contract/topics';
+
 import { addAccountRoutes, type SendCode } from './accounts';
 import { addJobRoutes } from './jobs';
 import { addOfferRoutes } from './offers';

@@ -1,4 +1,5 @@
 import * as calls from '@/contract/calls';
+
 import { aRental, booked, startFeedHost } from '../support/calendars';
 import { setChecklist } from '../support/checklist';
 import { aJobToday, aPhoto, AT_THE_DOOR, aVideo } from '../support/job-runs';

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
+
 import { sessions } from '@/backend/src/database/schema/accounts';
 import * as calls from '@/contract/calls';
 import { MINUTE } from '@/contract/time';
+
 import { accept, addCleaning } from '../support/cleanings';
 import { aJobToday, sha256 } from '../support/job-runs';
 import { takePhoto } from './support/camera';

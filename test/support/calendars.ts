@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { RequestListener } from 'node:http';
+
 import { eq } from 'drizzle-orm';
+
 import { cleanings } from '@/backend/src/database/schema/cleanings';
 import type { EntryChanges } from '@/contract/calendars/shapes';
 import * as calls from '@/contract/calls';
 import { daysBetween, shiftDay } from '@/contract/time';
 import { calendarText, type SampleStay, stay } from '@/dev/feed-server';
 import { serveLocally } from '@/dev/loopback';
+
 import type { TestBackend } from './backend';
 import { aStaffedFlat, inboxOf } from './messages';
 

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+
 import { eq } from 'drizzle-orm';
+
 import { cleanings } from '@/backend/src/database/schema/cleanings';
 import * as calls from '@/contract/calls';
 import type { Vendor } from '@/contract/management/shapes';
 import type { StandInAccount, StandInBooking, StandInListing } from '@/dev/vendors/account';
+
 import type { TestBackend } from './backend';
 import { dayNumber, march } from './calendars';
 import { aStaffedFlat } from './messages';

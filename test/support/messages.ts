@@ -3,6 +3,7 @@ import { storeNotices } from '@/backend/src/notices/store';
 import { transact } from '@/backend/src/platform/transaction';
 import * as calls from '@/contract/calls';
 import type { Person, Profile } from '@/dev/api-client';
+
 import type { TestBackend } from './backend';
 import { addCleaning, readCleaning } from './cleanings';
 import { aHost } from './host';

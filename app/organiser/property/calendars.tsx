@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useCalendars, useSyncProperty } from '@/api/calendars';
 import { Button } from '@/components/button';
 import { MonthCard } from '@/components/calendars/month-card';
@@ -10,6 +11,7 @@ import { Page } from '@/components/page';
 import { useNextStep } from '@/components/properties/use-next-step';
 import { QueryState } from '@/components/query-state';
 import { PropertySeries } from '@/components/series/property-series';
+
 import type { PropertyTabProps } from '../../navigation/property-tabs';
 
 export function PropertyCalendarsScreen({ propertyId, navigation }: PropertyTabProps): ReactNode {

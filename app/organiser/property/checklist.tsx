@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useChecklist } from '@/api/checklists';
 import { useProperty } from '@/api/properties';
 import { useHasSeveralProperties } from '@/api/teams';
@@ -14,6 +15,7 @@ import { Page } from '@/components/page';
 import { useNextStep } from '@/components/properties/use-next-step';
 import { QueryState } from '@/components/query-state';
 import { Text } from '@/components/text';
+
 import type { PropertyTabProps } from '../../navigation/property-tabs';
 
 export function PropertyChecklistScreen({ propertyId, navigation }: PropertyTabProps): ReactElement {

@@ -1,5 +1,6 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
+
 import { cleanings } from '../database/schema/cleanings';
 import { backupCleaners, properties } from '../database/schema/properties';
 import type { MembershipRow } from '../database/schema/teams';

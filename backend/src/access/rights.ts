@@ -2,6 +2,7 @@
 
 import type { CleaningStatus } from '@/contract/cleanings/state';
 import { managersDetails, type PropertyDetails } from '@/contract/properties/shapes';
+
 import type { PropertyRow } from '../database/schema/properties';
 import { Refusal } from '../platform/refusal';
 import type { Member, Viewer } from '../platform/viewer';

@@ -1,5 +1,6 @@
 // Which rows somebody may list.
 import { and, type Column, eq, inArray, type SQL, sql } from 'drizzle-orm';
+
 import { among } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';

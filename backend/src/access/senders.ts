@@ -1,5 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm';
+
 import type { Cleaning } from '@/contract/cleanings/state';
+
 import { cleaningHistory } from '../database/schema/cleanings';
 import { memberships } from '../database/schema/teams';
 import type { Context } from '../platform/context';

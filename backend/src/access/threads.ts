@@ -1,6 +1,7 @@
 // A thread's members are its cleaner, the owners, and the managers whom it concerns.
 
 import { and, eq, inArray, isNull, not, or, type SQL, sql } from 'drizzle-orm';
+
 import { type ThreadRow, threads } from '../database/schema/chat';
 import { managerScopes } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';

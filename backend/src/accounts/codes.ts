@@ -1,7 +1,10 @@
 import { randomInt } from 'node:crypto';
+
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+
 import { CODE_LENGTH } from '@/contract/accounts/shapes';
 import { after, MINUTE } from '@/contract/time';
+
 import { oneTimeCodes } from '../database/schema/accounts';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';

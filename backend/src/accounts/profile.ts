@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+
 import { rowsBy } from '../database/prepared';
 import { type UserRow, users } from '../database/schema/accounts';
 import type { Context } from '../platform/context';

@@ -1,6 +1,8 @@
 import { count, desc, eq, isNull, max, sql } from 'drizzle-orm';
+
 import type { Invoice } from '@/contract/billing/shapes';
 import { firstDayOf, localDay, monthOf } from '@/contract/time';
+
 import { billedMonths, type InvoiceRow, invoices } from '../database/schema/billing';
 import { properties } from '../database/schema/properties';
 import { organisations } from '../database/schema/teams';

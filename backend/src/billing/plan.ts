@@ -1,6 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
+
 import { smallestUnitsIn } from '@/contract/billing/currency';
 import type { Plan } from '@/contract/billing/shapes';
+
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import type { Settings } from '../platform/settings';

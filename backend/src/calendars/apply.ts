@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+
 import type { Command, CommandType } from '@/contract/cleanings/commands';
 import { localDay } from '@/contract/time';
 import type { Topic } from '@/contract/topics';
+
 import { applyCommands } from '../cleanings/apply';
 import { lockProperties } from '../cleanings/lock';
 import type { Context } from '../platform/context';

@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
+
 import * as calls from '@/contract/calls';
 import { localDay } from '@/contract/time';
+
 import {
   isOwner,
   requireOrganiser,

@@ -1,5 +1,7 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
+
 import { groupBy } from '@/contract/lists';
+
 import { calendarSources, type SourceRow } from '../database/schema/calendars';
 import { properties } from '../database/schema/properties';
 import type { Context } from '../platform/context';

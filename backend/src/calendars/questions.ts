@@ -1,6 +1,8 @@
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+
 import type { CalendarQuestion, QuestionKind } from '@/contract/calendars/shapes';
 import type { NoticeKind } from '@/contract/notices/kinds';
+
 import { calendarQuestions, calendarSources } from '../database/schema/calendars';
 import { properties, type PropertyRow } from '../database/schema/properties';
 import { storeNotices } from '../notices/store';

@@ -1,5 +1,7 @@
 import { and, type Column, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
+
 import { groupBy } from '@/contract/lists';
+
 import type { Database } from '../database/connection';
 import { differences } from '../database/differences';
 import { isAnyOf, prepared } from '../database/prepared';

@@ -1,8 +1,10 @@
 // What the Calendars tab shows.
 
 import { and, between, eq, gte, lte, ne } from 'drizzle-orm';
+
 import type { Calendar, CalendarEntry, CalendarMonth } from '@/contract/calendars/shapes';
 import { atLocalTime, firstDayOf, localClockTime, localDay, shiftDay, shiftMonth } from '@/contract/time';
+
 import { type Booking, bookings, calendarSources } from '../database/schema/calendars';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import type { PropertyRow } from '../database/schema/properties';

@@ -1,5 +1,6 @@
 import * as calls from '@/contract/calls';
 import { joinEvent, messageEvent } from '@/contract/chat/events';
+
 import { memberThread } from '../access/threads';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';

@@ -1,7 +1,9 @@
 import { and, desc, eq, gt, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Thread } from '@/contract/chat/shapes';
+
 import { threadsOf } from '../access/threads';
 import { cutPage } from '../database/pages';
 import { users } from '../database/schema/accounts';

@@ -1,10 +1,12 @@
 import { and, desc, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
+
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import { messageEvent } from '@/contract/chat/events';
 import type { Message, MessageInput } from '@/contract/chat/shapes';
 import { distinct } from '@/contract/lists';
 import { MINUTE } from '@/contract/time';
+
 import { memberThread } from '../access/threads';
 import { users } from '../database/schema/accounts';
 import { chatMessages, threadReads, type ThreadRow, threads } from '../database/schema/chat';

@@ -1,6 +1,8 @@
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+
 import type { Thread } from '@/contract/chat/shapes';
 import { distinct } from '@/contract/lists';
+
 import { forbidden, requireOrganiser } from '../access/rights';
 import { organisersIn } from '../access/threads';
 import { type ThreadRow, threads } from '../database/schema/chat';

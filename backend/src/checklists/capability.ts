@@ -1,5 +1,6 @@
 import * as calls from '@/contract/calls';
 import type { Room } from '@/contract/checklists/shapes';
+
 import { requireOrganiserAt } from '../access/rights';
 import type { PropertyRow } from '../database/schema/properties';
 import type { Capability } from '../platform/capability';

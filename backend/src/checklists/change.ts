@@ -1,5 +1,7 @@
 import { and, eq } from 'drizzle-orm';
+
 import type { Room } from '@/contract/checklists/shapes';
+
 import { notStarted } from '../database/cleaning-expressions';
 import { skippedLibraryTasks } from '../database/schema/checklists';
 import type { PropertyRow } from '../database/schema/properties';

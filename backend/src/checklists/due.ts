@@ -1,7 +1,9 @@
 import { inArray, sql } from 'drizzle-orm';
+
 import { isDue, type Visit } from '@/contract/checklists/due';
 import type { DueTask, Room } from '@/contract/checklists/shapes';
 import { distinct } from '@/contract/lists';
+
 import { checklistTasks } from '../database/schema/checklists';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/transaction';

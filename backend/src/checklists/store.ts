@@ -1,5 +1,7 @@
 import { inArray, sql } from 'drizzle-orm';
+
 import { MAX_SECTIONS, MAX_TASKS, type Room } from '@/contract/checklists/shapes';
+
 import { differences } from '../database/differences';
 import { checklistRooms, checklistTasks } from '../database/schema/checklists';
 import { Refusal } from '../platform/refusal';

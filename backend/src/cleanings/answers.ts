@@ -1,4 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
+
 import { commandFor } from '@/contract/cleanings/answers';
 import type { Command } from '@/contract/cleanings/commands';
 import type { Answer, BulkResult, SeenOffers } from '@/contract/cleanings/shapes';
@@ -7,6 +8,7 @@ import type { Outcome } from '@/contract/cleanings/transition';
 import { distinct } from '@/contract/lists';
 import type { Language } from '@/contract/shapes';
 import { formatterFor } from '@/locales/format';
+
 import { cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';

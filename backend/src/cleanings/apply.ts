@@ -5,6 +5,7 @@ import type { BulkResult } from '@/contract/cleanings/shapes';
 import { type Cleaning, MAX_EXTRA_TASKS } from '@/contract/cleanings/state';
 import { type Outcome, transition } from '@/contract/cleanings/transition';
 import { distinct } from '@/contract/lists';
+
 import type { NoticeDraft } from '../notices/draft';
 import { storeNotices } from '../notices/store';
 import { found, Refusal } from '../platform/refusal';

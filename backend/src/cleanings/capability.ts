@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+
 import * as calls from '@/contract/calls';
+
 import { membershipIdsOf, requireOrganiserOf } from '../access/rights';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';

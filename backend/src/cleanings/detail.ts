@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
+
 import type { CleaningDetail, CleaningParticulars } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
+
 import type { PropertyRow } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';
 import type { Context } from '../platform/context';

@@ -1,8 +1,10 @@
 import { desc, eq, sql } from 'drizzle-orm';
+
 import type { HistoryEvent } from '@/contract/cleanings/history';
 import type { HistoryEntry } from '@/contract/cleanings/shapes';
 import { distinct } from '@/contract/lists';
 import type { Channel } from '@/contract/notices/settings';
+
 import { isAnyOf, prepared } from '../database/prepared';
 import { cleaningHistory, cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';

@@ -1,5 +1,7 @@
 import { and, between, eq, inArray, ne, or, sql } from 'drizzle-orm';
+
 import type { Cleaning } from '@/contract/cleanings/state';
+
 import { cleanerOf, membershipIdsOf, requireCleanerOf, requireOrganiserOf } from '../access/rights';
 import { rowsBy } from '../database/prepared';
 import { cleaningHistory, cleanings } from '../database/schema/cleanings';

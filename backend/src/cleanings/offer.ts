@@ -1,8 +1,10 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
+
 import type { JobOffer } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
 import { overlap } from '@/contract/cleanings/timing';
 import { laterDay, localDay, shiftDay } from '@/contract/time';
+
 import { dueTasksFor } from '../checklists/due';
 import { cleaningHistory } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+
 import type { CallRequest } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Command } from '@/contract/cleanings/commands';
 import type { BulkResult, CleaningSummary } from '@/contract/cleanings/shapes';
 import { atLocalTime, localDay } from '@/contract/time';
+
 import { requireOrganiserAt, requireOrganiserOf } from '../access/rights';
 import { ONE_CLEANING_A_CHECKOUT } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';

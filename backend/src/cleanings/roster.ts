@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
+
 import type { Scene } from '@/contract/cleanings/change';
 import { distinct } from '@/contract/lists';
 import { after, DAY } from '@/contract/time';
+
 import { prepared } from '../database/prepared';
 import type { PropertyRow } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';

@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
+
 import type { Cleaning } from '@/contract/cleanings/state';
+
 import { isAnyOf, prepared } from '../database/prepared';
 import { givenRows, givenValues } from '../database/recordset';
 import { cleanings } from '../database/schema/cleanings';

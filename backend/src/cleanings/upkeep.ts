@@ -1,9 +1,11 @@
 // What a change to a property or the team means for cleanings. Call each after making that change.
 
 import { and, eq, gte, inArray, isNull, type SQL } from 'drizzle-orm';
+
 import type { Command } from '@/contract/cleanings/commands';
 import { UNSTARTED_STATUSES } from '@/contract/cleanings/state';
 import { localDay } from '@/contract/time';
+
 import { notStarted } from '../database/cleaning-expressions';
 import { cleanings } from '../database/schema/cleanings';
 import { properties, type PropertyRow } from '../database/schema/properties';

@@ -1,6 +1,8 @@
 import { and, gt, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
+
 import { OPEN_STATUSES } from '@/contract/cleanings/state';
 import { after, HOUR } from '@/contract/time';
+
 import { cleanings } from './schema/cleanings';
 
 const STILL_EXPECTED_FOR = 12 * HOUR;

@@ -1,5 +1,6 @@
 import { type Column, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
 import type { Database } from './connection';
 
 /** Builds a Drizzle prepared statement once for each pool or connection. For queries on a hot path. */

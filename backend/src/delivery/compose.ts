@@ -1,7 +1,9 @@
 import { and, inArray, lte, sql } from 'drizzle-orm';
+
 import { distinct, groupBy } from '@/contract/lists';
 import { noticeKinds } from '@/contract/notices/kinds';
 import type { Channel } from '@/contract/notices/settings';
+
 import { isAnyOf } from '../database/prepared';
 import { type NoticeRow, notices } from '../database/schema/notices';
 import { composeMessagesJob } from '../notices/jobs';

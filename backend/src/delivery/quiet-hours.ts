@@ -2,6 +2,7 @@ import { quietUntil } from '@/contract/cleanings/answer-clock';
 import { distinct } from '@/contract/lists';
 import type { Subject } from '@/contract/notices/shapes';
 import { after, HOUR, localDay } from '@/contract/time';
+
 import { isAnyOf } from '../database/prepared';
 import type { NoticeRow } from '../database/schema/notices';
 import { properties } from '../database/schema/properties';

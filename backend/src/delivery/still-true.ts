@@ -1,9 +1,11 @@
 import { and, eq } from 'drizzle-orm';
+
 import { allows } from '@/contract/cleanings/commands';
 import { distinct } from '@/contract/lists';
 import { noticeKinds, type Premise } from '@/contract/notices/kinds';
 import type { Subject } from '@/contract/notices/shapes';
 import { localDay } from '@/contract/time';
+
 import { isAnyOf } from '../database/prepared';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import type { NoticeRow } from '../database/schema/notices';

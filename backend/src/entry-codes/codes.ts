@@ -1,8 +1,10 @@
 import { and, eq, gte } from 'drizzle-orm';
+
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { CodeLogKind } from '@/contract/entry-codes/shapes';
 import { atLocalTime, localDay, shiftDay } from '@/contract/time';
+
 import { requireDoorAccess } from '../access/rights';
 import { unfinished } from '../database/cleaning-expressions';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';

@@ -1,6 +1,8 @@
 import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
+
 import { cutPage } from '../database/pages';
 import { codeLog, entryCodes } from '../database/schema/entry-codes';
 import type { Context } from '../platform/context';

@@ -1,9 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
+
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Action, ActionResult, Work } from '@/contract/job-runs/actions';
 import { changesStatus } from '@/contract/job-runs/reducer';
 import { after, MINUTE } from '@/contract/time';
+
 import { requireSender, type Sender } from '../access/senders';
 import { loadCleaning } from '../cleanings/load';
 import { lockCleaning } from '../cleanings/lock';

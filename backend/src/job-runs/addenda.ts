@@ -1,5 +1,7 @@
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
 import type { Work } from '@/contract/job-runs/actions';
+
 import type { Sender } from '../access/senders';
 import { lateWork } from '../database/schema/job-runs';
 import type { Transaction } from '../platform/transaction';

@@ -1,5 +1,6 @@
 import * as calls from '@/contract/calls';
 import { metresBetween } from '@/contract/places/distance';
+
 import { requireOrganiserOf } from '../access/rights';
 import { applyCommand } from '../cleanings/apply';
 import { loadCleaning, ownJob } from '../cleanings/load';

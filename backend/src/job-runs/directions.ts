@@ -1,5 +1,6 @@
 import type { Directions } from '@/contract/job-runs/shapes';
 import { addressLine } from '@/locales/common-words';
+
 import type { PropertyRow } from '../database/schema/properties';
 
 /** A position that is only the town's would lead to its centre, so the map app then looks the street up. */

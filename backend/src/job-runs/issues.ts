@@ -1,6 +1,8 @@
 import { and, eq } from 'drizzle-orm';
+
 import * as calls from '@/contract/calls';
 import type { Cleaning } from '@/contract/cleanings/state';
+
 import type { Sender } from '../access/senders';
 import { type IssueRow, issues } from '../database/schema/job-runs';
 import { found, Refusal } from '../platform/refusal';

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+
 import type { WorkOf } from '@/contract/job-runs/actions';
 import { withTick } from '@/contract/job-runs/reducer';
 import { nothingRecorded, placeOfCheckIn, tasksLackingPhoto } from '@/contract/job-runs/rules';
@@ -6,6 +7,7 @@ import type { JobTask } from '@/contract/job-runs/shapes';
 import { localDay } from '@/contract/time';
 import { taskTitle } from '@/locales/checklist-words';
 import { translatorFor } from '@/locales/translator';
+
 import type { Sender } from '../access/senders';
 import { loadUser } from '../accounts/profile';
 import { markTasksDone } from '../checklists/due';

@@ -1,5 +1,6 @@
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Topic } from '@/contract/topics';
+
 import type { Sender } from '../access/senders';
 import type { NoticeDraft } from '../notices/draft';
 import { storeNotices } from '../notices/store';

@@ -1,7 +1,9 @@
 import { and, arrayContains, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
+
 import { forbidden } from '../access/rights';
 import { requireSender, type Sender } from '../access/senders';
 import { loadCleaning } from '../cleanings/load';

@@ -1,8 +1,10 @@
 // Connecting an account, and replacing its key. A key is stored only once it has given listings.
 
 import { eq } from 'drizzle-orm';
+
 import { type Credentials, VENDOR_NAMES } from '@/contract/management/shapes';
 import { HOUR } from '@/contract/time';
+
 import { requireOwner } from '../access/rights';
 import { anyPollMinute } from '../calendars/poll-times';
 import { type ConnectionRow, connections } from '../database/schema/management';

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
+
 import { groupBy } from '@/contract/lists';
+
 import { makePlan, tallyOf } from '../calendars/apply';
 import { withoutSource } from '../calendars/plan/decisions';
 import { removeSource } from '../calendars/sources';

@@ -1,6 +1,8 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
+
 import { distinct } from '@/contract/lists';
 import { type ImportOutcome, type ListingImport, VENDOR_NAMES } from '@/contract/management/shapes';
+
 import { addSource } from '../calendars/sources';
 import { type ConnectionRow, type ListingRow, listings } from '../database/schema/management';
 import { properties } from '../database/schema/properties';

@@ -3,6 +3,7 @@
 import { groupBy } from '@/contract/lists';
 import { metresBetween } from '@/contract/places/distance';
 import type { Position } from '@/contract/shapes';
+
 import { keyOf } from '../places/keys';
 
 const SAME_DOOR_METRES = 40;

@@ -8,6 +8,7 @@ import {
   type NewProperty,
   propertyDetails,
 } from '@/contract/properties/shapes';
+
 import type { ListingDetails } from '../database/schema/management';
 import { locateTown, nearestTownName } from '../places/towns';
 import type { VendorListing } from './vendors/adapter';

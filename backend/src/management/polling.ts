@@ -1,6 +1,8 @@
 import { and, eq, exists, lte, or } from 'drizzle-orm';
+
 import { groupBy } from '@/contract/lists';
 import { after, DAY } from '@/contract/time';
+
 import { applyReadings } from '../calendars/apply';
 import { isDue, ownProperty } from '../calendars/due';
 import { pollAccountsJob } from '../calendars/jobs';

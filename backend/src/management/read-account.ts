@@ -1,9 +1,11 @@
 // One read of a whole account, as what each linked listing holds. Nothing is applied until all of it has come.
 
 import { and, eq, gte, ne } from 'drizzle-orm';
+
 import { groupBy } from '@/contract/lists';
 import type { AccountError } from '@/contract/management/shapes';
 import { after, localDay, MINUTE, shiftDay } from '@/contract/time';
+
 import type { Contents, Entry, Failure } from '../calendars/reading';
 import { type Booking, bookings } from '../database/schema/calendars';
 import { listings } from '../database/schema/management';

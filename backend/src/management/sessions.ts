@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+
 import { and, type Column, eq, isNull, lte, or, type SQL } from 'drizzle-orm';
+
 import { type Vendor, VENDOR_NAMES } from '@/contract/management/shapes';
 import { after, MINUTE } from '@/contract/time';
+
 import { type ConnectionRow, connections } from '../database/schema/management';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';

@@ -1,7 +1,9 @@
 import { and, count, eq, gte, isNotNull, isNull, not, notExists, or, type SQL, sql } from 'drizzle-orm';
+
 import type { Connection, Listing } from '@/contract/management/shapes';
 import { localDay, shiftDay } from '@/contract/time';
 import { addressLine } from '@/locales/common-words';
+
 import { ownProperty } from '../calendars/due';
 import { bookings, calendarSources } from '../database/schema/calendars';
 import { type ConnectionRow, connections, type ListingRow, listings } from '../database/schema/management';

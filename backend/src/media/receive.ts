@@ -1,8 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { finished } from 'node:stream/promises';
+
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
+
 import { type MediaKind, sizeRefusal } from '@/contract/media/shapes';
+
 import type { StoredUpload } from '../database/schema/media';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';

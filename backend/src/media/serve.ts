@@ -1,5 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
+
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { isMissingFile } from './layout';

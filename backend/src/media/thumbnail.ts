@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+
 import sharp from 'sharp';
+
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { fileKey } from './layout';

@@ -1,8 +1,10 @@
 import { and, eq } from 'drizzle-orm';
+
 import { type CallRequest, pathOf } from '@/contract/call';
 import * as calls from '@/contract/calls';
 import type { Media } from '@/contract/media/shapes';
 import { MINUTE } from '@/contract/time';
+
 import { forbidden } from '../access/rights';
 import type { StoredUpload } from '../database/schema/media';
 import { memberships } from '../database/schema/teams';

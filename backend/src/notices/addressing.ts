@@ -1,5 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
+
 import { distinct } from '@/contract/lists';
+
 import { isAnyOf, prepared } from '../database/prepared';
 import { managerScopes, properties } from '../database/schema/properties';
 import { memberships, organisations } from '../database/schema/teams';

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+
 import { and, eq, isNotNull } from 'drizzle-orm';
+
 import { notices } from '../database/schema/notices';
 import type { Context } from '../platform/context';
 import { transact, type Transaction } from '../platform/transaction';

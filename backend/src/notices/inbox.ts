@@ -1,7 +1,9 @@
 import { and, desc, eq, lt, lte, not, sql } from 'drizzle-orm';
+
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import { after, DAY } from '@/contract/time';
+
 import { cutPage } from '../database/pages';
 import { prepared } from '../database/prepared';
 import { notices } from '../database/schema/notices';

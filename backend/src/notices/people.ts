@@ -1,5 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
+
 import { distinct } from '@/contract/lists';
+
 import { isAnyOf, prepared } from '../database/prepared';
 import { users } from '../database/schema/accounts';
 import { memberships } from '../database/schema/teams';

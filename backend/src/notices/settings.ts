@@ -1,10 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
+
 import {
   channelsFor,
   noticeGroup,
   type NoticeSettings,
   type SettingsChange,
 } from '@/contract/notices/settings';
+
 import { isAnyOf } from '../database/prepared';
 import { users } from '../database/schema/accounts';
 import { noticeSettings } from '../database/schema/notices';

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+
 import { sql } from 'drizzle-orm';
+
 import { distinct } from '@/contract/lists';
 import { NOTICE_EVENT, type Subject } from '@/contract/notices/shapes';
 import { after, MINUTE, type Moment } from '@/contract/time';
+
 import { enqueue } from '../platform/jobs';
 import type { Transaction } from '../platform/transaction';
 import { address, type Addressed } from './addressing';

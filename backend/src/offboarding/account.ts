@@ -1,7 +1,9 @@
 import { and, eq, ne } from 'drizzle-orm';
+
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Organisation, TeamMember } from '@/contract/teams/shapes';
+
 import { requireMember } from '../access/rights';
 import { users } from '../database/schema/accounts';
 import { memberships } from '../database/schema/teams';

@@ -1,14 +1,14 @@
 import * as calls from '@/contract/calls';
 
-import { deleteAccount, listHandovers } from './account';
-import { closeOrganisation } from './closing';
-import { declineInvitation, leave, removeMember } from './departure';
-import { erasingMedia } from './erase-media';
 import { requireMember, requireOrganiser, requireOwner } from '../access/rights';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';
 import { transact } from '../platform/transaction';
 import { loadMember } from '../teams/members';
+import { deleteAccount, listHandovers } from './account';
+import { closeOrganisation } from './closing';
+import { declineInvitation, leave, removeMember } from './departure';
+import { erasingMedia } from './erase-media';
 
 export const offboardingCapability: Capability = {
   routes: [

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+
 import { memberships } from '../database/schema/teams';
 import { storeNotices } from '../notices/store';
 import { Refusal } from '../platform/refusal';

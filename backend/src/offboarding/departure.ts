@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+
 import { mayRemove } from '../access/removal';
 import { releaseJobs } from '../cleanings/upkeep';
 import { type MembershipRow, memberships } from '../database/schema/teams';

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+
 import { id } from '@/contract/shapes';
+
 import { folderOf } from '../media/layout';
 import { enqueue, handle, type JobType } from '../platform/jobs';
 import type { Transaction } from '../platform/transaction';

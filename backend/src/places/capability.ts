@@ -1,10 +1,10 @@
 import * as calls from '@/contract/calls';
 
+import type { Capability } from '../platform/capability';
+import { route } from '../platform/route';
 import { suggestStreets } from './streets';
 import { suggestTowns } from './towns';
 import { whereaboutsOf } from './whereabouts';
-import type { Capability } from '../platform/capability';
-import { route } from '../platform/route';
 
 export const placesCapability: Capability = {
   routes: [

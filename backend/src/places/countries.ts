@@ -1,5 +1,6 @@
 import { type Language, language } from '@/contract/shapes';
 import { CONVENTIONS } from '@/locales/conventions';
+
 import { keyOf } from './keys';
 
 const OTHER_NAMES: Record<string, string[]> = {

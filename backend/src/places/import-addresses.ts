@@ -2,11 +2,11 @@ import { stat } from 'node:fs/promises';
 
 import { sql } from 'drizzle-orm';
 
-import { phrasesOf } from './keys';
-import { readOpenAddresses } from './open-addresses';
 import type { StreetAddressRow } from '../database/schema/places';
 import type { Context } from '../platform/context';
 import { SetupError } from '../platform/settings';
+import { phrasesOf } from './keys';
+import { readOpenAddresses } from './open-addresses';
 
 const BATCH_SIZE = 5_000;
 

@@ -6,8 +6,8 @@ import { parse } from 'csv-parse';
 
 import { position, text } from '@/contract/shapes';
 
-import { cellOf, keyOf } from './keys';
 import type { StreetAddressRow } from '../database/schema/places';
+import { cellOf, keyOf } from './keys';
 
 const NEEDED_COLUMNS = ['LON', 'LAT', 'STREET'];
 const MAX_LINES_BEFORE_HEADER = 20;

@@ -5,6 +5,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
+
 import { readTowns, type SourceTown } from './geonames';
 import { type PackedTexts, packTexts } from './packed-texts';
 

@@ -1,6 +1,7 @@
 import { metresBetween } from '@/contract/places/distance';
 import { MIN_SEARCH_LENGTH, type Town } from '@/contract/places/shapes';
 import type { Language, Position } from '@/contract/shapes';
+
 import { countryName } from './countries';
 import { keyOf } from './keys';
 import { textAt } from './packed-texts';

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
 import { isOwner } from '../access/rights';
 import { prepared } from '../database/prepared';
 import { properties } from '../database/schema/properties';

@@ -1,5 +1,7 @@
 import type { FastifyError } from 'fastify';
+
 import { isRefusalCode } from '@/locales/refusals';
+
 import { Refusal } from './refusal';
 
 export const MAX_BODY_MEGABYTES = 1;

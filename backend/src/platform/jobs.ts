@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
+
 import type { Context } from './context';
 
 /** A kind of queued work. It is declared apart from its handler, so a lower capability can ask for it. */

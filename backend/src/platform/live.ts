@@ -1,5 +1,7 @@
 import type { Server } from 'socket.io';
+
 import { CHANGED_EVENT, type Topic } from '@/contract/topics';
+
 import { organiserRolesOf, type Viewer } from './viewer';
 
 /** Whose sockets, on any process. */

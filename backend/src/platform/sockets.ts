@@ -1,8 +1,10 @@
 import { clearTimeout, setTimeout } from 'node:timers';
+
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
+
 import { openPool } from '../database/connection';
 import type { Capability } from './capability';
 import type { Context } from './context';

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+
 import { type Database, databaseOn } from '../database/connection';
 import type { Context } from './context';
 import { heldBack } from './live';

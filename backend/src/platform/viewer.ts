@@ -1,4 +1,5 @@
 import type { Language } from '@/contract/shapes';
+
 import type { MembershipRow } from '../database/schema/teams';
 
 /** One of the viewer's active memberships. */

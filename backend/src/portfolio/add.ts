@@ -1,6 +1,5 @@
 import { type NewProperty, propertyDetails } from '@/contract/properties/shapes';
 
-import { setCleaners } from './cleaners';
 import { copyChecklist } from '../checklists/copy';
 import { startChecklist } from '../checklists/start';
 import type { PropertyRow } from '../database/schema/properties';
@@ -10,6 +9,7 @@ import { backupCleanerIdsOf } from '../properties/describe';
 import { insertProperty } from '../properties/store';
 import { copySupplies, startSupplies } from '../supplies/items';
 import { holdTeamMembers } from '../teams/members';
+import { setCleaners } from './cleaners';
 
 /** `actorId` is the membership that adds it, which may be its own default cleaner. */
 export async function addProperty(

@@ -1,5 +1,6 @@
 import type { PropertyCleaners } from '@/contract/properties/shapes';
 import type { InvitationInput, TeamMember } from '@/contract/teams/shapes';
+
 import { requireAllOrganised } from '../access/scopes';
 import { offerUnassigned } from '../cleanings/upkeep';
 import type { PropertyRow } from '../database/schema/properties';

@@ -1,6 +1,5 @@
 import type { PropertyDetails } from '@/contract/properties/shapes';
 
-import { tellCleaners } from './tell-cleaners';
 import { replanProperty } from '../calendars/follow-property';
 import { cancelAtProperty, followProperty } from '../cleanings/upkeep';
 import type { PropertyRow } from '../database/schema/properties';
@@ -9,6 +8,7 @@ import type { Member } from '../platform/viewer';
 import { lockProperty } from '../properties/load';
 import { updateProperty } from '../properties/store';
 import { resumeSeries } from '../series/planning';
+import { tellCleaners } from './tell-cleaners';
 
 /** The details that cleanings are planned from. */
 const PLANNED_FROM = ['timeZone', 'checkoutTime', 'checkInTime', 'durationMin', 'maxGuests'] as const;

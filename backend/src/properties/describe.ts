@@ -1,4 +1,5 @@
 import type { Property } from '@/contract/properties/shapes';
+
 import { rowsBy } from '../database/prepared';
 import { backupCleaners, type PropertyRow } from '../database/schema/properties';
 import type { Context } from '../platform/context';

@@ -1,7 +1,9 @@
 import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+
 import type { CallRequest, CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { ListedProperty } from '@/contract/properties/listed';
+
 import { organisedBy } from '../access/scopes';
 import { asInstant } from '../database/as-instant';
 import { stillToDo } from '../database/cleaning-expressions';

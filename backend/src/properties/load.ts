@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+
 import { requireOrganiserAt, requireOwner } from '../access/rights';
 import { rowsBy } from '../database/prepared';
 import { properties, type PropertyRow } from '../database/schema/properties';

@@ -1,5 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+
 import { distinct } from '@/contract/lists';
+
 import { cleanings } from '../database/schema/cleanings';
 import { memberships } from '../database/schema/teams';
 import type { NoticeDraft } from '../notices/draft';

@@ -1,5 +1,7 @@
 import { and, type SQL, sql } from 'drizzle-orm';
+
 import { fold } from '@/contract/fold';
+
 import { properties, type PropertyRow } from '../database/schema/properties';
 
 type Words = Pick<PropertyRow, 'name' | 'clientName' | 'street' | 'town'>;

@@ -1,8 +1,10 @@
 import tzLookup from '@photostructure/tz-lookup';
 import { eq } from 'drizzle-orm';
+
 import { inSameArea } from '@/contract/places/distance';
 import { usualDuration } from '@/contract/properties/estimates';
 import type { NewProperty } from '@/contract/properties/shapes';
+
 import { backupCleaners, properties, type PropertyRow } from '../database/schema/properties';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';

@@ -1,5 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+
 import type { Reply } from '@/contract/recruiting/shapes';
+
 import { requireOrganiser } from '../access/rights';
 import { loadUser } from '../accounts/profile';
 import { changeThreads } from '../chat/threads';

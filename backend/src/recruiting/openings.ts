@@ -1,6 +1,8 @@
 import { and, eq, isNull, not, notInArray, type SQL, sql } from 'drizzle-orm';
+
 import { replyEvent } from '@/contract/chat/events';
 import type { Opening } from '@/contract/recruiting/shapes';
+
 import { changeThreads, organiserUserIds, startThread } from '../chat/threads';
 import { threads } from '../database/schema/chat';
 import { properties } from '../database/schema/properties';

@@ -1,6 +1,8 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+
 import type { CleanerProfile, ProfileInput } from '@/contract/recruiting/shapes';
+
 import { jobsOf } from '../access/scopes';
 import { notStarted } from '../database/cleaning-expressions';
 import { cleanings } from '../database/schema/cleanings';

@@ -1,6 +1,8 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+
 import type { RecruitRequest, Reply, RequestInput } from '@/contract/recruiting/shapes';
 import { DAY } from '@/contract/time';
+
 import { threads } from '../database/schema/chat';
 import type { PropertyRow } from '../database/schema/properties';
 import {

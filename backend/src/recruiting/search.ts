@@ -1,5 +1,7 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+
 import type { Nearby, NearbyCleaner } from '@/contract/recruiting/shapes';
+
 import { users } from '../database/schema/accounts';
 import type { PropertyRow } from '../database/schema/properties';
 import { cleanerProfiles } from '../database/schema/recruiting';

@@ -1,9 +1,12 @@
 import { buffer } from 'node:stream/consumers';
+
 import { and, eq } from 'drizzle-orm';
+
 import type { Printable, Report } from '@/contract/reports/shapes';
 import type { Language } from '@/contract/shapes';
 import { formatterFor } from '@/locales/format';
 import { translatorFor } from '@/locales/translator';
+
 import { media } from '../database/schema/media';
 import { fileKey, isMissingFile } from '../media/layout';
 import type { Context } from '../platform/context';

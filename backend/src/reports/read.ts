@@ -1,9 +1,11 @@
 import { and, desc, eq, isNull, not, sql } from 'drizzle-orm';
+
 import type { CallResponse } from '@/contract/call';
 import type * as calls from '@/contract/calls';
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { Report } from '@/contract/reports/shapes';
 import { addressLine } from '@/locales/common-words';
+
 import { isOwner } from '../access/rights';
 import { cutPage } from '../database/pages';
 import { cleanings } from '../database/schema/cleanings';

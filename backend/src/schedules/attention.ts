@@ -1,4 +1,5 @@
 import { and, type SQL, sql } from 'drizzle-orm';
+
 import {
   type Concern,
   type ConcernGroup,
@@ -7,6 +8,7 @@ import {
   mostUrgentFirst,
 } from '@/contract/schedules/attention';
 import type { CleaningsPage, Cursor } from '@/contract/schedules/shapes';
+
 import { scopeOf, withinPreparedScope, withinScope } from '../access/scopes';
 import { prepared } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';

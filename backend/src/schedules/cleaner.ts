@@ -1,4 +1,5 @@
 import { and, desc, eq, gt, gte, ne, not, sql } from 'drizzle-orm';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import {
   type Agenda,
@@ -8,6 +9,7 @@ import {
   type Cursor,
 } from '@/contract/schedules/shapes';
 import { after, DAY, firstDayOf, localDay, monthOf, shiftDay } from '@/contract/time';
+
 import { cleanerScopeOf, jobsOf, preparedJobs } from '../access/scopes';
 import { underWay, underWayOrWithinDays } from '../cleanings/load';
 import { preparedSummaries } from '../cleanings/summaries';

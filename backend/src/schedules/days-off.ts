@@ -1,6 +1,8 @@
 import { and, eq, gte, inArray, lt } from 'drizzle-orm';
+
 import type { DaysOff } from '@/contract/schedules/shapes';
 import { shiftDay } from '@/contract/time';
+
 import { jobsOf } from '../access/scopes';
 import { findSummaries } from '../cleanings/summaries';
 import { notStarted } from '../database/cleaning-expressions';

@@ -1,4 +1,5 @@
 import { and, between, eq, inArray, isNotNull, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+
 import type {
   CleaningsPage,
   Cursor,
@@ -6,6 +7,7 @@ import type {
   ScheduleFilters,
   ScheduleQuery,
 } from '@/contract/schedules/shapes';
+
 import { scopeOf, withinPreparedScope, withinScope } from '../access/scopes';
 import type { Database } from '../database/connection';
 import { prepared, UNNAMED } from '../database/prepared';

@@ -1,6 +1,8 @@
 import { and, asc, desc, type SQL, sql } from 'drizzle-orm';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import type { CleaningsPage, Cursor } from '@/contract/schedules/shapes';
+
 import { findSummaries, preparedSummaries } from '../cleanings/summaries';
 import { cutPage } from '../database/pages';
 import { cleanings } from '../database/schema/cleanings';

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+
 import { eq, sql } from 'drizzle-orm';
+
 import { allows, type Command } from '@/contract/cleanings/commands';
 import type { Cleaning } from '@/contract/cleanings/state';
 import type { SeriesInput } from '@/contract/series/shapes';
 import { atLocalTime, earlierDay, laterDay, localDay, shiftDay } from '@/contract/time';
+
 import { applyCommands } from '../cleanings/apply';
 import type { PropertyRow } from '../database/schema/properties';
 import { series, type SeriesRow } from '../database/schema/series';

@@ -1,5 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
+
 import type { Series } from '@/contract/series/shapes';
+
 import { requireOrganiserOf } from '../access/rights';
 import { loadCleaning } from '../cleanings/load';
 import { notStarted } from '../database/cleaning-expressions';

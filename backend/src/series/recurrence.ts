@@ -1,5 +1,7 @@
 import rrule, { type Options } from 'rrule';
+
 import type { Recurrence } from '@/contract/series/recurrence';
+
 import type { SeriesRow } from '../database/schema/series';
 
 const { RRule } = rrule;

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
+
 import type { UsualSupply } from '@/contract/supplies/usual';
 import { after, DAY } from '@/contract/time';
+
 import { storeNotices } from '../notices/store';
 import type { Context } from '../platform/context';
 import { transact, type Transaction } from '../platform/transaction';

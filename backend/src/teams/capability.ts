@@ -1,4 +1,5 @@
 import * as calls from '@/contract/calls';
+
 import { requireInviter, requireOrganiser, requireOwner } from '../access/rights';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/route';

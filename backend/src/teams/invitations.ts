@@ -1,7 +1,9 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+
 import type { NoticeKind } from '@/contract/notices/kinds';
 import type { Invitation, InvitationInput, Organisation } from '@/contract/teams/shapes';
 import { DAY } from '@/contract/time';
+
 import { type UserRow, users } from '../database/schema/accounts';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';
 import { sendInvitation } from '../notices/invitation';

@@ -1,5 +1,7 @@
 import { and, count, desc, eq, type SQL } from 'drizzle-orm';
+
 import type { MemberDetail } from '@/contract/teams/member-detail';
+
 import { mayRemove } from '../access/removal';
 import { isOwner } from '../access/rights';
 import { withinScope } from '../access/scopes';

@@ -1,5 +1,7 @@
 import { and, eq, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
+
 import type { TeamMember } from '@/contract/teams/shapes';
+
 import { forbidden, isOwner } from '../access/rights';
 import { users } from '../database/schema/accounts';
 import { managerScopes } from '../database/schema/properties';

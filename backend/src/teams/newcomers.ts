@@ -1,9 +1,9 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
-import { announceJoining, waitingFor } from './invitations';
-import { inTeam } from './members';
 import type { NewcomerSteps } from '../accounts/newcomers';
 import { memberships } from '../database/schema/teams';
+import { announceJoining, waitingFor } from './invitations';
+import { inTeam } from './members';
 
 export const joinInvitingTeams: NewcomerSteps = {
   async onFirstSignIn(tx, user) {

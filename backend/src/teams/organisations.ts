@@ -2,13 +2,13 @@ import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Organisation } from '@/contract/teams/shapes';
 
-import { announceRights } from './members';
 import { managerScopes, properties } from '../database/schema/properties';
 import { memberships, organisations } from '../database/schema/teams';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import type { Viewer } from '../platform/viewer';
+import { announceRights } from './members';
 
 function countOrganised(which: SQL): SQL<number> {
   return sql`(

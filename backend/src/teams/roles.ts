@@ -1,5 +1,7 @@
 import { and, eq } from 'drizzle-orm';
+
 import type { MemberRole } from '@/contract/teams/shapes';
+
 import { requireAllOrganised } from '../access/scopes';
 import { managerScopes } from '../database/schema/properties';
 import { type MembershipRow, memberships, organisations } from '../database/schema/teams';

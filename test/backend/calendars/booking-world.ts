@@ -1,7 +1,9 @@
 // A model of a rental's real reservations, and of what each platform's feed makes of them.
 
 import fc from 'fast-check';
+
 import type { SampleStay } from '@/dev/feed-server';
+
 import { blocked, booked, closed } from '../../support/calendars';
 
 const PLATFORMS = ['airbnb', 'vrbo', 'booking'] as const;

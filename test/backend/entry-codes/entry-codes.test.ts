@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
+
 import { codeLog, entryCodes } from '@/backend/src/database/schema/entry-codes';
 import { propertiesWithCodeSeenBy } from '@/backend/src/entry-codes/log';
 import * as calls from '@/contract/calls';
 import { atLocalTime, DAY, MINUTE } from '@/contract/time';
+
 import { addCleaning, aJob } from '../../support/cleanings';
 import { aHost } from '../../support/host';
 import { backendForFile } from '../../support/shared-backend';

@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+
 import { users } from '@/backend/src/database/schema/accounts';
 import { storeNotices } from '@/backend/src/notices/store';
 import { transact } from '@/backend/src/platform/transaction';
 import * as calls from '@/contract/calls';
+
 import { aStaffedFlat, inboxOf, tell } from '../../support/messages';
 import { backendForFile } from '../../support/shared-backend';
 import { connectSocket } from '../../support/socket';

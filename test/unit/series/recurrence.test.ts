@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+
 import { daysOfSeries } from '@/backend/src/series/recurrence';
 import type { Recurrence } from '@/contract/series/recurrence';
 import { shiftDay } from '@/contract/time';
+
 import { weekly } from '../../support/schedules';
 
 const monthly = (dayOfMonth: number): Recurrence => ({ every: 'month', dayOfMonth });

@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto';
+
 import { FEED_LIMITS } from '@/contract/calendars/shapes';
 import { groupBy } from '@/contract/lists';
 import { daysBetween } from '@/contract/time';
+
 import type { Contents, Entry } from '../reading';
 import { type Component, lineOf, parseCalendars, textOf } from './components';
 import { type Place, readSpan, readStamp, type StayDates, stayDates } from './dates';

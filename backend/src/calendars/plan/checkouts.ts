@@ -3,6 +3,7 @@
 import type { Checkout } from '@/contract/cleanings/commands';
 import { groupBy } from '@/contract/lists';
 import { atLocalTime } from '@/contract/time';
+
 import type { Booking } from '../../database/schema/calendars';
 import type { PropertyRow } from '../../database/schema/properties';
 import { firstIndex, sortedByDay } from './sorted';

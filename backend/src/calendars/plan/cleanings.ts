@@ -2,6 +2,7 @@
 
 import { allows, type Command } from '@/contract/cleanings/commands';
 import { groupBy } from '@/contract/lists';
+
 import type { Booking } from '../../database/schema/calendars';
 import { checkoutsOf, type SupportedCheckout } from './checkouts';
 import { type CheckoutCleaning, needsCleaning, type Setting, type Stored, supportedDays } from './state';

@@ -1,6 +1,7 @@
 // Booking.com closes the nights that other platforms have sold, and lists them like its own stays.
 
 import { HOUR } from '@/contract/time';
+
 import type { Booking, SourceRow, Turnover } from '../../database/schema/calendars';
 import { withTurnovers } from './ranges';
 import { firstIndex, sortedByDay } from './sorted';

@@ -1,6 +1,7 @@
 // Which stored booking an entry is: by its UID, or else by checkout day and then check-in day within its kind.
 
 import { groupBy } from '@/contract/lists';
+
 import type { Booking } from '../../database/schema/calendars';
 import type { Entry } from '../reading';
 import { kindAtFirstSight } from './booking';

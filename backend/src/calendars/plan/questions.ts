@@ -1,6 +1,7 @@
 // Where the calendars cannot tell, the organiser is asked.
 
 import { daysBetween } from '@/contract/time';
+
 import type { Booking, QuestionRow } from '../../database/schema/calendars';
 import { sortedByDay } from './sorted';
 import { type Calendars, type CheckoutCleaning, hasGuests, needsCleaning, supportedDays } from './state';

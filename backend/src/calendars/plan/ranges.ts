@@ -2,6 +2,7 @@
 // So when a range grows or fuses, a change of guests may hide at an old boundary.
 
 import { daysBetween } from '@/contract/time';
+
 import type { Booking, Turnover } from '../../database/schema/calendars';
 import type { Entry } from '../reading';
 import { LONGEST_STAY } from './booking';

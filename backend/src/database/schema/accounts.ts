@@ -1,6 +1,8 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
 import type { UserRole } from '@/contract/accounts/shapes';
 import type { Language } from '@/contract/shapes';
+
 import { moment, primaryId } from '../columns';
 
 export const users = pgTable('users', {

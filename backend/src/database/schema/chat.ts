@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
 import { moment, primaryId } from '../columns';
 import { userReference, users } from './accounts';
 import { properties } from './properties';

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
 import { frequency, type RoomKind } from '@/contract/checklists/shapes';
+
 import { moment, primaryId } from '../columns';
 import { propertyReference } from './properties';
 

@@ -14,6 +14,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+
 import type { HistoryDetails, HistoryKind } from '@/contract/cleanings/history';
 import {
   type Alarm,
@@ -24,6 +25,7 @@ import {
   type ExtraTask,
   type HandSet,
 } from '@/contract/cleanings/state';
+
 import { insertionOrder, moment } from '../columns';
 import { userReference } from './accounts';
 import { propertyReference } from './properties';

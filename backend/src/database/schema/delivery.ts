@@ -1,4 +1,5 @@
 import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+
 import { moment } from '../columns';
 import { userReference } from './accounts';
 

@@ -1,5 +1,7 @@
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
 import type { CodeLogKind } from '@/contract/entry-codes/shapes';
+
 import { insertionOrder, moment } from '../columns';
 import { propertyReference } from './properties';
 

@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
 import type { Work } from '@/contract/job-runs/actions';
 import type { IssueKind, JobTask } from '@/contract/job-runs/shapes';
+
 import { insertionOrder, moment } from '../columns';
 import { cleaningReference } from './cleanings';
 import { propertyReference } from './properties';

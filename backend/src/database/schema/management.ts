@@ -1,6 +1,8 @@
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+
 import { ACCOUNT_ERRORS, VENDORS } from '@/contract/management/shapes';
 import type { Position } from '@/contract/shapes';
+
 import { moment, primaryId } from '../columns';
 import { calendarSources } from './calendars';
 import { organisationReference } from './teams';

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
 import type { MediaKind, MediaStep } from '@/contract/media/shapes';
+
 import { moment } from '../columns';
 import { cleaningReference } from './cleanings';
 

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
 import type { NoticeKind } from '@/contract/notices/kinds';
 import type { Channel, ChosenChannels } from '@/contract/notices/settings';
 import type { Subject } from '@/contract/notices/shapes';
+
 import { insertionOrder, moment, primaryId } from '../columns';
 import { userReference, users } from './accounts';
 import { memberships, organisations } from './teams';

@@ -9,7 +9,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+
 import { propertyKind } from '@/contract/properties/shapes';
+
 import { moment, primaryId } from '../columns';
 import { memberships, organisationReference } from './teams';
 

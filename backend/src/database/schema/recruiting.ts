@@ -12,8 +12,10 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+
 import { type Experience, requestStatus } from '@/contract/recruiting/shapes';
 import type { Language } from '@/contract/shapes';
+
 import { moment, primaryId } from '../columns';
 import { userReference } from './accounts';
 import { threadReference } from './chat';

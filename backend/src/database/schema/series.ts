@@ -1,5 +1,7 @@
 import { date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+
 import type { Recurrence } from '@/contract/series/recurrence';
+
 import { moment, primaryId } from '../columns';
 import { propertyReference } from './properties';
 

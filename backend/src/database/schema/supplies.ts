@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { bigint, check, index, integer, numeric, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
 import type { UsualSupply } from '@/contract/supplies/usual';
+
 import { insertionOrder, moment, primaryId } from '../columns';
 import { cleaningReference } from './cleanings';
 import { propertyReference } from './properties';

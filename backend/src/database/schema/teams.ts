@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { check, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
 import { memberRole, memberStatus } from '@/contract/teams/shapes';
+
 import { moment, primaryId } from '../columns';
 import { users } from './accounts';
 

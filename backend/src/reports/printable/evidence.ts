@@ -3,6 +3,7 @@ import type { Report } from '@/contract/reports/shapes';
 import { dotted } from '@/locales/common-words';
 import { html, type Html } from '@/locales/html';
 import { mediaSubject } from '@/locales/report-words';
+
 import { row, table, type Writing } from './parts';
 
 type Evidence = Pick<Report, 'tasks' | 'issues' | 'media'>;

@@ -4,6 +4,7 @@ import { splitTasks } from '@/contract/reports/tasks';
 import { nameOf } from '@/locales/common-words';
 import { html, type Html } from '@/locales/html';
 import { checkInWhere, stayFact, timeTaken } from '@/locales/report-words';
+
 import { issueTable, mediaFigures } from './evidence';
 import { restockRows, row, scoreRow, table, taskRows, type Writing } from './parts';
 import { STYLES } from './styles';

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+
 import { roomsOf } from '@/contract/job-runs/rules';
 import { BEST_SCORE, type JobTask } from '@/contract/job-runs/shapes';
 import type { Restock } from '@/contract/supplies/shapes';
