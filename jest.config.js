@@ -6,7 +6,7 @@ const project = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: [
     '<rootDir>/test/native/support/native-modules.ts',
-    '<rootDir>/test/native/support/cache-timers.ts',
+    '<rootDir>/test/native/support/timers.ts',
   ],
   transform: {
     '\\.[jt]sx?$': [
