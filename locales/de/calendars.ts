@@ -62,7 +62,7 @@ export default {
     notCalendar:
       '{{name}} hat etwas anderes als einen Kalender gesendet. Bleibt das so, kopieren Sie einen neuen Link. Ihre Reinigungen bleiben bestehen.',
     damaged:
-      '{{name}} hat einen unvollständigen Kalender gesendet. Wir versuchen es erneut. Ihre Reinigungen bleiben bestehen.',
+      'Der Kalender von {{name}} war nicht lesbar. Wir versuchen es erneut. Ihre Reinigungen bleiben bestehen.',
     suddenlyEmpty:
       '{{name}} zeigt plötzlich keine Buchungen mehr, meist wegen einer Störung dort. Ihre Reinigungen bleiben bestehen.',
     keyRefused:

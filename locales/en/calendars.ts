@@ -58,7 +58,7 @@ export default {
       'This calendar has over {{events, number}} events. Use a link for this property alone. Your cleanings are kept.',
     notCalendar:
       '{{name}} sent something that isn’t a calendar. If this goes on, copy a fresh link. Your cleanings are kept.',
-    damaged: '{{name}} sent an incomplete calendar, and we’ll try again. Your cleanings are kept.',
+    damaged: 'The calendar from {{name}} couldn’t be read, and we’ll try again. Your cleanings are kept.',
     suddenlyEmpty:
       '{{name}} suddenly shows no bookings, which is usually a fault on its side. Your cleanings are kept.',
     keyRefused: '{{name}} no longer accepts your key. Enter a new one. Your cleanings are kept.',

@@ -61,7 +61,7 @@ export default {
     notCalendar:
       '{{name}} ha enviado algo que no es un calendario. Si sigue así, copia un enlace nuevo. Tus limpiezas se mantienen.',
     damaged:
-      '{{name}} ha enviado un calendario incompleto y lo intentaremos de nuevo. Tus limpiezas se mantienen.',
+      'No se ha podido leer el calendario de {{name}} y lo intentaremos de nuevo. Tus limpiezas se mantienen.',
     suddenlyEmpty:
       'De repente, {{name}} no muestra reservas, lo que suele ser un fallo suyo. Tus limpiezas se mantienen.',
     keyRefused: '{{name}} ya no acepta tu clave. Introduce una nueva. Tus limpiezas se mantienen.',

@@ -61,7 +61,7 @@ export default {
     notCalendar:
       '{{name}} a envoyé autre chose qu’un calendrier. Si cela continue, copiez un nouveau lien. Vos ménages sont conservés.',
     damaged:
-      '{{name}} a envoyé un calendrier incomplet et nous allons réessayer. Vos ménages sont conservés.',
+      'Le calendrier {{name}} n’a pas pu être lu et nous allons réessayer. Vos ménages sont conservés.',
     suddenlyEmpty:
       '{{name}} n’affiche soudain plus aucune réservation, ce qui vient souvent d’une panne de son côté. Vos ménages sont conservés.',
     keyRefused: '{{name}} n’accepte plus votre clé. Saisissez-en une nouvelle. Vos ménages sont conservés.',

@@ -60,7 +60,7 @@ export default {
       'Questo calendario ha più di {{events, number}} eventi. Usa un link solo per questo immobile. Le tue pulizie restano.',
     notCalendar:
       '{{name}} ha inviato qualcosa che non è un calendario. Se continua, copia un nuovo link. Le tue pulizie restano.',
-    damaged: '{{name}} ha inviato un calendario incompleto e riproveremo. Le tue pulizie restano.',
+    damaged: 'Non siamo riusciti a leggere il calendario di {{name}} e riproveremo. Le tue pulizie restano.',
     suddenlyEmpty:
       'All’improvviso {{name}} non mostra prenotazioni: di solito è un suo guasto. Le tue pulizie restano.',
     keyRefused: '{{name}} non accetta più la tua chiave. Inseriscine una nuova. Le tue pulizie restano.',

@@ -61,7 +61,8 @@ export default {
       'Este calendário tem mais de {{events, number}} eventos. Use um link só para esta propriedade. As suas limpezas mantêm-se.',
     notCalendar:
       '{{name}} enviou algo que não é um calendário. Se continuar, copie um novo link. As suas limpezas mantêm-se.',
-    damaged: '{{name}} enviou um calendário incompleto e vamos tentar de novo. As suas limpezas mantêm-se.',
+    damaged:
+      'Não foi possível ler o calendário de {{name}} e vamos tentar de novo. As suas limpezas mantêm-se.',
     suddenlyEmpty:
       'De repente, {{name}} não mostra reservas, o que costuma ser uma falha do site. As suas limpezas mantêm-se.',
     keyRefused: '{{name}} já não aceita a sua chave. Introduza uma nova. As suas limpezas mantêm-se.',

@@ -1,4 +1,4 @@
-import { and, inArray, isNull, lte, not } from 'drizzle-orm';
+import { and, inArray, isNull, lte, not, sql } from 'drizzle-orm';
 
 import { after, HOUR } from '@/contract/time';
 
@@ -13,6 +13,21 @@ const BATCH = 1000;
 
 /** A source that has failed for this long has no passing trouble. */
 export const LONG_FAILURE = 3 * HOUR;
+
+/**
+ * A fault of ours shows as the calendar's error too, or its owner would never learn that it has stopped.
+ * It is tried again at the next sweep, and then ever less often.
+ */
+export async function recordFault(ctx: Context, sourceIds: string[], err: unknown): Promise<void> {
+  ctx.log.error({ err }, 'poll failed');
+  const now = sql`${ctx.clock.now()}::timestamptz`;
+  const failingSince = sql`coalesce(${calendarSources.failingSince}, ${now})`;
+  const nextPollAt = sql`${now} + least(${now} - ${failingSince} + interval '1 second', interval '30 minutes')`;
+  await ctx.db
+    .update(calendarSources)
+    .set({ lastError: 'damaged', digest: null, failingSince, nextPollAt })
+    .where(inArray(calendarSources.id, sourceIds));
+}
 
 /** Tells the owners once for each spell of failure. */
 export function tellOfFailures(ctx: Context): Promise<void> {

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 
 import { calendarSources } from '../database/schema/calendars';
 import type { Context } from '../platform/context';
+import { recordFault } from './failures';
 import type { Fetched } from './feed/fetch';
 import { applyFeedReadings, type Feed, type FeedReading, readingOf } from './feeds';
 import { nextPollAt } from './poll-times';
@@ -48,7 +49,12 @@ async function applyTogether(ctx: Context, readings: FeedReading[]): Promise<voi
   try {
     await applyFeedReadings(ctx, readings);
   } catch (err) {
-    if (readings.length === 1) return ctx.log.error({ err }, 'poll not applied');
+    if (readings.length === 1)
+      return recordFault(
+        ctx,
+        readings.map(({ sourceId }) => sourceId),
+        err,
+      );
     for (const reading of readings) await applyTogether(ctx, [reading]);
   }
 }

@@ -6,6 +6,7 @@ import { calendarSources, hostLeases } from '../database/schema/calendars';
 import type { Context } from '../platform/context';
 import { enqueue } from '../platform/jobs';
 import { isDue } from './due';
+import { recordFault } from './failures';
 import { fetchStored, findFeeds } from './feeds';
 import { pollHostJob } from './jobs';
 import { pollResults } from './poll-results';
@@ -29,7 +30,7 @@ async function pollRound(ctx: Context, host: string): Promise<boolean> {
     for (const feed of waiting) {
       await fetchStored(ctx, feed)
         .then((fetched) => results.add(feed, fetched))
-        .catch((err: unknown) => ctx.log.error({ err }, 'poll failed'));
+        .catch((err: unknown) => recordFault(ctx, [feed.id], err));
       if (performance.now() > deadline) break;
     }
     await results.flush();

@@ -5,6 +5,7 @@ import { after, DAY } from '@/contract/time';
 
 import { applyReadings } from '../calendars/apply';
 import { isDue, ownProperty } from '../calendars/due';
+import { recordFault } from '../calendars/failures';
 import { pollAccountsJob } from '../calendars/jobs';
 import { calendarSources } from '../database/schema/calendars';
 import { type ConnectionRow, connections, listings } from '../database/schema/management';
@@ -27,7 +28,11 @@ function applyAll(ctx: Context, { results }: AccountRead, fetchedAt: Date): Prom
     for (const [propertyId, own] of groupBy(results, (result) => result.propertyId)) {
       const readings = own.map((result) => ({ ...result, fetchedAt }));
       await applyReadings(gathering, propertyId, readings).catch((err: unknown) =>
-        ctx.log.error({ err }, 'listing not applied'),
+        recordFault(
+          ctx,
+          own.map(({ sourceId }) => sourceId),
+          err,
+        ),
       );
     }
   });

@@ -41,7 +41,23 @@ test('a feed is polled every 30 minutes, changed or not', async () => {
   expect(Date.parse(lastSyncAt ?? '')).toBe(backend.clock.now().getTime() - (30 - first) * MINUTE);
 });
 
-test('and every 5 minutes while a cleaning starts within 90 minutes', async () => {
+test('a poll that fails through a fault of ours shows as an error, and is soon tried again', async () => {
+  const rental = await rentalWith({ airbnb: [booked('a', 5, 10)] });
+  const { db } = backend.ctx;
+  const [{ link }] = await db.select().from(calendarSources);
+  async function errorAfter(minutes, storedLink) {
+    await db.update(calendarSources).set({ link: storedLink });
+    backend.clock.advance(minutes * MINUTE);
+    await backend.sweep();
+    return (await db.select().from(calendarSources))[0].lastError;
+  }
+
+  expect(await errorAfter(30, 'corrupted')).toBe('damaged');
+  expect(await rental.days()).toEqual([10]);
+  expect(await errorAfter(1, link)).toBeNull();
+});
+
+test('a feed is polled every 5 minutes while a cleaning starts within 90 minutes', async () => {
   const stays = [booked('a', -2, 1)];
   const rental = await rentalWith({ airbnb: stays });
   await backend.ctx.db.update(calendarSources).set({ pollMinute: 20 });

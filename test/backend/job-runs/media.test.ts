@@ -32,8 +32,11 @@ async function checkedIn() {
   await job.checkIn(null);
 
   async function storedFiles() {
-    const folder = join(backend.ctx.settings.MEDIA_DIR, 'organisations', organisationId);
-    const entries = await readdir(folder, { recursive: true, withFileTypes: true }).catch(() => []);
+    const list = (folder) =>
+      readdir(join(backend.ctx.settings.MEDIA_DIR, folder), { recursive: true, withFileTypes: true }).catch(
+        () => [],
+      );
+    const entries = [...(await list(`organisations/${organisationId}`)), ...(await list('unfinished'))];
     return entries.filter((entry) => entry.isFile()).length;
   }
   return { ...setting, storedFiles, startUpload: () => startUpload(backend, cleaner, params.cleaningId) };
