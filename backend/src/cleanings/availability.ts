@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, notInArray, or } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Candidate } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
@@ -6,6 +6,7 @@ import { overlap } from '@/contract/cleanings/timing';
 import { distinct } from '@/contract/lists';
 import { shiftDay } from '@/contract/time';
 import { unfinished } from '../database/cleaning-expressions';
+import { among, prepared } from '../database/prepared';
 import { cleanings, daysOff } from '../database/schema/cleanings';
 import { backupCleaners, properties } from '../database/schema/properties';
 import { memberships } from '../database/schema/teams';
@@ -28,15 +29,9 @@ export function daysAround(jobs: Cleaning[]): string[] {
   return distinct(jobs.flatMap(({ day }) => [shiftDay(day, -1), day, shiftDay(day, 1)]));
 }
 
-/** What these members have to do on these days, for whichever client, apart from the cleanings in `exceptIds`. */
-export async function findCommitments(
-  ctx: Context,
-  membershipIds: string[],
-  days: string[],
-  exceptIds: string[],
-): Promise<Commitment[]> {
-  const { scheduledStart, durationMin } = cleanings;
-  const rows = await ctx.db
+const selectCommitments = prepared((db) => {
+  const { id, day, scheduledStart, durationMin } = cleanings;
+  return db
     .select({ membershipId: memberships.id, scheduledStart, durationMin, propertyName: properties.name })
     .from(memberships)
     .innerJoin(anywhere, or(eq(anywhere.id, memberships.id), eq(anywhere.userId, memberships.userId)))
@@ -44,14 +39,24 @@ export async function findCommitments(
     .innerJoin(properties, eq(properties.id, cleanings.propertyId))
     .where(
       and(
-        inArray(memberships.id, membershipIds),
+        among(memberships.id, 'membershipIds'),
         ne(anywhere.status, 'removed'),
-        inArray(cleanings.day, days),
         unfinished,
-        notInArray(cleanings.id, exceptIds),
+        sql`${day} = any(${sql.placeholder('days')}) and ${id} <> all(${sql.placeholder('exceptIds')})`,
       ),
     )
-    .orderBy(scheduledStart);
+    .orderBy(scheduledStart)
+    .prepare('commitments');
+});
+
+/** What these members have to do on these days, for whichever client, apart from the cleanings in `exceptIds`. */
+export async function findCommitments(
+  ctx: Context,
+  membershipIds: string[],
+  days: string[],
+  exceptIds: string[],
+): Promise<Commitment[]> {
+  const rows = await selectCommitments(ctx.db).execute({ membershipIds, days, exceptIds });
   return rows.map((row) => ({ ...row, scheduledStart: row.scheduledStart.toISOString() }));
 }
 

@@ -1,13 +1,14 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import type { Job } from '@/contract/job-runs/shapes';
 import { localDay, shiftDay } from '@/contract/time';
 import { cleanerScopeOf, preparedJobs } from '../access/scopes';
 import { underWay, underWayOrWithinDays } from '../cleanings/load';
 import { summaryColumn } from '../cleanings/summaries';
 import { prepared } from '../database/prepared';
-import { cleanings } from '../database/schema/cleanings';
+import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import { entryCodes } from '../database/schema/entry-codes';
-import { properties } from '../database/schema/properties';
+import { properties, type PropertyRow } from '../database/schema/properties';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import type { Viewer } from '../platform/viewer';
@@ -34,9 +35,19 @@ const organiserToCall = sql<Job['organiser']>`(
   order by organiser.role = 'owner', organiser.created_at
   limit 1)`;
 
-/** Those of a viewer's own jobs that match, with any in progress first. */
-const selectJobs = (name: string, where: SQL | undefined) =>
-  prepared((db) =>
+interface FoundJob extends Pick<Job, 'revision' | 'organiser' | 'hasAddendum'> {
+  cleaning: CleaningRow;
+  property: PropertyRow;
+  summary: CleaningSummary;
+  entryCodeSetAt: Date | null;
+}
+
+/** Reads those of a viewer's own jobs that match, with any in progress first. */
+function jobsReader(
+  name: string,
+  where: SQL | undefined,
+): (ctx: Context, viewer: Viewer, values: Record<string, string>) => Promise<Job[]> {
+  const statement = prepared((db) =>
     db
       .select({
         cleaning: cleanings,
@@ -56,19 +67,11 @@ const selectJobs = (name: string, where: SQL | undefined) =>
       .limit(MAX_JOBS_AHEAD)
       .prepare(name),
   );
+  return async (ctx, viewer, values) =>
+    describeJobs(ctx, await statement(ctx.db).execute({ ...cleanerScopeOf(viewer), ...values }));
+}
 
-const oneJob = selectJobs('one_job', eq(cleanings.id, sql.placeholder('cleaningId')));
-const jobsOfDays = selectJobs('jobs_of_days', underWayOrWithinDays);
-
-async function findJobs(
-  ctx: Context,
-  viewer: Viewer,
-  statement: typeof oneJob,
-  values: Record<string, string>,
-): Promise<Job[]> {
-  const jobs = await statement(ctx.db).execute({ ...cleanerScopeOf(viewer), ...values });
-  if (jobs.length === 0) return [];
-
+async function describeJobs(ctx: Context, jobs: FoundJob[]): Promise<Job[]> {
   const all = jobs.map(({ cleaning }) => cleaning);
   const ids = all.map(({ id }) => id);
   const [rowsOf, dueTasks, supplies] = await Promise.all([
@@ -101,15 +104,18 @@ async function findJobs(
   });
 }
 
+const oneJob = jobsReader('one_job', eq(cleanings.id, sql.placeholder('cleaningId')));
+const jobsOfDays = jobsReader('jobs_of_days', underWayOrWithinDays);
+
 export async function readJob(ctx: Context, viewer: Viewer, cleaningId: string): Promise<Job> {
-  const [job] = await findJobs(ctx, viewer, oneJob, { cleaningId });
+  const [job] = await oneJob(ctx, viewer, { cleaningId });
   return found(job);
 }
 
 export function jobsAhead(ctx: Context, viewer: Viewer): Promise<Job[]> {
   // A property's day is at most one from UTC's.
   const today = localDay(ctx.clock.now(), 'UTC');
-  return findJobs(ctx, viewer, jobsOfDays, {
+  return jobsOfDays(ctx, viewer, {
     from: shiftDay(today, -1),
     to: shiftDay(today, DAYS_AHEAD + 1),
   });

@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import { MIN_SEARCH_LENGTH, type StreetAddress } from '@/contract/places/shapes';
 import type { Language, Position } from '@/contract/shapes';
 
-import { cellsAround, keyOf } from './keys';
 import type { Context } from '../platform/context';
+import { cellsAround, keyOf } from './keys';
 
 const MAX_SUGGESTIONS = 5;
 /** Bounds the work for a start, such as "rua", that thousands of streets share. */
