@@ -7,6 +7,11 @@ import { Fact } from '../fact';
 
 const PLACE_WORDS = { on_site: 'onSite', off_site: 'offSite', no_location: 'noLocation' } as const;
 
+interface CheckInFactProps {
+  job: JobRecord;
+  timeZone: string;
+}
+
 /** When the cleaner checked in and, once the server has measured it, where. */
 export function CheckInFact({ job: { checkIn }, timeZone }: CheckInFactProps): ReactElement | null {
   const { t } = useTranslation();

@@ -25,8 +25,3 @@ export function TaskProgress({ job, total }: { job: JobRecord; total: number }):
     </>
   );
 }
-
-interface CheckInFactProps {
-  job: JobRecord;
-  timeZone: string;
-}
