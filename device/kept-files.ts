@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Shot } from './camera';
 import { newId } from './new-id';
+import { uploadForm } from './upload-form';
 
 const FOLDER = 'unsent';
 
@@ -26,11 +27,7 @@ export async function keptFileUri(name: string): Promise<string | undefined> {
 /** The file as the body of an upload, unless it is gone. */
 export async function keptFileForm(name: string): Promise<FormData | undefined> {
   const uri = await keptFileUri(name);
-  if (!uri) return undefined;
-  const form = new FormData();
-  // React Native reads a part from its `uri`. The browser's types, which this project uses, know only blobs.
-  form.append('file', { uri, name, type: 'application/octet-stream' } as unknown as Blob);
-  return form;
+  return uri ? uploadForm(name, { uri }) : undefined;
 }
 
 export async function dropFile(name: string): Promise<void> {

@@ -2,6 +2,7 @@ import { createStore, del, get, set } from 'idb-keyval';
 
 import type { Shot } from './camera';
 import { newId } from './new-id';
+import { uploadForm } from './upload-form';
 
 const store = createStore('unsent', 'files');
 const addresses = new Map<string, string>();
@@ -24,10 +25,7 @@ export async function keptFileUri(name: string): Promise<string | undefined> {
 
 export async function keptFileForm(name: string): Promise<FormData | undefined> {
   const blob = await get<Blob>(name, store);
-  if (!blob) return undefined;
-  const form = new FormData();
-  form.append('file', blob, name);
-  return form;
+  return blob && uploadForm(name, blob);
 }
 
 export async function dropFile(name: string): Promise<void> {

@@ -1,5 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
+import { uploadForm } from './upload-form';
+
 /** A chosen picture: where to show it from, and the body of its upload. */
 export interface ChosenPortrait {
   uri: string;
@@ -16,11 +18,5 @@ export async function choosePortrait(): Promise<ChosenPortrait | undefined> {
   });
   if (!assets?.[0]) return undefined;
   const { uri, file } = assets[0];
-  const form = new FormData();
-  // A browser hands over a file, and React Native reads a part from its `uri`.
-  form.append(
-    'file',
-    file ?? ({ uri, name: 'portrait', type: 'application/octet-stream' } as unknown as Blob),
-  );
-  return { uri, form };
+  return { uri, form: uploadForm('portrait', file ?? { uri }) };
 }

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { noticeKinds } from '@/contract/notices/kinds';
 import type { Notice, Subject } from '@/contract/notices/shapes';
 
+import { dotted, nameOf } from './common-words';
 import type { Formatter } from './format';
 import { supplyName } from './supply-words';
 
@@ -45,8 +46,7 @@ function linesOf(subjects: Subject[], title: string, wording: Wording): string[]
     const { propertyName, start, timeZone } = subject;
     const label = labelOf(t, subject);
     const zone = namesZone && start && timeZone && format.foreignZone(timeZone, start);
-    const facts = [!title.includes(label) && label, !heading && propertyName, timeOf(subject, wording), zone];
-    return facts.filter(Boolean).join(' · ');
+    return dotted(!title.includes(label) && label, !heading && propertyName, timeOf(subject, wording), zone);
   });
   return [heading, ...lines].filter(Boolean);
 }
@@ -62,7 +62,7 @@ export function wordNotice(notice: Notice, wording: Wording): NoticeWords {
   const { kind, count, subjects } = notice;
   const title = t(`notices.kinds.${kind}`, {
     count,
-    person: notice.personName ?? t('common.formerMember'),
+    person: nameOf(t, { name: notice.personName }),
     organisation: notice.organisationName,
     label: labelOf(t, subjects[0]),
   });
