@@ -39,10 +39,10 @@ export default defineConfig([
     settings: {
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
       'import/ignore': ['node_modules'],
+      'import/cache': { lifetime: 600 },
     },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         {
@@ -67,6 +67,7 @@ export default defineConfig([
     files: ['**/*.ts', '**/*.tsx'],
     ignores: ['test/**'],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
