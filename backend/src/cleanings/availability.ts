@@ -1,10 +1,12 @@
 import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+
 import type { Candidate } from '@/contract/cleanings/shapes';
 import type { Cleaning } from '@/contract/cleanings/state';
 import { overlap } from '@/contract/cleanings/timing';
 import { distinct } from '@/contract/lists';
 import { shiftDay } from '@/contract/time';
+
 import { unfinished } from '../database/cleaning-expressions';
 import { among, prepared } from '../database/prepared';
 import { cleanings, daysOff } from '../database/schema/cleanings';

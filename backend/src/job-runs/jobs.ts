@@ -1,7 +1,9 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+
 import type { CleaningSummary } from '@/contract/cleanings/shapes';
 import type { Job } from '@/contract/job-runs/shapes';
 import { localDay, shiftDay } from '@/contract/time';
+
 import { cleanerScopeOf, preparedJobs } from '../access/scopes';
 import { underWay, underWayOrWithinDays } from '../cleanings/load';
 import { summaryColumn } from '../cleanings/summaries';
