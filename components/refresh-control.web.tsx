@@ -25,16 +25,22 @@ export function RefreshControl({ refreshing, onRefresh, children }: RefreshContr
     const isAtTop = scroller?.scrollTop === 0 && event.nativeEvent.composedPath().includes(scroller);
     pulledFrom.current = isAtTop ? heightOf(event) : Infinity;
   };
-  const move = (event: TouchEvent): void =>
-    setPull(Math.min(PULLED, Math.max(0, heightOf(event) - pulledFrom.current) / 2));
-  const end = (): void => {
-    if (pull === PULLED && !refreshing) onRefresh?.();
+  const pullAt = (event: TouchEvent): number =>
+    Math.min(PULLED, Math.max(0, heightOf(event) - pulledFrom.current) / 2);
+  const end = (event: TouchEvent): void => {
+    if (pullAt(event) === PULLED && !refreshing) onRefresh?.();
     setPull(0);
   };
 
   const lowered = refreshing ? PULLED : pull;
   return (
-    <div style={frame} onTouchStart={start} onTouchMove={move} onTouchEnd={end} onTouchCancel={end}>
+    <div
+      style={frame}
+      onTouchStart={start}
+      onTouchMove={(event) => setPull(pullAt(event))}
+      onTouchEnd={end}
+      onTouchCancel={() => setPull(0)}
+    >
       {children}
       {(isWide || lowered > 0) && (
         <View
@@ -54,8 +60,8 @@ export function RefreshControl({ refreshing, onRefresh, children }: RefreshContr
   );
 }
 
-function heightOf({ touches }: TouchEvent): number {
-  return touches.item(0).clientY;
+function heightOf({ changedTouches }: TouchEvent): number {
+  return changedTouches.item(0).clientY;
 }
 
 const frame = { position: 'relative', display: 'flex', flex: 'auto', overflow: 'hidden' } as const;

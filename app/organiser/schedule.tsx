@@ -71,7 +71,7 @@ function Schedule({ organisation }: { organisation: Organisation }): ReactElemen
     <>
       {(propertyCount >= COMPANY_PROPERTIES || filters) && (
         <IconButton
-          icon={filters ? 'close' : 'search'}
+          icon={filters ? 'close' : 'search-outline'}
           variant="filled"
           label={t(filters ? 'schedules.filters.close' : 'schedules.filters.open')}
           onPress={() => setFilters(filters ? undefined : {})}

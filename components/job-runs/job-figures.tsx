@@ -29,7 +29,7 @@ export function JobFigures({ job, total }: { job: JobRecord; total: number }): R
       <Figure value={spent} label={t('jobRuns.summary.duration')} />
       <Figure value={`${job.doneTaskIds.length}/${total}`} label={t('jobRuns.summary.tasks')} />
       {job.score !== null && (
-        <Figure value={`${job.score}/${BEST_SCORE}`} label={t('jobRuns.asFound.step')} />
+        <Figure value={`${job.score}/${BEST_SCORE}`} label={t('jobRuns.summary.condition')} />
       )}
     </Row>
   );

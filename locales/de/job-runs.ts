@@ -99,6 +99,7 @@ export default {
     closedWhy: 'Der Organisator hat diesen Auftrag vor dem Abschluss geschlossen.',
     duration: 'Dauer',
     tasks: 'Aufgaben',
+    condition: 'Zustand',
     ended: 'Ende: {{time}}',
   },
   menu: {

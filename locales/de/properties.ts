@@ -154,7 +154,7 @@ export default {
     recruitHint: 'Reinigungskräfte rund um {{town}}',
   },
   clients: {
-    title: 'Meine eigenen Kunden',
+    title: 'Eigene Kunden',
     add: 'Kunden hinzufügen',
     none: 'Ihre ganze Arbeit in einem Plan',
     message: 'Fügen Sie Kunden ohne Stayswept hinzu, mit festen Tagen oder deren Buchungskalender.',

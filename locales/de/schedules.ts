@@ -121,7 +121,7 @@ export default {
     subtitle: 'Alle Ihre Kunden an einem Ort',
     noComing: 'Keine geplanten Aufträge',
     howJobsCome: 'Angebote all Ihrer Auftraggeber kommen hier an. Sie können auch Arbeit in der Nähe suchen.',
-    findJobs: 'Aufträge in der Nähe finden',
+    findJobs: 'Aufträge finden',
     addClient: 'Eigenen Kunden hinzufügen',
     noPast: 'Noch keine erledigten Aufträge',
     noPastHint: 'Jeder erledigte Auftrag steht hier, mit seiner Dauer.',

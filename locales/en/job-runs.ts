@@ -97,6 +97,7 @@ export default {
     closedWhy: 'The organiser closed this job before it was finished.',
     duration: 'Duration',
     tasks: 'Tasks',
+    condition: 'Condition',
     ended: 'Ended {{time}}',
   },
   menu: {

@@ -97,6 +97,7 @@ export default {
     closedWhy: 'El organizador cerró este trabajo antes de que terminara.',
     duration: 'Duración',
     tasks: 'Tareas',
+    condition: 'Estado',
     ended: 'Fin: {{time}}',
   },
   menu: {

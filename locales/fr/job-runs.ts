@@ -99,6 +99,7 @@ export default {
     closedWhy: 'L’organisateur a clôturé cette mission avant la fin.',
     duration: 'Durée',
     tasks: 'Tâches',
+    condition: 'État',
     ended: 'Fin : {{time}}',
   },
   menu: {

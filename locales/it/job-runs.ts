@@ -98,6 +98,7 @@ export default {
     closedWhy: 'L’organizzatore ha chiuso questo lavoro prima della fine.',
     duration: 'Durata',
     tasks: 'Attività',
+    condition: 'Condizioni',
     ended: 'Fine: {{time}}',
   },
   menu: {

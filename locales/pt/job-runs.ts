@@ -97,6 +97,7 @@ export default {
     closedWhy: 'O organizador encerrou este serviço antes de estar concluído.',
     duration: 'Duração',
     tasks: 'Tarefas',
+    condition: 'Estado',
     ended: 'Fim: {{time}}',
   },
   menu: {

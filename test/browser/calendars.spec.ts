@@ -83,12 +83,10 @@ test('pulling down syncs, and so does the button that a wide window shows', asyn
 
   rental.serve('airbnb', [booked('a', 5, 10), booked('b', 12, 15)]);
   const finger = await page.context().newCDPSession(page);
-  await finger.send('Input.synthesizeScrollGesture', {
-    x: 150,
-    y: 100,
-    yDistance: 200,
-    gestureSourceType: 'touch',
-  });
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 150, y: 100 }] });
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 150, y: 300 }] });
+  await expect(button(page, 'Refresh')).toBeVisible();
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(page.getByText('2 stays')).toBeVisible();
 
   rental.serve('airbnb', [booked('a', 5, 10), booked('b', 12, 15), booked('c', 18, 20)]);
