@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { answerFiveQuestions, tap } from './support/taps';
 
-test('a cleaner adds a client of their own, and takes a day off that has one of its jobs', async ({
+test('a cleaner adds a client of their own, takes a day off, and cancels the job on that day', async ({
   backend,
   open,
 }) => {
@@ -18,4 +18,11 @@ test('a cleaner adds a client of their own, and takes a day off that has one of 
   await tap(page, 'Days off');
   await page.getByRole('checkbox', { name: /^Monday 8 March/ }).tap();
   await expect(page.getByText('You still have a job on a day off.')).toBeVisible();
+
+  await tap(page, /Dona Alice/);
+  await tap(page, 'More actions');
+  await page.getByText('Cancel cleaning').tap();
+  await tap(page, 'Back');
+  await expect(page.getByRole('checkbox', { name: /^Monday 8 March/ })).toBeChecked();
+  await expect(page.getByText('You still have a job on a day off.')).toBeHidden();
 });
