@@ -8,7 +8,7 @@ import { Pill } from './pill';
 import { Strip } from './strip';
 import type { Tone } from './theme';
 
-/** How each status of a cleaning looks, everywhere. `unassigned` is pending with no cleaner. */
+/** How each status looks, everywhere. `unassigned` is pending with no cleaner; `incomplete` was closed unfinished. */
 export const STATUS_LOOKS = {
   unassigned: { label: 'common.status.unassigned', tone: 'red', icon: 'alert-circle-outline' },
   pending: { label: 'common.status.pending', tone: 'amber', icon: 'time-outline' },
@@ -16,6 +16,7 @@ export const STATUS_LOOKS = {
   proposed: { label: 'common.status.proposed', tone: 'violet', icon: 'swap-horizontal' },
   in_progress: { label: 'common.status.inProgress', tone: 'cyan', icon: 'play' },
   done: { label: 'common.status.done', tone: 'green', icon: 'checkmark-done' },
+  incomplete: { label: 'reports.incomplete', tone: 'amber', icon: 'alert-circle-outline' },
   cancelled: { label: 'common.status.cancelled', tone: 'neutral', icon: 'close' },
 } as const satisfies Record<string, { label: string; tone: Tone; icon: IconName }>;
 
@@ -39,6 +40,11 @@ export function StatusStrip({ status, label }: StatusProps): ReactElement {
   return <Strip {...look} label={label ?? t(look.label)} />;
 }
 
-export function shownStatus({ status, cleaner }: Pick<CleaningSummary, 'status' | 'cleaner'>): ShownStatus {
+export function shownStatus({
+  status,
+  cleaner,
+  incomplete,
+}: Pick<CleaningSummary, 'status' | 'cleaner'> & { incomplete?: boolean }): ShownStatus {
+  if (incomplete) return 'incomplete';
   return status === 'pending' && !cleaner ? 'unassigned' : status;
 }

@@ -16,12 +16,12 @@ import { useFormat } from '@/utils/use-format';
 
 export function BillingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { organisation } = useOrganisation();
+  const { organisation, query } = useOrganisation();
   const billing = useBilling(organisation && { params: { organisationId: organisation.id } });
 
   return (
     <Screen title={t('shell.titles.billing')} subtitle={organisation?.name}>
-      <QueryState query={billing}>
+      <QueryState query={organisation ? billing : query}>
         {({ plan, invoices }) => (
           <>
             <PlanCard plan={plan} />

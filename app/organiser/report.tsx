@@ -13,7 +13,7 @@ import { ReportHead } from '@/components/reports/report-head';
 import { ReportTasks } from '@/components/reports/report-tasks';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { Strip } from '@/components/strip';
+import { StatusStrip } from '@/components/status';
 import type { Report } from '@/contract/reports/shapes';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -36,7 +36,7 @@ function ReportPage({ report, onRefresh }: { report: Report; onRefresh: () => un
   return (
     <Page
       layout="sections"
-      strip={incomplete && <Strip tone="amber" icon="alert-circle-outline" label={t('reports.incomplete')} />}
+      strip={incomplete && <StatusStrip status="incomplete" />}
       footer={<ExportButton cleaningId={cleaningId} />}
       onRefresh={onRefresh}
     >

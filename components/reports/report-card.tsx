@@ -13,6 +13,7 @@ import { Fact } from '../fact';
 import { Icon } from '../icon';
 import { Row, Stack } from '../layout';
 import { Pill } from '../pill';
+import { StatusPill } from '../status';
 import { Text } from '../text';
 import { PLACE_LOOKS } from './place-looks';
 
@@ -43,9 +44,7 @@ export function ReportCard({ report, onPress }: { report: ListedReport; onPress:
           <Fact icon="star-outline" iconLabel={t('jobRuns.actions.score')} label={`${score}/${BEST_SCORE}`} />
         )}
         <Fact icon="images-outline" iconLabel={t('media.title')} label={format.number(mediaCount)} />
-        {report.incomplete && (
-          <Pill tone="amber" icon="alert-circle-outline" label={t('reports.incomplete')} />
-        )}
+        {report.incomplete && <StatusPill status="incomplete" />}
         {place.tone === 'amber' && <Pill {...place} label={t(`reports.place.${checkIn.place}`)} />}
         {openIssues > 0 && (
           <Pill tone="red" icon="construct-outline" label={t('reports.openIssues', { count: openIssues })} />
