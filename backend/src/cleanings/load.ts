@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Cleaning } from '@/contract/cleanings/state';
 
@@ -8,18 +8,6 @@ import { cleaningHistory, cleanings } from '../database/schema/cleanings';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/refusal';
 import type { Member, Viewer } from '../platform/viewer';
-
-/** Written out, so that a prepared statement can use the index of these rows. */
-export const underWay = sql`${cleanings.status} = 'in_progress'`;
-
-/** Under way, or on a day between the placeholders `from` and `to` and not cancelled. */
-export const underWayOrWithinDays = or(
-  underWay,
-  and(
-    between(cleanings.day, sql.placeholder('from'), sql.placeholder('to')),
-    ne(cleanings.status, 'cancelled'),
-  ),
-);
 
 const cleaningsById = rowsBy('cleanings_by_id', cleanings, cleanings.id);
 

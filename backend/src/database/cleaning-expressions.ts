@@ -1,4 +1,4 @@
-import { and, gt, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, between, gt, inArray, ne, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { OPEN_STATUSES } from '@/contract/cleanings/state';
 import { after, HOUR } from '@/contract/time';
@@ -23,3 +23,15 @@ export const cleaningMonth = sql<string>`to_char(${cleanings.day}, 'YYYY-MM')`;
 export const minutesWorked = sql<number>`coalesce(
   sum(extract(epoch from ${cleanings.finishedAt} - ${cleanings.checkInAt}) / 60)
     filter (where not ${cleanings.incomplete}), 0)::int`;
+
+/** Written out, so that a prepared statement can use the index of these rows. */
+export const underWay = sql`${cleanings.status} = 'in_progress'`;
+
+/** Under way, or on a day between the placeholders `from` and `to` and not cancelled. */
+export const underWayOrWithinDays = or(
+  underWay,
+  and(
+    between(cleanings.day, sql.placeholder('from'), sql.placeholder('to')),
+    ne(cleanings.status, 'cancelled'),
+  ),
+);

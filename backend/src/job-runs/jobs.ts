@@ -5,8 +5,8 @@ import type { Job } from '@/contract/job-runs/shapes';
 import { localDay, shiftDay } from '@/contract/time';
 
 import { cleanerScopeOf, preparedJobs } from '../access/scopes';
-import { underWay, underWayOrWithinDays } from '../cleanings/load';
 import { summaryColumn } from '../cleanings/summaries';
+import { underWay, underWayOrWithinDays } from '../database/cleaning-expressions';
 import { prepared } from '../database/prepared';
 import { type CleaningRow, cleanings } from '../database/schema/cleanings';
 import { entryCodes } from '../database/schema/entry-codes';

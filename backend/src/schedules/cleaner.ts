@@ -11,9 +11,14 @@ import {
 import { after, DAY, firstDayOf, localDay, monthOf, shiftDay } from '@/contract/time';
 
 import { cleanerScopeOf, jobsOf, preparedJobs } from '../access/scopes';
-import { underWay, underWayOrWithinDays } from '../cleanings/load';
 import { preparedSummaries } from '../cleanings/summaries';
-import { cleaningMonth, minutesWorked, notStarted } from '../database/cleaning-expressions';
+import {
+  cleaningMonth,
+  minutesWorked,
+  notStarted,
+  underWay,
+  underWayOrWithinDays,
+} from '../database/cleaning-expressions';
 import { among, prepared } from '../database/prepared';
 import { cleanings } from '../database/schema/cleanings';
 import { properties } from '../database/schema/properties';
