@@ -16,7 +16,12 @@ export function prepared<Statement>(build: (db: Database) => Statement): (db: Da
 /** PostgreSQL keeps no statement under this name. For a query that is prepared in its usual form only. */
 export const UNNAMED = '';
 
-/** The column holds one of a placeholder's ids. The subquery hides how many, so that one plan serves every run. */
+/** Unlike `inArray`, it takes all the values in one parameter, which a prepared statement needs. */
+export function isAnyOf(column: Column, values: string[] | Placeholder): SQL {
+  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
+}
+
+/** `isAnyOf` for a placeholder's ids. The subquery hides how many, so that one plan serves every run. */
 export function among(column: PgColumn, placeholder: string): SQL {
   return sql`${column} = any((select ${sql.placeholder(placeholder)}::uuid[])::uuid[])`;
 }
@@ -38,14 +43,9 @@ export function rowsBy<Table extends PgTable>(
         .prepare(statementName),
     );
   const byOne = reading(eq(column, sql.placeholder('id')), name);
-  const byMany = reading(sql`${column} = any(${sql.placeholder('ids')})`, `${name}_many`);
+  const byMany = reading(isAnyOf(column, sql.placeholder('ids')), `${name}_many`);
   return async (db, ids) => {
     if (ids.length === 0) return [];
     return ids.length === 1 ? byOne(db).execute({ id: ids[0] }) : byMany(db).execute({ ids });
   };
-}
-
-/** Unlike `inArray`, it takes all the values in one parameter, which a prepared statement needs. */
-export function isAnyOf(column: Column, values: string[] | Placeholder): SQL {
-  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }
