@@ -21,7 +21,7 @@ export function BillingScreen(): ReactElement {
 
   return (
     <Screen title={t('shell.titles.billing')} subtitle={organisation?.name}>
-      <QueryState query={organisation ? billing : query}>
+      <QueryState query={organisation ? billing : { ...query, data: undefined }}>
         {({ plan, invoices }) => (
           <>
             <PlanCard plan={plan} />

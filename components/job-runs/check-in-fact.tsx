@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { JobRecord } from '@/contract/job-runs/shapes';
 import { useFormat } from '@/utils/use-format';
 
 import { Fact } from '../fact';
