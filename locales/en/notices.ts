@@ -81,7 +81,7 @@ export default {
     markAllRead: 'Mark all as read',
     emptyTitle: 'Nothing new',
     emptyMessage: 'Offers, answers, changes and reminders will appear here.',
-    settings: 'Choose how to be told',
+    settings: 'Set up notifications',
   },
   groups: {
     offers: { title: 'New jobs', hint: 'With a link to answer' },

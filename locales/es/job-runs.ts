@@ -105,7 +105,7 @@ export default {
     change: 'Otra fecha o devolverlo',
   },
   unsent: {
-    noSignal: 'Sin cobertura · tu trabajo se guarda en este teléfono',
+    noSignal: 'Sin cobertura · todo queda guardado',
     notSaved: 'Este teléfono no pudo guardar tu trabajo. Deja la app abierta hasta que se envíe todo.',
     savedForOffline: 'Guardado para usar sin cobertura',
     allSent: 'Se ha enviado todo',

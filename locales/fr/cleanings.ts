@@ -27,7 +27,7 @@ export default {
     incomplete: 'Clôturé comme inachevé',
     proposalSent: 'Votre proposition attend une réponse',
     cleaner: {
-      due: 'Merci de répondre avant {{when}}',
+      due: 'Répondez avant {{when}}',
       overdue: 'Toujours ouverte : merci de répondre',
     },
     organiser: {

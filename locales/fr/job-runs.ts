@@ -107,7 +107,7 @@ export default {
     change: 'Autre date ou désistement',
   },
   unsent: {
-    noSignal: 'Pas de réseau · votre travail est gardé sur ce téléphone',
+    noSignal: 'Pas de réseau · tout reste enregistré',
     notSaved:
       'Ce téléphone n’a pas pu enregistrer votre travail. Laissez l’appli ouverte jusqu’à la fin de l’envoi.',
     savedForOffline: 'Disponible sans réseau',

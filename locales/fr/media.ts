@@ -15,7 +15,7 @@ export default {
   failed: 'Échec de l’envoi',
   awaiting: 'En attente d’horodatage',
   sending: 'Envoi… {{percent}} %',
-  serverTime: 'Heure du serveur : {{time}}',
+  serverTime: 'Horodaté : {{time}}',
   cannotShow: 'Cette photo ne peut pas s’afficher pour le moment. Vérifiez votre connexion.',
   notSaved: 'Rien n’a été enregistré. Vérifiez qu’il reste de la place sur le téléphone et réessayez.',
   recovered: 'Votre dernière prise de vue a été ajoutée à la mission.',

@@ -94,8 +94,8 @@ export default {
       message:
         'Elle permet aux rapports de prouver que l’agent était sur place. Vous pouvez aussi l’ajouter plus tard.',
     },
-    useMine: 'Utiliser ma position',
-    paste: 'Coller des coordonnées',
+    useMine: 'Ma position',
+    paste: 'Coordonnées',
     pasteLabel: 'Coordonnées ou lien de carte',
     pasteHint:
       'Dans votre appli de cartes, appuyez longuement sur le bâtiment, puis copiez les deux nombres affichés.',

@@ -106,7 +106,7 @@ export default {
     change: 'Altra data o rinuncia',
   },
   unsent: {
-    noSignal: 'Niente campo · il lavoro è salvato su questo telefono',
+    noSignal: 'Niente campo · resta tutto salvato',
     notSaved: 'Il telefono non ha potuto salvare il lavoro. Tieni aperta l’app finché non è tutto inviato.',
     savedForOffline: 'Disponibile anche senza campo',
     allSent: 'È stato inviato tutto',

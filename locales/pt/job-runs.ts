@@ -23,7 +23,7 @@ export default {
     cannotOpen: 'Este dispositivo não tem nenhuma aplicação para isso.',
   },
   code: {
-    logged: 'Código de acesso · consultas registadas',
+    logged: 'Código de acesso · fica registo',
     onTheDay: 'O código de acesso só aparece no dia do serviço.',
     needsSignal: 'O código de acesso ainda não está neste telemóvel. Procure rede ou ligue ao organizador.',
   },
@@ -105,7 +105,7 @@ export default {
     change: 'Outra data ou devolver',
   },
   unsent: {
-    noSignal: 'Sem rede · o seu trabalho fica guardado neste telemóvel',
+    noSignal: 'Sem rede · fica tudo guardado',
     notSaved:
       'O telemóvel não conseguiu guardar o seu trabalho. Deixe a aplicação aberta até tudo ser enviado.',
     savedForOffline: 'Guardado para usar sem rede',

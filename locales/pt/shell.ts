@@ -18,7 +18,7 @@ export default {
   },
   titles: {
     newCleaning: 'Nova limpeza',
-    addProperty: 'Adicionar uma propriedade',
+    addProperty: 'Adicionar propriedade',
     property: 'Propriedade',
     invite: 'Convidar',
     cleaning: 'Limpeza',

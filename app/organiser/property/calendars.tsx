@@ -36,8 +36,9 @@ export function PropertyCalendarsScreen({ propertyId, navigation }: PropertyTabP
               title={t('calendars.empty.title')}
               message={t(canEdit ? 'calendars.empty.message' : 'calendars.empty.forManagers')}
               action={canEdit ? add : undefined}
-            />
-            <PropertySeries propertyId={propertyId} />
+            >
+              <PropertySeries propertyId={propertyId} />
+            </EmptyState>
           </Page>
         ) : (
           <Page footer={nextStep} onRefresh={() => sync.mutateAsync(input)}>
