@@ -4,15 +4,13 @@ import * as calls from '@/contract/calls';
 import type { Company } from '@/dev/samples/company';
 import { sampleAccounts } from '@/dev/samples/vendor-accounts';
 
-import { newPhone } from '../support/backend';
-import { aHost } from '../support/host';
-import { press, type Shot, tap } from './support/shot';
+import { aNewHost } from './support/new-host';
+import { preparedOnce, press, type Shot, tap } from './support/shot';
 
-/** Another host, so that the sample company's pictures stay as they are. Two of her listings are imported. */
-async function connectHost({ backend, now }: Company) {
-  const { owner, organisationId, addProperty } = await aHost({
-    signIn: () => backend.signIn({ phone: newPhone(), name: 'Clara Mendes', role: 'organiser' }),
-  });
+/** Two of her listings are imported. */
+async function connectHost(company: Company) {
+  const { backend, now } = company;
+  const { owner, organisationId, addProperty } = await aNewHost(company);
   await addProperty({ name: 'Pine Cottage', street: '8 Rua dos Pinheiros', town: 'Sintra' });
   const [account] = sampleAccounts(now);
   backend.vendors.accounts.push(account);
@@ -27,13 +25,7 @@ async function connectHost({ backend, now }: Company) {
   return { owner, path: `/connections/${params.connectionId}` };
 }
 
-let connecting: ReturnType<typeof connectHost> | undefined;
-const connected = (company: Company) => (connecting ??= connectHost(company));
-
-const account: Pick<Shot, 'who' | 'path'> = {
-  who: async (company) => (await connected(company)).owner,
-  path: async (company) => (await connected(company)).path,
-};
+const account = preparedOnce(connectHost);
 
 export const shots: Shot[] = [
   { name: 'vendors', who: 'owner', path: '/connections' },

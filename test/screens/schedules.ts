@@ -1,16 +1,9 @@
 import * as calls from '@/contract/calls';
 import type { Company } from '@/dev/samples/company';
 
-import { newPhone } from '../support/backend';
-import { aHost } from '../support/host';
 import { addSeries, weekly } from '../support/schedules';
+import { aNewHost } from './support/new-host';
 import { type Shot, tap } from './support/shot';
-
-const aNewHost = ({ backend }: Company) =>
-  aHost({
-    signIn: (profile) =>
-      backend.signIn({ phone: newPhone(), name: 'Nora Vidal', role: 'organiser', ...profile }),
-  });
 
 async function anOfficeManager(company: Company) {
   const { owner, addProperty, addCleaner } = await aNewHost(company);

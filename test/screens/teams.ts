@@ -1,19 +1,16 @@
 import type { Company } from '@/dev/samples/company';
 
 import { newPhone } from '../support/backend';
-import { aHost } from '../support/host';
+import { aNewHost } from './support/new-host';
 import { press, type Shot } from './support/shot';
 
 /** Somebody with a firm of their own, who manages one host's flat and is invited by another. */
-async function aBusyFirm({ backend }: Company) {
-  const signUp = (name: string) => ({
-    signIn: () => backend.signIn({ phone: newPhone(), name, role: 'organiser' }),
-  });
-  const { owner } = await aHost(signUp('Rita Lopes'), {}, 'Bright Cleaning');
-  const host = await aHost(signUp('Tomás Reis'), {}, 'Alfama Rooms');
+async function aBusyFirm(company: Company) {
+  const { owner } = await aNewHost(company, 'Rita Lopes', 'Bright Cleaning');
+  const host = await aNewHost(company, 'Tomás Reis', 'Alfama Rooms');
   await host.join(owner, 'manager', [(await host.addProperty()).id]);
   await (
-    await aHost(signUp('Clara Nunes'), {}, 'Cascais Villas')
+    await aNewHost(company, 'Clara Nunes', 'Cascais Villas')
   ).invite({ phone: owner.phone, role: 'manager' });
   await host.invite({ phone: newPhone(), name: 'Joana' });
   return owner;

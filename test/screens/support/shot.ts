@@ -46,3 +46,12 @@ export const ofCleaning =
   (place: Place, day: number, screen: 'cleanings' | 'offers' | 'jobs' | 'reports') =>
   async (company: Company) =>
     `/${screen}/${(await company.cleaningAt(company[place], day)).id}`;
+
+/** The person and path of shots that need a setting of their own. The first of them makes it. */
+export function preparedOnce(prepare: (company: Company) => Promise<{ owner: Person; path: string }>) {
+  let prepared: ReturnType<typeof prepare> | undefined;
+  return {
+    who: async (company: Company) => (await (prepared ??= prepare(company))).owner,
+    path: async () => (await prepared).path,
+  };
+}
