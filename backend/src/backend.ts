@@ -43,7 +43,7 @@ export async function buildBackend(
   await migrate(pool);
   await checkKey(db, vault);
 
-  const sockets = openSocketServer(settings.DATABASE_URL, log);
+  const sockets = await openSocketServer(settings.DATABASE_URL, log);
   const ctx: Context = {
     ...services,
     db,

@@ -30,8 +30,13 @@ function releaseDeadClients(pool: pg.Pool): void {
   pool.on('connect', (client) => client.once('end', () => inUse.has(client) && client.release(true)));
 }
 
+/** The adapter's first query is its LISTEN. Closed before that is answered, it would keep its client for ever. */
+function adapterListening(pool: pg.Pool): Promise<void> {
+  return new Promise((resolve) => pool.on('connect', (client) => client.once('drain', resolve)));
+}
+
 /** A socket.io server whose events reach the sockets of every process. */
-export function openSocketServer(databaseUrl: string, log: Logger): SocketServer {
+export async function openSocketServer(databaseUrl: string, log: Logger): Promise<SocketServer> {
   const io = new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: 64 * 1024 });
   let catchUp: NodeJS.Timeout | undefined;
 
@@ -50,6 +55,7 @@ export function openSocketServer(databaseUrl: string, log: Logger): SocketServer
   const pool = openPool(databaseUrl, RELAY_CONNECTIONS, catchUpAfterGap);
   releaseDeadClients(pool);
   io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'socket relay failed') }));
+  await adapterListening(pool);
 
   return {
     io,

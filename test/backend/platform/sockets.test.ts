@@ -1,0 +1,14 @@
+import { expect, it, onTestFinished } from 'vitest';
+
+import { createLog } from '@/backend/src/platform/log';
+import { openSocketServer } from '@/backend/src/platform/sockets';
+import { createScratchDatabase } from '@/dev/databases';
+
+it('can be closed straight after it has opened', async () => {
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+
+  const sockets = await openSocketServer(database.url, createLog('silent'));
+
+  await expect(sockets.close()).resolves.toBeUndefined();
+});
