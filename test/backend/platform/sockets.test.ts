@@ -1,3 +1,5 @@
+import { createServer } from 'node:http';
+
 import { expect, it, onTestFinished } from 'vitest';
 
 import { createLog } from '@/backend/src/platform/log';
@@ -9,6 +11,7 @@ it('can be closed straight after it has opened', async () => {
   onTestFinished(database.drop);
 
   const sockets = await openSocketServer(database.url, createLog('silent'));
+  sockets.io.attach(createServer());
 
   await expect(sockets.close()).resolves.toBeUndefined();
 });
