@@ -36,7 +36,7 @@ export function findFeeds(ctx: Context, where: SQL | undefined, limit: number): 
     .limit(limit);
 }
 
-export function fetchStored(ctx: Context, { link, timeZone }: Feed): Promise<Fetched> {
+export async function fetchStored(ctx: Context, { link, timeZone }: Feed): Promise<Fetched> {
   return fetchFeed(ctx, ctx.vault.decrypt(link), timeZone);
 }
 
