@@ -12,7 +12,6 @@ import { Fact } from '../fact';
 import { Row } from '../layout';
 import { shownStatus } from '../status';
 import { Text } from '../text';
-import { space } from '../theme';
 import { CardFlags, CardHead } from './card-parts';
 
 interface OrganiserCardProps {

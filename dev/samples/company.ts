@@ -72,7 +72,6 @@ const PLACES = {
     petsAllowed: true,
     checkoutTime: '10:00',
     durationMin: 180,
-    clientName: 'The Almeidas',
   },
 } satisfies Record<string, Answers>;
 
