@@ -22,6 +22,9 @@ globalThis.Date = new Proxy(Date, {
 // A screen's code is compiled when it is first opened.
 configure({ asyncUtilTimeout: 30_000 });
 
+// Timers, replies and the socket update screens between a test's steps.
+beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 export async function press(name: string | RegExp, role = 'button') {
   const matches = await screen.findAllByRole(role, { name });
   // The last is on top, where a sheet repeats a button of the screen under it.
@@ -53,8 +56,6 @@ export function phoneWithServer() {
   const nextMessage = async () => String((await once(server, 'message'))[0]);
   const address = nextMessage();
 
-  // The whole app runs, so its timers and its socket update screens between a test's steps.
-  beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
   afterAll(() => server.disconnect());
 
   async function launch() {
