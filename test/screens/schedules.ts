@@ -1,6 +1,7 @@
 import * as calls from '@/contract/calls';
 import type { Company } from '@/dev/samples/company';
 
+import { newPhone } from '../support/backend';
 import { addSeries, weekly } from '../support/schedules';
 import { aNewHost } from './support/new-host';
 import { type Shot, tap } from './support/shot';
