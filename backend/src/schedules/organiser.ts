@@ -7,6 +7,7 @@ import type {
   ScheduleFilters,
   ScheduleQuery,
 } from '@/contract/schedules/shapes';
+import { after, DAY } from '@/contract/time';
 
 import { scopeOf, withinPreparedScope, withinScope } from '../access/scopes';
 import type { Database } from '../database/connection';
@@ -73,7 +74,12 @@ export function listSchedule(
   { from, to, ...narrowing }: ScheduleQuery & Cursor,
 ): Promise<CleaningsPage> {
   if (!narrows(narrowing)) return firstPageOfAll(ctx, { ...scopeOf(organiser), from, to });
-  const where = and(filtered(ctx, organiser, narrowing, worthListing), between(cleanings.day, from, to));
+  const where = and(
+    filtered(ctx, organiser, narrowing, worthListing),
+    between(cleanings.day, from, to),
+    // It follows from the days in any zone, and saves reading each chosen property's whole history.
+    between(cleanings.scheduledStart, after(from, -DAY), after(to, 2 * DAY)),
+  );
   return findPage(ctx, where, narrowing);
 }
 
