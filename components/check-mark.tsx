@@ -14,20 +14,29 @@ interface CheckMarkProps {
 /** The ring or box that fills with a tick. Its row or card carries the role. */
 export function CheckMark({ checked, tone = 'primary', square }: CheckMarkProps): ReactElement {
   const { color, tones } = useTheme();
+  const { solid } = tones[tone];
   return (
     <View
       style={[
         styles.mark,
         square && styles.square,
-        checked ? { backgroundColor: tones[tone].solid } : { borderWidth: 1.5, borderColor: color.muted },
+        checked ? { backgroundColor: solid, borderColor: solid } : { borderColor: color.muted },
       ]}
     >
-      {checked && <Icon name="checkmark-sharp" size={16} tone="onSolid" />}
+      {/* Always there, so that a tick changes only colours and a long list needs no new layout. */}
+      <Icon name="checkmark-sharp" size={16} color={checked ? color.onSolid : 'transparent'} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { width: 22, height: 22, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    width: 22,
+    height: 22,
+    borderWidth: 1.5,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   square: { borderRadius: 6 },
 });
