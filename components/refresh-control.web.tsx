@@ -11,7 +11,7 @@ const MARGIN = size.target + space.lg;
 
 /**
  * react-native-web's own control does nothing. This one wraps the scroll view as that one does: a finger pulls
- * its button down, and on a wide window the button stands beside the column.
+ * its button down. For a mouse the button stands beside the column, or in a corner where there is no room.
  */
 export function RefreshControl({ refreshing, onRefresh, children }: RefreshControlProps): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +33,7 @@ export function RefreshControl({ refreshing, onRefresh, children }: RefreshContr
   };
 
   const lowered = refreshing ? PULLED : pull;
+  const standing = isWide ? styles.beside : navigator.maxTouchPoints === 0 && styles.corner;
   return (
     <div
       style={frame}
@@ -42,10 +43,8 @@ export function RefreshControl({ refreshing, onRefresh, children }: RefreshContr
       onTouchCancel={() => setPull(0)}
     >
       {children}
-      {(isWide || lowered > 0) && (
-        <View
-          style={[styles.button, isWide ? styles.beside : [styles.pulled, { top: lowered - size.target }]]}
-        >
+      {(standing || lowered > 0) && (
+        <View style={[styles.button, standing || [styles.pulled, { top: lowered - size.target }]]}>
           <IconButton
             icon="refresh"
             variant="filled"
@@ -67,7 +66,8 @@ function heightOf({ changedTouches }: TouchEvent): number {
 const frame = { position: 'relative', display: 'flex', flex: 'auto', overflow: 'hidden' } as const;
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', left: '50%' },
-  pulled: { marginLeft: -size.target / 2 },
-  beside: { top: space.lg, marginLeft: size.column / 2 + space.sm },
+  button: { position: 'absolute' },
+  corner: { right: space.xs, bottom: space.xs },
+  pulled: { left: '50%', marginLeft: -size.target / 2 },
+  beside: { top: space.lg, left: '50%', marginLeft: size.column / 2 + space.sm },
 });
