@@ -13,7 +13,8 @@ async function serve(): Promise<void> {
   await backend.work();
   backend.ctx.log.info({ port }, 'Stayswept is running');
 
-  const signal = await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  // The listeners stay, since a signal to the process group comes a second time from npm.
+  const signal = await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   backend.ctx.log.info({ signal }, 'shutting down');
   setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS).unref();
   await backend.close();
