@@ -64,3 +64,32 @@ test('an owner reads a finished job’s report, looks through its photos, resolv
   await expect(page.locator('iframe')).toHaveCount(0);
   await expect(page).toHaveTitle(/^Report/);
 });
+
+/** Runs in the browser, and returns the bytes of a short WebM film. */
+async function recordFilm() {
+  const canvas = document.createElement('canvas');
+  const brush = canvas.getContext('2d');
+  const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+  const parts: Blob[] = [];
+  recorder.ondataavailable = ({ data }) => data.size > 0 && parts.push(data);
+  recorder.start(100);
+  for (let frame = 0; parts.length < 8; frame += 1) {
+    brush.fillRect(frame % canvas.width, 0, 1, canvas.height);
+    await new Promise(requestAnimationFrame);
+  }
+  recorder.stop();
+  return [...new Uint8Array(await new Blob(parts).arrayBuffer())];
+}
+
+test('a video in a report plays', async ({ backend, open }) => {
+  const { owner, cleaner, cleaning } = await aJobToday(backend);
+  const page = await open(owner);
+  const film = Buffer.from(await page.evaluate(recordFilm));
+  await doJob(backend, cleaner, cleaning.id, { also: (job) => job.upload(film) });
+
+  await page.goto(`/reports/${cleaning.id}`);
+  await page.getByRole('button', { name: 'Video' }).click();
+  const player = page.locator('video');
+  await player.evaluate((video) => video.play());
+  await expect.poll(() => player.evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+});
