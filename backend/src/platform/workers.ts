@@ -43,6 +43,10 @@ export async function startWorkers(ctx: Context, capabilities: Capability[]): Pr
     await queue.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS'] }).finally(() => queue.release());
   }
 
+  // The queue does not await the query that releases a job, so a connection cut just then would end the process.
+  const logRejection = (err: unknown): void => ctx.log.error({ err }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+
   const runners = await Promise.all([
     run({
       ...shared,
@@ -68,5 +72,6 @@ export async function startWorkers(ctx: Context, capabilities: Capability[]): Pr
   ]);
   return async () => {
     await Promise.all(runners.map((runner) => runner.stop()));
+    process.off('unhandledRejection', logRejection);
   };
 }
